@@ -1,0 +1,5 @@
+import type en from '../en/avatar';
+
+export default {
+  errors: {},
+} satisfies typeof en;

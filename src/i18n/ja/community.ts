@@ -1,0 +1,5 @@
+import type en from '../en/community';
+
+export default {
+  errors: {},
+} satisfies typeof en;

@@ -1,0 +1,5 @@
+import type en from '../en/legal';
+
+export default {
+  errors: {},
+} satisfies typeof en;

@@ -1,0 +1,5 @@
+import type en from '../en/profile';
+
+export default {
+  errors: {},
+} satisfies typeof en;

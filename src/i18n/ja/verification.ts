@@ -1,0 +1,5 @@
+import type en from '../en/verification';
+
+export default {
+  errors: {},
+} satisfies typeof en;

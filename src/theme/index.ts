@@ -1,0 +1,18 @@
+export type { BackdropName, ColorName } from './colors';
+export { createThemedStyles } from './createThemedStyles';
+export { getBackdropName, useMemberBackdrop } from './memberBackdrop';
+export {
+  default as ThemeProvider,
+  THEME_PREFERENCES,
+  type ThemePreference,
+  useTheme,
+} from './ThemeProvider';
+export { type Theme, THEMES } from './themes';
+export {
+  durations,
+  type FontName,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+  type TypographyName,
+} from './tokens';
