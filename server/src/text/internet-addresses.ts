@@ -1,0 +1,65 @@
+const AT_SIGN_SPELLINGS =
+  /[([{<【「]? ?(?:アットマーク|あっとまーく|アット|あっと|@) ?[)\]}>】」]|アットマーク|あっとまーく|アット|あっと|[([{<] ?at ?[)\]}>]|\bat ?mark\b/g;
+const DOT_SPELLINGS =
+  / ?[([{<【「] ?(?:\.|dot|ドット|どっと) ?[)\]}>】」] ?| ?(?:ドット|どっと|\bdot\b) ?/g;
+/** Punctuation or spaces count as a dot only before an unambiguous suffix. */
+const DOT_BEFORE_SUFFIX =
+  /(?<=[a-z\d]) ?[.。・、] ?(?=(?:com|net|org|jp|(?:co|ne|or|ac)[ .。・、]{1,3}jp)\b)/g;
+const PHONETIC_LABELS: ReadonlyArray<[RegExp, string]> = [
+  [/ジーメール|じーめーる|gメール/g, 'gmail'],
+  [/(?<=\.)(?:コム|こむ)/g, 'com'],
+  [/(?<=\.)(?:ジェーピー|ジェイピー)/g, 'jp'],
+  [/(?<=\.)ネット/g, 'net'],
+];
+
+const LABELS = '(?:[a-z\\d-]{1,63}\\.){1,4}';
+const TOP_LEVEL_DOMAIN =
+  '(?:com|net|org|info|biz|edu|jp|io|me|co|ly|ee|gg|gl|cc|tv|app|dev|xyz|site|link|shop|blog|online|tokyo)\\b';
+const MAIL_ONLY_PROVIDER = '(?:gmail|icloud|hotmail|ezweb|ymail|protonmail)';
+const MAIL_PROVIDER = `(?:${MAIL_ONLY_PROVIDER}|yahoo|outlook|docomo|(?:i\\.)?softbank|au)`;
+
+const EMAIL_PATTERNS = [
+  `[a-z\\d_]@${LABELS}[a-z]{2}`,
+  `[a-z\\d_] ?@ ?${LABELS}${TOP_LEVEL_DOMAIN}`,
+  `[a-z\\d_]@${MAIL_PROVIDER}\\b`,
+  `[a-z\\d_] ?@ ?${MAIL_ONLY_PROVIDER}\\b`,
+  `[a-z\\d_] at ${MAIL_PROVIDER}\\.[a-z]{2}`,
+  `[a-z\\d_] ?[☆★●○◎■□◆◇#*] ?${LABELS}${TOP_LEVEL_DOMAIN}`,
+].map(pattern => new RegExp(pattern));
+/** "at" alone is too common; it means "@" when the dot is spelled out too. */
+const SPELLED_EMAIL_ADDRESS = new RegExp(
+  `[a-z\\d_] at (?:[a-z\\d-]{1,63} dot ){1,4}${TOP_LEVEL_DOMAIN}`,
+);
+
+const URL_PATTERNS = [
+  /(?:tps?|xxps?) ?: ?\/ ?\//,
+  /\bwww\.[a-z\d-]{1,63}\.[a-z]/,
+  new RegExp(`[a-z\\d]{2}(?<!\\b(?:asp|vb))\\.${TOP_LEVEL_DOMAIN}`),
+  /[a-z]\.[a-z]{2,6}\/[a-z\d@~]/,
+];
+
+function normalizeAddresses(text: string): string {
+  const punctuatedText = text
+    .replace(AT_SIGN_SPELLINGS, '@')
+    .replace(DOT_SPELLINGS, '.')
+    .replace(DOT_BEFORE_SUFFIX, '.');
+  return PHONETIC_LABELS.reduce(
+    (result, [spelling, label]) => result.replace(spelling, label),
+    punctuatedText,
+  );
+}
+
+/** `text` must be NFKC-normalized and lowercase, with single spaces. */
+export function containsEmailAddress(text: string): boolean {
+  const normalizedText = normalizeAddresses(text);
+  return (
+    SPELLED_EMAIL_ADDRESS.test(text) ||
+    EMAIL_PATTERNS.some(pattern => pattern.test(normalizedText))
+  );
+}
+
+/** `text` must be NFKC-normalized and lowercase, with single spaces. */
+export function containsUrl(text: string): boolean {
+  const normalizedText = normalizeAddresses(text);
+  return URL_PATTERNS.some(pattern => pattern.test(normalizedText));
+}
