@@ -1,0 +1,32 @@
+import type { Appearance } from '../../../avatar/appearance.ts';
+import { createFigure } from '../../../avatar/figure.ts';
+import { composeLayers, type Layer } from '../../../avatar/layers.ts';
+import { resolvePose, type Pose } from '../../../avatar/pose.ts';
+import { serializeSvg, type SvgOptions } from '../../../avatar/svg.ts';
+import type { AvatarArt } from './load-avatar-art.ts';
+
+export function composeAppearance(
+  { catalog, parts }: AvatarArt,
+  appearance: Appearance,
+  poseCode: string,
+): { layers: Layer[]; pose: Pose } {
+  const { frame } = appearance.body;
+  const pose = resolvePose(catalog, poseCode, frame);
+  return {
+    layers: composeLayers(
+      createFigure(catalog, parts[frame], appearance),
+      pose,
+    ),
+    pose,
+  };
+}
+
+export function composeSvg(
+  art: AvatarArt,
+  appearance: Appearance,
+  poseCode: string,
+  options: SvgOptions,
+): string {
+  const { layers, pose } = composeAppearance(art, appearance, poseCode);
+  return serializeSvg(layers, pose, options);
+}
