@@ -16,3 +16,4 @@ export {
   spacing,
   type TypographyName,
 } from './tokens';
+export { type Tone, useToneColors } from './tones';

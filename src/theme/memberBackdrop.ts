@@ -9,7 +9,7 @@ export function getBackdropName(memberId: string): BackdropName {
     (sum, character) => sum + character.charCodeAt(0),
     0,
   );
-  return BACKDROP_NAMES[checksum % BACKDROP_NAMES.length];
+  return BACKDROP_NAMES[checksum % BACKDROP_NAMES.length] ?? 'rose';
 }
 
 export function useMemberBackdrop(memberId: string): string {

@@ -1,0 +1,122 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, useTheme } from '../theme';
+import AccentTitle from './AccentTitle';
+import ActionBar from './ActionBar';
+import IconButton from './IconButton';
+import ModalOverlay from './ModalOverlay';
+
+type Props = {
+  isVisible: boolean;
+  onClose: () => void;
+  /** Called after the exit animation: open another modal or leave the route here. */
+  onHidden?: () => void;
+  title: string;
+  titleAccent?: string;
+  /** Actions pinned below the scrolling content. */
+  footer?: ReactNode;
+  /** Keeps the height constant while the content changes, as in a searchable list. */
+  isFullHeight?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+export default function BottomSheet({
+  isVisible,
+  onClose,
+  onHidden,
+  title,
+  titleAccent,
+  footer,
+  isFullHeight = false,
+  contentStyle,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { colors, spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+  return (
+    <ModalOverlay
+      isVisible={isVisible}
+      position="bottom"
+      onClose={onClose}
+      onHidden={onHidden}
+    >
+      <View
+        style={[
+          styles.sheet,
+          isFullHeight && styles.fullHeight,
+          !footer && { paddingBottom: insets.bottom },
+        ]}
+      >
+        <View style={styles.handle} />
+        <View style={styles.header}>
+          <AccentTitle
+            text={title}
+            accent={titleAccent}
+            variant={titleAccent ? 'title' : 'header'}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          />
+          <IconButton
+            icon={X}
+            accessibilityLabel={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+        {footer ? (
+          <ActionBar
+            horizontalPadding={spacing.xl}
+            bottomInset={insets.bottom}
+            backgroundColor={colors.surface}
+          >
+            {footer}
+          </ActionBar>
+        ) : null}
+      </View>
+    </ModalOverlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: { flexGrow: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.xl,
+    paddingRight: 20,
+  },
+  title: { flex: 1 },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+}));

@@ -1,0 +1,55 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { createThemedStyles } from '../theme';
+import AppText from './AppText';
+import Card from './Card';
+
+type Props = {
+  title?: string;
+  footnote?: string;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+};
+
+export default function ListGroup({
+  title,
+  footnote,
+  children,
+  style,
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.group, style]}>
+      {title !== undefined && (
+        <AppText
+          role="heading"
+          variant="overline"
+          color="textSecondary"
+          style={styles.caption}
+        >
+          {title}
+        </AppText>
+      )}
+      <Card hasPadding={false}>
+        {Children.map(Children.toArray(children), (row, index) => (
+          <View style={index > 0 && styles.dividedRow}>{row}</View>
+        ))}
+      </Card>
+      {footnote !== undefined && (
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          style={styles.caption}
+        >
+          {footnote}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  group: { gap: spacing.sm },
+  caption: { paddingHorizontal: spacing.xs },
+  dividedRow: { borderTopWidth: 1, borderTopColor: colors.divider },
+}));

@@ -1,0 +1,92 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, useTheme } from '../theme';
+import AppText from './AppText';
+import IconTile from './IconTile';
+import Touchable from './Touchable';
+
+type Props = {
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+  /** Replaces `icon`, for example with a portrait. */
+  leading?: ReactNode;
+  value?: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  testID?: string;
+};
+
+export default function ListRow({
+  label,
+  description,
+  icon,
+  leading,
+  value,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined,
+  isDestructive = false,
+  isDisabled = false,
+  testID,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const style = [styles.row, isDisabled && styles.disabled];
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} />)}
+      <View style={styles.texts}>
+        <AppText font="medium" color={isDestructive ? 'error' : 'text'}>
+          {label}
+        </AppText>
+        {description !== undefined && (
+          <AppText variant="secondary" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {hasChevron && <ChevronRight size={18} color={colors.textSecondary} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      feedback="fade"
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      testID={testID}
+      style={style}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View testID={testID} style={style}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  disabled: { opacity: 0.45 },
+  texts: { flex: 1 },
+  value: { maxWidth: '50%' },
+}));

@@ -1,0 +1,47 @@
+import { type ReactElement, useEffect } from 'react';
+import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import { durations, useTheme } from '../theme';
+
+// A response faster than this never shows a skeleton.
+const APPEARANCE_DELAY_MS = 200;
+
+type Props = {
+  width?: DimensionValue;
+  height?: DimensionValue;
+  radius?: number;
+  style?: StyleProp<ViewStyle>;
+};
+
+export default function Skeleton({
+  width,
+  height = 16,
+  radius = 8,
+  style,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const opacity = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
+
+  useEffect(() => {
+    opacity.value = withDelay(
+      APPEARANCE_DELAY_MS,
+      withTiming(1, { duration: durations.select }),
+    );
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      style={[
+        { width, height, borderRadius: radius, backgroundColor: colors.fill },
+        style,
+        animatedStyle,
+      ]}
+    />
+  );
+}
