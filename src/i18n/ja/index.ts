@@ -1,3 +1,4 @@
+import app from './app';
 import avatar from './avatar';
 import catalog from './catalog';
 import chat from './chat';
@@ -16,6 +17,7 @@ import shop from './shop';
 import verification from './verification';
 
 export default {
+  app,
   avatar,
   catalog,
   chat,

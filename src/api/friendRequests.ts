@@ -1,0 +1,3 @@
+export function useIncomingRequestCount(): number {
+  return 0;
+}

@@ -1,0 +1,6 @@
+export type ChatRouteParams = {
+  ChatRoom: { conversationId: string };
+  NotificationCenter: undefined;
+};
+
+export const chatRoutes = <></>;

@@ -1,0 +1,5 @@
+export type ShopRouteParams = {
+  Shop: { tab?: 'draw' | 'recycle' } | undefined;
+};
+
+export const shopRoutes = <></>;
