@@ -1,0 +1,31 @@
+CREATE TABLE blocks (
+  blocker uuid NOT NULL REFERENCES users,
+  blocked uuid NOT NULL REFERENCES users,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (blocker, blocked),
+  CHECK (blocker <> blocked)
+);
+
+CREATE INDEX blocks_blocked ON blocks (blocked, blocker);
+
+-- The visibility rule: the members that viewer_id may see, viewer_id included.
+-- shares_private_profile grants face photos and detail fields. The planner
+-- inlines the function, so a join on id costs a few index lookups per row.
+CREATE FUNCTION visible_members(viewer_id uuid)
+RETURNS TABLE (id uuid, relationship_id uuid, stage relationship_stage, shares_private_profile boolean)
+LANGUAGE sql STABLE AS $$
+  SELECT
+    users.id,
+    relationships.id,
+    relationships.stage,
+    users.id = viewer_id OR coalesce(relationships.stage IN ('special', 'couple'), false)
+  FROM users
+  LEFT JOIN relationships
+    ON relationships.user_a = least(users.id, viewer_id)
+    AND relationships.user_b = greatest(users.id, viewer_id)
+    AND relationships.stage <> 'ended'
+  WHERE users.status = 'active'
+    AND users.registered_at IS NOT NULL
+    AND NOT EXISTS (SELECT FROM blocks WHERE blocker = viewer_id AND blocked = users.id)
+    AND NOT EXISTS (SELECT FROM blocks WHERE blocker = users.id AND blocked = viewer_id)
+$$;

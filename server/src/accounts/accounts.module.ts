@@ -1,0 +1,18 @@
+import { Module } from '@nestjs/common';
+import { AccountsController } from './accounts.controller.ts';
+import { AccountsRepository } from './accounts.repository.ts';
+import { AccountsService } from './accounts.service.ts';
+import { PreferencesRepository } from './preferences.repository.ts';
+import { PreferencesService } from './preferences.service.ts';
+
+@Module({
+  controllers: [AccountsController],
+  providers: [
+    AccountsRepository,
+    AccountsService,
+    PreferencesRepository,
+    PreferencesService,
+  ],
+  exports: [AccountsService, PreferencesService],
+})
+export class AccountsModule {}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { identifierSchema } from '../accounts/identifier.ts';
+import { languageSchema } from '../http/common.schemas.ts';
+import { createTextSchema } from '../text/text.schemas.ts';
+
+/** Accepts full-width digits and separators, as in "１２３ ４５６". */
+export const signInCodeSchema = z
+  .string()
+  .max(32)
+  .overwrite(text => text.normalize('NFKC').replace(/[\s-]/g, ''))
+  .refine(code => /^\d{6}$/.test(code), 'invalid');
+
+export const codeRequestSchema = z
+  .object({ identifier: identifierSchema, language: languageSchema.optional() })
+  .meta({ id: 'CodeRequest' });
+
+export const signInRequestSchema = z
+  .object({
+    identifier: identifierSchema,
+    code: signInCodeSchema,
+    language: languageSchema.optional(),
+    device_name: createTextSchema({
+      maxLength: 60,
+      isSingleLine: true,
+    }).optional(),
+  })
+  .meta({ id: 'SignInRequest' });
+
+export const refreshRequestSchema = z
+  .object({ refresh_token: z.string().max(256) })
+  .meta({ id: 'RefreshRequest' });
+
+export const tokenPairSchema = z
+  .object({ access_token: z.string(), refresh_token: z.string() })
+  .meta({ id: 'TokenPair' });
+
+export type CodeRequest = z.output<typeof codeRequestSchema>;
+export type SignInRequest = z.output<typeof signInRequestSchema>;
+export type RefreshRequest = z.output<typeof refreshRequestSchema>;
+export type TokenPair = z.output<typeof tokenPairSchema>;

@@ -1,0 +1,73 @@
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../database/queryable.ts';
+import type { AuthenticatedUser } from '../http/access.decorator.ts';
+import type { AccessTokenClaims } from './access-tokens.service.ts';
+
+export interface SessionRenewal {
+  refreshTokenHash: string;
+  time: Date;
+  expiresAt: Date;
+}
+
+const RETURNING_CLAIMS = `
+  RETURNING user_id AS sub, id AS sid, (SELECT role FROM users WHERE users.id = user_id)`;
+
+@Injectable()
+export class SessionsRepository {
+  insertSession(
+    queryable: Queryable,
+    userId: string,
+    deviceName: string | undefined,
+    { refreshTokenHash, time, expiresAt }: SessionRenewal,
+  ): Promise<AccessTokenClaims> {
+    return queryable.getRow(
+      `INSERT INTO sessions (user_id, device_name, refresh_token_hash, created_at, last_used_at, expires_at)
+       VALUES ($1, $2, $3, $4, $4, $5) ${RETURNING_CLAIMS}`,
+      [userId, deviceName, refreshTokenHash, time, expiresAt],
+    );
+  }
+
+  rotateRefreshToken(
+    queryable: Queryable,
+    presentedTokenHash: string,
+    { refreshTokenHash, time, expiresAt }: SessionRenewal,
+  ): Promise<AccessTokenClaims | undefined> {
+    return queryable.findRow(
+      `UPDATE sessions
+       SET previous_refresh_token_hash = $1, refresh_token_hash = $2, last_used_at = $3, expires_at = $4
+       WHERE (refresh_token_hash = $1 OR previous_refresh_token_hash = $1) AND expires_at > $3
+       ${RETURNING_CLAIMS}`,
+      [presentedTokenHash, refreshTokenHash, time, expiresAt],
+    );
+  }
+
+  findSessionUser(
+    queryable: Queryable,
+    sessionId: string,
+  ): Promise<AuthenticatedUser | undefined> {
+    return queryable.findRow(
+      {
+        name: 'find_session_user',
+        text: `SELECT users.id, sessions.id AS "sessionId", role, status,
+                      registered_at IS NOT NULL AS "isRegistered",
+                      verification = 'approved' AS "isVerified"
+               FROM sessions JOIN users ON users.id = sessions.user_id
+               WHERE sessions.id = $1 AND status <> 'deleted'`,
+      },
+      [sessionId],
+    );
+  }
+
+  /** Returns false when the user has no such session. */
+  async deleteSession(
+    queryable: Queryable,
+    userId: string,
+    sessionId: string,
+  ): Promise<boolean> {
+    const rows = await queryable.query(
+      'DELETE FROM sessions WHERE id = $2 AND user_id = $1 RETURNING id',
+      [userId, sessionId],
+    );
+    return rows.length > 0;
+  }
+}

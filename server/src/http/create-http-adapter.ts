@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
+import type { FastifyRequest } from 'fastify';
+import type { Configuration } from '../configuration/configuration.ts';
+
+export const API_PREFIX = 'api/v1';
+export const MAX_JSON_BODY_BYTES = 64 * 1024;
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+
+export function createHttpAdapter({ settings }: Configuration): FastifyAdapter {
+  const adapter = new FastifyAdapter({
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    genReqId: () => randomUUID(),
+    logger: {
+      level: settings.LOG_LEVEL,
+      serializers: {
+        // The route pattern only: URLs and addresses identify members.
+        req: (request: FastifyRequest) => ({
+          method: request.method,
+          url: request.routeOptions.url,
+        }),
+      },
+    },
+  });
+  adapter.getInstance().addHook('onRequest', (request, reply, done) => {
+    void reply.headers({
+      'x-request-id': request.id,
+      'cache-control': 'no-store',
+    });
+    done();
+  });
+  return adapter;
+}

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { ApiError } from './api-error.ts';
+import { idSchema } from './common.schemas.ts';
+
+export const MAX_PAGE_SIZE = 50;
+export const DEFAULT_PAGE_SIZE = 20;
+
+export const cursorSchema = z.string().max(4096);
+
+export const pageQuerySchema = z.object({
+  cursor: cursorSchema.optional(),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE)
+    .default(DEFAULT_PAGE_SIZE),
+});
+
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{
+  items: z.ZodArray<Item>;
+  next_cursor: z.ZodNullable<z.ZodString>;
+}> {
+  return z.object({
+    items: z.array(itemSchema),
+    next_cursor: z.string().nullable(),
+  });
+}
+
+export function encodeCursor(position: object): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+export function decodeCursor<Position>(
+  positionSchema: z.ZodType<Position>,
+  cursor: string,
+): Position {
+  try {
+    return positionSchema.parse(
+      JSON.parse(Buffer.from(cursor, 'base64url').toString()),
+    );
+  } catch {
+    throw new ApiError(
+      400,
+      'invalid_cursor',
+      'cursor is not a next_cursor value of this list.',
+    );
+  }
+}
+
+const timePositionSchema = z.object({
+  time: z.iso
+    .datetime()
+    .transform(text => new Date(text))
+    .pipe(z.date().min(0)),
+  id: idSchema,
+});
+
+/** A position in a list that is ordered by (time, id). */
+export type TimePosition = z.output<typeof timePositionSchema>;
+
+export function decodeTimeCursor(cursor?: string): TimePosition | undefined {
+  return cursor === undefined
+    ? undefined
+    : decodeCursor(timePositionSchema, cursor);
+}
+
+/** Builds a page from the rows of a query that ran with LIMIT limit + 1. */
+export function createPage<Row>(
+  rows: Row[],
+  limit: number,
+  getPosition: (row: Row) => object,
+): Page<Row> {
+  const items = rows.slice(0, limit);
+  const lastRow = items.at(-1);
+  const hasNextPage = rows.length > limit && lastRow !== undefined;
+  return {
+    items,
+    next_cursor: hasNextPage ? encodeCursor(getPosition(lastRow)) : null,
+  };
+}

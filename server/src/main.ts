@@ -1,0 +1,15 @@
+import { Configuration } from './configuration/configuration.ts';
+import { runEntryPoint } from './configuration/startup-error.ts';
+import { createApplication } from './create-application.ts';
+import { createProductionAdapters } from './create-production-adapters.ts';
+
+await runEntryPoint(async () => {
+  const configuration = new Configuration(process.env);
+  const application = await createApplication({
+    configuration,
+    adapters: createProductionAdapters(configuration),
+  });
+  application.enableShutdownHooks();
+  const { PORT, HOST } = configuration.settings;
+  await application.listen(PORT, HOST);
+});

@@ -1,0 +1,62 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database.ts';
+import type { Queryable } from '../database/queryable.ts';
+import { NotFoundError } from '../http/api-error.ts';
+import { Clock } from '../time/clock.ts';
+import { calculateAge } from '../time/japan-calendar.ts';
+import { type MemberRow, MembersRepository } from './members.repository.ts';
+import type { MemberSummary } from './members.schemas.ts';
+
+@Injectable()
+export class MembersService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: MembersRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Returns summaries by id, without the members that the viewer may not see. */
+  async getSummaries(
+    viewerId: string,
+    memberIds: string[],
+    queryable: Queryable = this.database,
+  ): Promise<Map<string, MemberSummary>> {
+    return this.createSummaries(
+      await this.repository.listVisibleMembers(queryable, viewerId, memberIds),
+    );
+  }
+
+  /** Throws NotFoundError when the viewer may not see the member. */
+  async getSummary(
+    viewerId: string,
+    memberId: string,
+    queryable: Queryable = this.database,
+  ): Promise<MemberSummary> {
+    const summaries = await this.getSummaries(viewerId, [memberId], queryable);
+    const summary = summaries.get(memberId);
+    if (!summary) {
+      throw new NotFoundError();
+    }
+    return summary;
+  }
+
+  /** Skips the visibility rule: for moderators and a member's own account. */
+  async getUnrestrictedSummaries(
+    memberIds: string[],
+    queryable: Queryable = this.database,
+  ): Promise<Map<string, MemberSummary>> {
+    return this.createSummaries(
+      await this.repository.listMembers(queryable, memberIds),
+    );
+  }
+
+  private createSummaries(rows: MemberRow[]): Map<string, MemberSummary> {
+    const time = this.clock.getTime();
+    return new Map(
+      rows.map(({ birth_date, ...member }) => [
+        member.id,
+        { ...member, age: calculateAge(birth_date, time) },
+      ]),
+    );
+  }
+}

@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { AccountsModule } from '../accounts/accounts.module.ts';
+import { RegistrationController } from './registration.controller.ts';
+import { RegistrationService } from './registration.service.ts';
+
+@Module({
+  imports: [AccountsModule],
+  controllers: [RegistrationController],
+  providers: [RegistrationService],
+})
+export class RegistrationModule {}

@@ -1,0 +1,47 @@
+import { Injectable } from '@nestjs/common';
+import type { Account } from '../accounts/accounts.schemas.ts';
+import { AccountsService } from '../accounts/accounts.service.ts';
+import { Database } from '../database/database.ts';
+import { ApiError } from '../http/api-error.ts';
+import { LEGAL_DOCUMENT_VERSIONS } from '../legal/legal-document-versions.ts';
+import { Clock } from '../time/clock.ts';
+import { calculateAge, MINIMUM_AGE } from '../time/japan-calendar.ts';
+import type { Registration } from './registration.schemas.ts';
+
+@Injectable()
+export class RegistrationService {
+  constructor(
+    private readonly database: Database,
+    private readonly accounts: AccountsService,
+    private readonly clock: Clock,
+  ) {}
+
+  async registerMember(
+    userId: string,
+    registration: Registration,
+  ): Promise<Account> {
+    if (
+      calculateAge(registration.birth_date, this.clock.getTime()) < MINIMUM_AGE
+    ) {
+      throw new ApiError(
+        400,
+        'underage',
+        `birth_date must be at least ${MINIMUM_AGE} years ago in Asia/Tokyo.`,
+        { birth_date: 'underage' },
+      );
+    }
+    return this.database.runTransaction(async transaction => {
+      await this.accounts.markRegistered(
+        transaction,
+        userId,
+        registration,
+        LEGAL_DOCUMENT_VERSIONS,
+      );
+      await transaction.query(
+        'INSERT INTO profiles (user_id, tags, updated_at) VALUES ($1, $2, $3)',
+        [userId, registration.tags, this.clock.getTime()],
+      );
+      return this.accounts.getAccount(userId, transaction);
+    });
+  }
+}

@@ -1,0 +1,9 @@
+/** Files by key. A key is a relative path such as `photos/<id>.jpg`. */
+export abstract class FileStorage {
+  /** Stores the whole content or, on failure, nothing. */
+  abstract writeFile(key: string, content: Buffer): Promise<void>;
+  /** Returns undefined when no file has the key. */
+  abstract readFile(key: string): Promise<Buffer | undefined>;
+  /** Succeeds when no file has the key. */
+  abstract deleteFile(key: string): Promise<void>;
+}

@@ -1,0 +1,9 @@
+export abstract class Clock {
+  abstract getTime(): Date;
+}
+
+export class SystemClock extends Clock {
+  getTime(): Date {
+    return new Date();
+  }
+}
