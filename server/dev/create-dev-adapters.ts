@@ -7,9 +7,11 @@ import {
   FakeSmsSender,
   MessageRecorder,
 } from './fakes/fake-senders.ts';
+import { RecordingPushSender } from './fakes/recording-push-sender.ts';
 
 export interface DevAdapters extends Adapters {
   clock: AdjustableClock;
+  pushSender: RecordingPushSender;
 }
 
 export function createDevAdapters(
@@ -20,6 +22,7 @@ export function createDevAdapters(
     clock: new AdjustableClock(),
     fileStorage: new DirectoryFileStorage(settings.STORAGE_DIRECTORY),
     mailSender: new FakeMailSender(recorder),
+    pushSender: new RecordingPushSender(),
     smsSender: new FakeSmsSender(recorder),
   };
 }

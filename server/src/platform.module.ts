@@ -3,6 +3,7 @@ import { Configuration } from './configuration/configuration.ts';
 import { Database } from './database/database.ts';
 import { JobsService } from './jobs/jobs.service.ts';
 import { MailSender } from './mail/mail-sender.ts';
+import { PushSender } from './notifications/push-sender.ts';
 import { RateLimitService } from './rate-limits/rate-limit.service.ts';
 import { RealtimeService } from './realtime/realtime.service.ts';
 import { KeyedHasher } from './security/keyed-hasher.ts';
@@ -15,6 +16,7 @@ export interface Adapters {
   clock: Clock;
   fileStorage: FileStorage;
   mailSender: MailSender;
+  pushSender: PushSender;
   smsSender: SmsSender;
 }
 
@@ -30,6 +32,7 @@ export class PlatformModule {
       { provide: Clock, useValue: adapters.clock },
       { provide: FileStorage, useValue: adapters.fileStorage },
       { provide: MailSender, useValue: adapters.mailSender },
+      { provide: PushSender, useValue: adapters.pushSender },
       { provide: SmsSender, useValue: adapters.smsSender },
       Database,
       JobsService,
