@@ -1,4 +1,14 @@
 import { Module } from '@nestjs/common';
+import { ImagesModule } from '../images/images.module.ts';
+import { NotificationsModule } from '../notifications/notifications.module.ts';
+import { PhotosController } from './photos.controller.ts';
+import { PhotosRepository } from './photos.repository.ts';
+import { PhotosService } from './photos.service.ts';
 
-@Module({})
+@Module({
+  imports: [ImagesModule, NotificationsModule],
+  controllers: [PhotosController],
+  providers: [PhotosRepository, PhotosService],
+  exports: [PhotosService],
+})
 export class PhotosModule {}

@@ -1,0 +1,64 @@
+import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import { applyDecorators } from '@nestjs/common';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { ApiError, ValidationError } from '../http/api-error.ts';
+import { parseInput } from '../http/validation.pipe.ts';
+
+const FILE_FIELD = 'file';
+
+export interface ImageUpload<Fields> {
+  file: Buffer;
+  fields: Fields;
+}
+
+/** Documents a multipart body: the part `file` and the fields of `fieldsSchema`. */
+export function AcceptsImageUpload(fieldsSchema: z.ZodObject): MethodDecorator {
+  const bodySchema = fieldsSchema.extend({ [FILE_FIELD]: z.file() });
+  return applyDecorators(
+    ApiConsumes('multipart/form-data'),
+    ApiBody({
+      schema: z.toJSONSchema(bodySchema, {
+        io: 'input',
+        target: 'openapi-3.0',
+      }) as object,
+    }),
+  );
+}
+
+async function readParts(
+  request: FastifyRequest,
+): Promise<Map<string, unknown>> {
+  const parts = new Map<string, unknown>();
+  try {
+    for await (const part of request.parts()) {
+      parts.set(
+        part.fieldname,
+        part.type === 'file' ? await part.toBuffer() : part.value,
+      );
+    }
+  } catch (error) {
+    // The parser reports exceeded limits with a status, and syntax errors without.
+    throw error instanceof Error && 'statusCode' in error
+      ? error
+      : new ApiError(
+          400,
+          'malformed_request',
+          'The multipart body is incomplete or malformed.',
+        );
+  }
+  return parts;
+}
+
+/** Reads the upload into memory, so that a refused one leaves no file. */
+export async function readImageUpload<Fields>(
+  request: FastifyRequest,
+  fieldsSchema: z.ZodType<Fields>,
+): Promise<ImageUpload<Fields>> {
+  const parts = await readParts(request);
+  const file = parts.get(FILE_FIELD);
+  if (!Buffer.isBuffer(file)) {
+    throw new ValidationError({ [FILE_FIELD]: 'required' });
+  }
+  return { file, fields: parseInput(fieldsSchema, Object.fromEntries(parts)) };
+}

@@ -1,0 +1,108 @@
+import fc from 'fast-check';
+import {
+  INITIAL_MASK_EDITOR_STATE,
+  MAX_MASK_COUNT,
+  type MaskEditorAction,
+  reduceMaskEditor,
+} from './maskEditorReducer';
+import { CORNERS, MIN_MASK_SIZE, fitSize } from './maskGeometry';
+
+const ADD: MaskEditorAction = { type: 'add' };
+const EPSILON = 1e-9;
+
+function applyActions(...actions: MaskEditorAction[]) {
+  return actions.reduce(reduceMaskEditor, INITIAL_MASK_EDITOR_STATE);
+}
+
+const delta = fc.double({ min: -2, max: 2, noNaN: true });
+const maskIndex = fc.nat(3);
+const anyAction: fc.Arbitrary<MaskEditorAction> = fc.oneof(
+  fc.record({ type: fc.constantFrom('add', 'undo', 'endDrag') }),
+  fc.record({ type: fc.constant('delete'), index: maskIndex }),
+  fc.record({
+    type: fc.constantFrom('drag', 'nudge'),
+    index: maskIndex,
+    offset: fc.record({ dx: delta, dy: delta }),
+    corner: fc.constantFrom(undefined, ...CORNERS),
+  }),
+);
+
+describe('reduceMaskEditor', () => {
+  it('selects a new mask and offsets it from the previous one', () => {
+    const state = applyActions(ADD, ADD);
+    expect(state.selectedIndex).toBe(1);
+    expect(state.masks[1]).not.toEqual(state.masks[0]);
+  });
+
+  it('stops adding masks at the limit', () => {
+    const state = applyActions(...Array(MAX_MASK_COUNT + 1).fill(ADD));
+    expect(state.masks).toHaveLength(MAX_MASK_COUNT);
+  });
+
+  it('measures every drag offset from the start of the drag', () => {
+    const state = applyActions(
+      ADD,
+      { type: 'drag', index: 0, offset: { dx: 0.1, dy: 0 } },
+      { type: 'drag', index: 0, offset: { dx: 0.2, dy: 0 } },
+    );
+    expect(state.masks[0].x).toBeCloseTo(0.5);
+  });
+
+  it('keeps the opposite corner fixed while resizing', () => {
+    const [before] = applyActions(ADD).masks;
+    const [after] = applyActions(ADD, {
+      type: 'nudge',
+      index: 0,
+      corner: 'topLeft',
+      offset: { dx: 1, dy: -1 },
+    }).masks;
+    expect(after.x + after.width).toBeCloseTo(before.x + before.width);
+    expect(after.y + after.height).toBeCloseTo(before.y + before.height);
+  });
+
+  it('undoes a whole drag in one step', () => {
+    const state = applyActions(
+      ADD,
+      { type: 'drag', index: 0, offset: { dx: 0.1, dy: 0 } },
+      { type: 'drag', index: 0, offset: { dx: 0.2, dy: 0.1 } },
+      { type: 'endDrag' },
+      { type: 'undo' },
+    );
+    expect(state.masks).toEqual(applyActions(ADD).masks);
+  });
+
+  it('restores a deleted mask on undo', () => {
+    const state = applyActions(
+      ADD,
+      ADD,
+      { type: 'delete', index: 0 },
+      { type: 'undo' },
+    );
+    expect(state.masks).toEqual(applyActions(ADD, ADD).masks);
+  });
+
+  it('keeps every mask inside the image and above the minimum size', () => {
+    fc.assert(
+      fc.property(fc.array(anyAction, { maxLength: 30 }), actions => {
+        for (const mask of applyActions(ADD, ADD, ...actions).masks) {
+          expect(Math.min(mask.x, mask.y)).toBeGreaterThanOrEqual(0);
+          expect(
+            Math.max(mask.x + mask.width, mask.y + mask.height),
+          ).toBeLessThan(1 + EPSILON);
+          expect(Math.min(mask.width, mask.height)).toBeGreaterThan(
+            MIN_MASK_SIZE - EPSILON,
+          );
+        }
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('fitSize', () => {
+  it('limits a portrait image by the height of the bounds', () => {
+    expect(
+      fitSize({ width: 1200, height: 1600 }, { width: 360, height: 400 }),
+    ).toEqual({ width: 300, height: 400 });
+  });
+});
