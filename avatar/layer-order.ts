@@ -106,7 +106,9 @@ function listForearmRules(pose: Pose, side: Side): LayerRule[] {
   const drape = getArmAttachment(side, `${side}_forearm`, `${side}_drape`);
   const isInFront = !pose.rear_forearm_sides.includes(side);
   const crossesTorso = arm.elbow_angle < -60 && arm.shoulder_angle < 12;
-  const touchesFace = arm.upper_arm_scale !== undefined;
+  // hand_shadow has the outline of the relaxed hand.
+  const touchesFace =
+    arm.hand === 'relaxed' && arm.upper_arm_scale !== undefined;
   return [
     ...includeIf(
       isInFront && crossesTorso,
