@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../text/text.schemas.ts';
+import { createPublicTextSchema } from '../text/public-text.schemas.ts';
 
 export const genderSchema = z
   .enum(['female', 'male', 'other'])
@@ -9,7 +9,7 @@ export const purposeSchema = z
   .enum(['friends', 'dating', 'marriage'])
   .meta({ id: 'Purpose' });
 
-export const nicknameSchema = createTextSchema({
+export const nicknameSchema = createPublicTextSchema({
   minLength: 2,
   maxLength: 12,
   isSingleLine: true,

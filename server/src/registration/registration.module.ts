@@ -1,10 +1,11 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from '../accounts/accounts.module.ts';
+import { ProfilesModule } from '../profiles/profiles.module.ts';
 import { RegistrationController } from './registration.controller.ts';
 import { RegistrationService } from './registration.service.ts';
 
 @Module({
-  imports: [AccountsModule],
+  imports: [AccountsModule, ProfilesModule],
   controllers: [RegistrationController],
   providers: [RegistrationService],
 })

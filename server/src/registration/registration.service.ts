@@ -4,6 +4,7 @@ import { AccountsService } from '../accounts/accounts.service.ts';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import { LEGAL_DOCUMENT_VERSIONS } from '../legal/legal-document-versions.ts';
+import { ProfilesService } from '../profiles/profiles.service.ts';
 import { Clock } from '../time/clock.ts';
 import { calculateAge, MINIMUM_AGE } from '../time/japan-calendar.ts';
 import type { Registration } from './registration.schemas.ts';
@@ -13,6 +14,7 @@ export class RegistrationService {
   constructor(
     private readonly database: Database,
     private readonly accounts: AccountsService,
+    private readonly profiles: ProfilesService,
     private readonly clock: Clock,
   ) {}
 
@@ -37,10 +39,11 @@ export class RegistrationService {
         registration,
         LEGAL_DOCUMENT_VERSIONS,
       );
-      await transaction.query(
-        'INSERT INTO profiles (user_id, tags, updated_at) VALUES ($1, $2, $3)',
-        [userId, registration.tags, this.clock.getTime()],
-      );
+      await this.profiles.createProfile(transaction, {
+        userId,
+        nickname: registration.nickname,
+        tags: registration.tags,
+      });
       return this.accounts.getAccount(userId, transaction);
     });
   }
