@@ -3,8 +3,8 @@ import typescript from 'typescript-eslint';
 
 // A module imports only from modules on an earlier line.
 const MODULE_LAYERS = [
-  ['database', 'jobs', 'storage', 'realtime'],
-  ['catalog', 'items', 'rate-limits'],
+  ['database', 'storage', 'realtime'],
+  ['jobs', 'rate-limits', 'catalog', 'items'],
   ['accounts', 'members', 'legal'],
   ['auth', 'notifications', 'wallet', 'inventory'],
   ['avatars', 'profiles', 'photos', 'verification', 'relationships'],

@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 
 export interface Identifier {
@@ -14,6 +14,9 @@ const emailSchema = z
   .max(254)
   .regex(/@.+\.[a-z]{2,}$/);
 
+// 060 to 090, without the toll-free 0800. Other countries invite SMS toll fraud.
+const MOBILE_NUMBER_PATTERN = /^\+81(?!800)[6-9]0\d{8}$/;
+
 /** Normalizes every spelling of an identifier to one value. */
 export function parseIdentifier(text: string): Identifier | undefined {
   const normalizedText = text.normalize('NFKC').trim().toLowerCase();
@@ -26,8 +29,7 @@ export function parseIdentifier(text: string): Identifier | undefined {
     defaultCountry: 'JP',
     extract: false,
   });
-  // Only Japanese mobile numbers: other destinations invite SMS toll fraud.
-  return phoneNumber?.isValid() && phoneNumber.country === 'JP'
+  return phoneNumber && MOBILE_NUMBER_PATTERN.test(phoneNumber.number)
     ? { kind: 'phone', value: phoneNumber.number }
     : undefined;
 }

@@ -7,19 +7,22 @@ import type { FastifyReply } from 'fastify';
 import { describeError } from '../logging/describe-error.ts';
 import { convertError } from './convert-error.ts';
 
+export function sendError(reply: FastifyReply, error: unknown): void {
+  const apiError = convertError(error);
+  if (apiError.status >= 500) {
+    reply.log.error(describeError(error), 'request failed');
+  }
+  // A handler's @Header values must not apply to its error response.
+  void reply
+    .status(apiError.status)
+    .type('application/json')
+    .header('cache-control', 'no-store')
+    .send(apiError.toResponse());
+}
+
 @Catch()
 export class ApiErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
-    const reply = host.switchToHttp().getResponse<FastifyReply>();
-    const apiError = convertError(error);
-    if (apiError.status >= 500) {
-      reply.log.error(describeError(error), 'request failed');
-    }
-    // A handler's @Header values must not apply to its error response.
-    void reply
-      .status(apiError.status)
-      .type('application/json')
-      .header('cache-control', 'no-store')
-      .send(apiError.toResponse());
+    sendError(host.switchToHttp().getResponse<FastifyReply>(), error);
   }
 }

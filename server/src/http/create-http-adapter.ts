@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Configuration } from '../configuration/configuration.ts';
+import { sendError } from './api-error.filter.ts';
 
 export const API_PREFIX = 'api/v1';
 export const MAX_JSON_BODY_BYTES = 64 * 1024;
@@ -9,6 +10,11 @@ export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
 export function createHttpAdapter({ settings }: Configuration): FastifyAdapter {
   const adapter = new FastifyAdapter({
+    frameworkErrors: (
+      error: Error,
+      _request: FastifyRequest,
+      reply: FastifyReply,
+    ) => sendError(reply, error),
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     genReqId: () => randomUUID(),

@@ -29,7 +29,7 @@ export class SocketAdapter extends IoAdapter {
       transports: ['websocket'],
       serveClient: false,
       maxHttpBufferSize: MAX_SOCKET_PAYLOAD_BYTES,
-    } as ServerOptions) as Server;
+    } as ServerOptions);
     if (this.adapterPool) {
       server.adapter(
         createAdapter(this.adapterPool, { errorHandler: logAdapterError }),
