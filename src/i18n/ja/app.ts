@@ -4,4 +4,5 @@ export default {
   crashTitle: '画面を表示できませんでした',
   tabWithBadge: '{{label}}、新着{{badgeCount}}件',
   channels: { messages: 'メッセージ', activity: 'リクエストとお知らせ' },
+  errors: {},
 } satisfies typeof en;

@@ -1,0 +1,48 @@
+import type { Adapters, TextFile } from '../../src/device/adapters';
+import BrowserDatePicker from './BrowserDatePicker';
+import {
+  browserImagePicker,
+  browserImageResizer,
+  browserTemporaryFiles,
+  browserViewCapture,
+} from './browserImages';
+import { browserHttpTransport, browserNetworkStatus } from './browserNetwork';
+import { browserNotifications } from './browserNotifications';
+import { browserStorage } from './browserStorage';
+import { createTokenStorage } from './memoryStorage';
+import SimulatedSafeAreaProvider from './SimulatedSafeAreaProvider';
+
+async function downloadFile(file: TextFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(
+    new Blob([file.content], { type: file.mimeType }),
+  );
+  link.download = file.fileName;
+  link.click();
+}
+
+export const browserAdapters: Adapters = {
+  clipboard: { copyText: text => navigator.clipboard.writeText(text) },
+  DatePicker: BrowserDatePicker,
+  haptics: { triggerHaptic: () => {} },
+  httpTransport: browserHttpTransport,
+  imagePicker: browserImagePicker,
+  imageResizer: browserImageResizer,
+  keyValueStorage: browserStorage,
+  localNotifications: browserNotifications,
+  networkStatus: browserNetworkStatus,
+  pushTokenSource: { getPushToken: async () => null },
+  SafeAreaProvider: SimulatedSafeAreaProvider,
+  screenCaptureProtection: { preventCapture: () => () => {} },
+  sharing: { shareFile: downloadFile },
+  splashScreen: { hideSplashScreen: async () => {} },
+  systemSettings: {
+    openAppSettings: async () =>
+      console.info('A phone opens its settings here.'),
+    getLanguageCodes: () =>
+      navigator.languages.map(tag => new Intl.Locale(tag).language),
+  },
+  temporaryFiles: browserTemporaryFiles,
+  tokenStorage: createTokenStorage(browserStorage),
+  viewCapture: browserViewCapture,
+};

@@ -1,0 +1,35 @@
+@font-face {
+  font-family: 'Outfit-Regular';
+  font-weight: 400;
+  src: url('../../src/assets/fonts/Outfit-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Outfit-Medium';
+  font-weight: 500;
+  src: url('../../src/assets/fonts/Outfit-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Outfit-SemiBold';
+  font-weight: 600;
+  src: url('../../src/assets/fonts/Outfit-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'YesevaOne-Regular';
+  font-weight: 400;
+  src: url('../../src/assets/fonts/YesevaOne-Regular.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}

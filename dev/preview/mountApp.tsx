@@ -1,0 +1,24 @@
+import { createRoot } from 'react-dom/client';
+import App from '../../App';
+import { i18n } from '../../src/i18n';
+import { browserAdapters } from '../adapters/browserAdapters';
+import './phone.css';
+import { SERVER_URL } from './serverUrl';
+import SystemBars from './SystemBars';
+
+// The `lang` attribute selects the Japanese glyph shapes and line-breaking rules.
+i18n.on('languageChanged', language => {
+  document.documentElement.lang = language;
+});
+
+// The screenshot harness changes the language without leaving the current screen.
+window.addEventListener('preview:language', event => {
+  i18n.changeLanguage((event as CustomEvent<string>).detail);
+});
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <>
+    <App serverUrl={SERVER_URL} adapters={browserAdapters} />
+    <SystemBars />
+  </>,
+);

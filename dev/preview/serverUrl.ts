@@ -1,0 +1,2 @@
+/** Defined by `vite.config.mts` from `PORT`. */
+export const SERVER_URL = process.env.SERVER_URL as string;

@@ -1,0 +1,8 @@
+import { defineConfig } from '@playwright/test';
+import { createConfig } from '../support/createConfig';
+
+export default defineConfig(createConfig({ hasDemoData: true }), {
+  testMatch: '*.screenshots.ts',
+  timeout: 180_000,
+  use: { deviceScaleFactor: 2 },
+});
