@@ -1,3 +1,152 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useApiClient } from '../context/ServicesContext';
+import type { Conversation } from '../services/conversationUpdates';
+import type { Schemas } from './types';
+
+type ConversationPages = InfiniteData<Schemas['ConversationPage']>;
+
+/** Events keep chats current; this interval recovers from a lost one. */
+export const CATCH_UP_INTERVAL_MS = 30_000;
+
+export const CONVERSATIONS_KEY = ['conversations'] as const;
+export const UNREAD_MESSAGE_COUNT_KEY = [...CONVERSATIONS_KEY, 'unreadCount'];
+const LIST_KEY = [...CONVERSATIONS_KEY, 'list'];
+
+/** Also the prefix of the conversation's history key. */
+export function getConversationKey(conversationId: string): string[] {
+  return [...CONVERSATIONS_KEY, conversationId];
+}
+
+/** Newest activity first. A conversation that moved between two page requests appears once. */
+function flattenPages({ pages }: ConversationPages): Conversation[] {
+  const conversationsById = new Map(
+    pages
+      .flatMap(page => page.items)
+      .reverse()
+      .map(item => [item.id, item]),
+  );
+  return [...conversationsById.values()]
+    .reverse()
+    .sort(
+      (a, b) => Date.parse(b.last_activity_at) - Date.parse(a.last_activity_at),
+    );
+}
+
+function findListedConversation(
+  queryClient: QueryClient,
+  conversationId: string,
+): Conversation | undefined {
+  return queryClient
+    .getQueryData<ConversationPages>(LIST_KEY)
+    ?.pages.flatMap(page => page.items)
+    .find(({ id }) => id === conversationId);
+}
+
+/** Applies `update` to the conversation in the list and in its own query. */
+export function updateCachedConversation(
+  queryClient: QueryClient,
+  conversationId: string,
+  update: (conversation: Conversation) => Conversation,
+): void {
+  const conversationKey = getConversationKey(conversationId);
+  queryClient.setQueryData<Conversation>(
+    conversationKey,
+    current => current && update(current),
+  );
+  queryClient.setQueryData<ConversationPages>(
+    LIST_KEY,
+    current =>
+      current && {
+        ...current,
+        pages: current.pages.map(page => ({
+          ...page,
+          items: page.items.map(item =>
+            item.id === conversationId ? update(item) : item,
+          ),
+        })),
+      },
+  );
+  if (!findListedConversation(queryClient, conversationId)) {
+    queryClient.invalidateQueries({ queryKey: LIST_KEY });
+  }
+  // A response that is already on its way would overwrite the update.
+  for (const queryKey of [LIST_KEY, conversationKey]) {
+    queryClient.refetchQueries({
+      queryKey,
+      exact: true,
+      fetchStatus: 'fetching',
+    });
+  }
+}
+
+export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    queryKey: LIST_KEY,
+    queryFn: ({ pageParam }) =>
+      api.get('/conversations', {
+        query: { cursor: pageParam || undefined, limit: 50 },
+      }),
+    initialPageParam: '',
+    getNextPageParam: page => page.next_cursor,
+    select: flattenPages,
+    refetchInterval: CATCH_UP_INTERVAL_MS,
+    meta: { persist: true },
+  });
+}
+
+export function useConversation(
+  conversationId: string,
+): UseQueryResult<Conversation> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getConversationKey(conversationId),
+    queryFn: () =>
+      api.get('/conversations/{id}', { path: { id: conversationId } }),
+    initialData: () => findListedConversation(queryClient, conversationId),
+    refetchOnMount: 'always',
+    refetchInterval: CATCH_UP_INTERVAL_MS,
+    meta: { persist: true },
+  });
+}
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  const api = useApiClient();
+  const { data } = useQuery({
+    queryKey: UNREAD_MESSAGE_COUNT_KEY,
+    queryFn: () => api.get('/conversations/unread-count'),
+    refetchInterval: CATCH_UP_INTERVAL_MS,
+    meta: { persist: true },
+  });
+  return data?.unread_count ?? 0;
+}
+
+export function useUpdateMute(
+  conversationId: string,
+): UseMutationResult<undefined, Error, boolean> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: isMuted =>
+      api.patch('/conversations/{id}', {
+        path: { id: conversationId },
+        body: { is_muted: isMuted },
+      }),
+    onSuccess: (_response, isMuted) =>
+      updateCachedConversation(queryClient, conversationId, conversation => ({
+        ...conversation,
+        is_muted: isMuted,
+      })),
+  });
 }

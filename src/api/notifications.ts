@@ -1,0 +1,61 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useApiClient } from '../context/ServicesContext';
+import type { Schemas } from './types';
+
+export type Notification = Schemas['Notification'];
+
+export const NOTIFICATIONS_KEY = ['notifications'] as const;
+export const UNREAD_NOTIFICATION_COUNT_KEY = [
+  ...NOTIFICATIONS_KEY,
+  'unreadCount',
+];
+
+export function useNotifications(): UseInfiniteQueryResult<Notification[]> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    queryKey: [...NOTIFICATIONS_KEY, 'list'],
+    queryFn: ({ pageParam }) =>
+      api.get('/notifications', { query: { cursor: pageParam || undefined } }),
+    initialPageParam: '',
+    getNextPageParam: page => page.next_cursor,
+    select: ({ pages }) => pages.flatMap(page => page.items),
+    // Each visit starts from the server's read state, not from the previous visit's.
+    gcTime: 0,
+    meta: { persist: true },
+  });
+}
+
+export function useUnreadNotificationCount(): number {
+  const api = useApiClient();
+  const { data } = useQuery({
+    queryKey: UNREAD_NOTIFICATION_COUNT_KEY,
+    queryFn: () => api.get('/notifications/unread-count'),
+    meta: { persist: true },
+  });
+  return data?.unread_count ?? 0;
+}
+
+/** Marks the notification whose id is passed to `mutate`, and all older ones, as read. */
+export function useMarkNotificationsRead(): UseMutationResult<
+  undefined,
+  Error,
+  string
+> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: throughId =>
+      api.post('/notifications/read', { body: { through_id: throughId } }),
+    onSuccess: () =>
+      queryClient.invalidateQueries({
+        queryKey: UNREAD_NOTIFICATION_COUNT_KEY,
+      }),
+  });
+}

@@ -1,0 +1,13 @@
+import { useAccountSync } from '../hooks/useAccountSync';
+import { useChatSync } from '../hooks/useChatSync';
+import { useLocalNotifications } from '../hooks/useLocalNotifications';
+import { useNotificationSync } from '../hooks/useNotificationSync';
+
+/** Mounts the socket subscriptions that run on every screen. */
+export default function RealtimeSubscriptions(): null {
+  useAccountSync();
+  useChatSync();
+  useNotificationSync();
+  useLocalNotifications();
+  return null;
+}
