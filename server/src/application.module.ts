@@ -11,7 +11,9 @@ import { ChatModule } from './chat/chat.module.ts';
 import { CommunityModule } from './community/community.module.ts';
 import { DataExportModule } from './data-export/data-export.module.ts';
 import { FavoritesModule } from './favorites/favorites.module.ts';
+import { FriendRequestsModule } from './friend-requests/friend-requests.module.ts';
 import { LegalModule } from './legal/legal.module.ts';
+import { MemberProfilesModule } from './member-profiles/member-profiles.module.ts';
 import { ModerationModule } from './moderation/moderation.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
 import { PhotosModule } from './photos/photos.module.ts';
@@ -44,7 +46,9 @@ export interface ApplicationOptions {
     CommunityModule,
     DataExportModule,
     FavoritesModule,
+    FriendRequestsModule,
     LegalModule,
+    MemberProfilesModule,
     ModerationModule,
     NotificationsModule,
     PhotosModule,

@@ -1,4 +1,22 @@
 import { Module } from '@nestjs/common';
+import { MembersModule } from '../members/members.module.ts';
+import { MemberCardsRepository } from './member-cards.repository.ts';
+import { MemberCardsService } from './member-cards.service.ts';
+import { SearchIndexService } from './search-index.service.ts';
+import { SearchController } from './search.controller.ts';
+import { SearchRepository } from './search.repository.ts';
+import { SearchService } from './search.service.ts';
 
-@Module({})
+@Module({
+  imports: [MembersModule],
+  controllers: [SearchController],
+  providers: [
+    MemberCardsRepository,
+    MemberCardsService,
+    SearchIndexService,
+    SearchRepository,
+    SearchService,
+  ],
+  exports: [MemberCardsService],
+})
 export class SearchModule {}

@@ -1,0 +1,54 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database.ts';
+import { createPage, decodeTimeCursor } from '../http/pagination.ts';
+import { MemberCardsService } from '../search/member-cards.service.ts';
+import { FriendRequestsRepository } from './friend-requests.repository.ts';
+import type {
+  FriendRequestCounts,
+  FriendRequestPage,
+  FriendRequestQuery,
+} from './friend-requests.schemas.ts';
+
+// A badge shows "99+" from this count on.
+const MAX_BADGE_COUNT = 100;
+
+/** Lists pending requests. RelationshipsService sends and answers them. */
+@Injectable()
+export class FriendRequestsService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: FriendRequestsRepository,
+    private readonly cards: MemberCardsService,
+  ) {}
+
+  async listRequests(
+    userId: string,
+    { direction, cursor, limit }: FriendRequestQuery,
+  ): Promise<FriendRequestPage> {
+    const rows = await this.repository.listRequests(
+      this.database,
+      userId,
+      direction,
+      decodeTimeCursor(cursor),
+      limit + 1,
+    );
+    const page = createPage(rows, limit, ({ time, id }) => ({ time, id }));
+    const cards = await this.cards.listCards(
+      userId,
+      page.items.map(row => row.member_id),
+    );
+    const items = page.items.flatMap(row => {
+      const member = cards.find(card => card.id === row.member_id);
+      return member ? [{ member, requested_at: row.time }] : [];
+    });
+    return { ...page, items };
+  }
+
+  countRequests(userId: string): Promise<FriendRequestCounts> {
+    return this.repository.countRequests(
+      this.database,
+      userId,
+      MAX_BADGE_COUNT,
+    );
+  }
+}

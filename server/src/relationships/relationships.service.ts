@@ -1,0 +1,290 @@
+import { Injectable } from '@nestjs/common';
+import { Database, type Transaction } from '../database/database.ts';
+import type { Queryable } from '../database/queryable.ts';
+import { ApiError, NotFoundError } from '../http/api-error.ts';
+import { NotificationsService } from '../notifications/notifications.service.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
+import { Clock } from '../time/clock.ts';
+import { getStartedCooldown } from './cooldowns.ts';
+import {
+  convertToPairState,
+  type EndCause,
+  type RelationshipParties,
+  type RelationshipRow,
+  RelationshipsRepository,
+} from './relationships.repository.ts';
+import type {
+  Relationship,
+  RelationshipUpdatedEvent,
+} from './relationships.schemas.ts';
+import {
+  type Action,
+  decideTransition,
+  getEndingAction,
+  getProposal,
+  type Pair,
+  type Stage,
+  type Transition,
+  type TransitionEvent,
+} from './state-machine.ts';
+import { TransitionLimitsService } from './transition-limits.service.ts';
+
+const NOTIFICATION_KINDS: Partial<
+  Record<
+    TransitionEvent,
+    'friend_request' | 'request_approved' | 'stage_proposed' | 'stage_accepted'
+  >
+> = {
+  requested: 'friend_request',
+  approved: 'request_approved',
+  proposed: 'stage_proposed',
+  upgraded: 'stage_accepted',
+};
+
+@Injectable()
+export class RelationshipsService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: RelationshipsRepository,
+    private readonly limits: TransitionLimitsService,
+    private readonly notifications: NotificationsService,
+    private readonly realtime: RealtimeService,
+    private readonly clock: Clock,
+  ) {}
+
+  async getRelationship(
+    actorId: string,
+    otherId: string,
+  ): Promise<Relationship> {
+    const pair = { actorId, otherId };
+    await this.assertVisible(this.database, pair);
+    return this.describeRelationship(this.database, pair);
+  }
+
+  performAction(
+    actorId: string,
+    otherId: string,
+    action: Action,
+  ): Promise<Relationship> {
+    const pair = { actorId, otherId };
+    return this.database.runTransaction(async transaction => {
+      await this.lockPair(transaction, actorId, otherId);
+      await this.assertVisible(transaction, pair);
+      const row = await this.repository.lockLiveRelationship(transaction, pair);
+      const decision = decideTransition(
+        convertToPairState(row),
+        actorId,
+        action,
+      );
+      if (decision.outcome === 'refused') {
+        throw new ApiError(
+          409,
+          decision.code,
+          `${action.type} is not possible in the current state.`,
+        );
+      }
+      if (decision.outcome === 'changed') {
+        await this.limits.assertAllowed(transaction, pair, decision);
+        await this.applyTransition(transaction, pair, row, decision);
+      }
+      return this.describeRelationship(transaction, pair);
+    });
+  }
+
+  /** Serializes requests, stage changes and blocks of one pair until `transaction` ends. */
+  async lockPair(
+    transaction: Transaction,
+    firstId: string,
+    secondId: string,
+  ): Promise<void> {
+    await transaction.acquireLock(
+      `pair:${[firstId, secondId].sort().join(':')}`,
+    );
+  }
+
+  /** Ends the pair's live relationship, if any, with the cooldown and event of a decline, cancellation or unfriending. */
+  async endRelationshipBetween(
+    transaction: Transaction,
+    { cause, ...pair }: Pair & { cause: 'blocked' },
+  ): Promise<void> {
+    await this.lockPair(transaction, pair.actorId, pair.otherId);
+    const row = await this.repository.lockLiveRelationship(transaction, pair);
+    const state = convertToPairState(row);
+    const decision = decideTransition(
+      state,
+      pair.actorId,
+      getEndingAction(state, pair.actorId),
+    );
+    if (decision.outcome === 'changed') {
+      await this.applyTransition(transaction, pair, row, decision, cause);
+    }
+  }
+
+  async endAllRelationships(
+    transaction: Transaction,
+    userId: string,
+    cause: 'deleted' | 'removed',
+  ): Promise<void> {
+    const rows = await this.repository.endAllRelationships(
+      transaction,
+      userId,
+      cause,
+      this.clock.getTime(),
+    );
+    for (const row of rows) {
+      this.publishUpdate(transaction, row, 'ended');
+    }
+  }
+
+  /** Tells partners of a suspension, which they cannot tell from an ending, or of a reinstatement. */
+  async publishAccountVisibility(
+    transaction: Transaction,
+    userId: string,
+    isVisible: boolean,
+  ): Promise<void> {
+    for (const row of await this.repository.listLiveRelationships(
+      transaction,
+      userId,
+    )) {
+      this.publishUpdate(transaction, row, isVisible ? row.stage : 'ended');
+    }
+  }
+
+  private async assertVisible(queryable: Queryable, pair: Pair): Promise<void> {
+    if (!(await this.repository.isMemberVisible(queryable, pair))) {
+      throw new NotFoundError();
+    }
+  }
+
+  private async applyTransition(
+    transaction: Transaction,
+    pair: Pair,
+    row: RelationshipRow | undefined,
+    transition: Transition,
+    endCause?: EndCause,
+  ): Promise<void> {
+    const savedRow = await this.saveTransition(
+      transaction,
+      pair,
+      row,
+      transition,
+      endCause,
+    );
+    const cooldown = getStartedCooldown(
+      transition.event,
+      pair,
+      this.clock.getTime(),
+    );
+    if (cooldown) {
+      await this.repository.saveCooldown(transaction, cooldown);
+    }
+    const kind = NOTIFICATION_KINDS[transition.event];
+    if (kind) {
+      await this.notifications.createNotification(transaction, {
+        userId: pair.otherId,
+        kind,
+        actorId: pair.actorId,
+        targetId: savedRow.conversation_id ?? undefined,
+      });
+    }
+    this.publishUpdate(transaction, savedRow, transition.state.stage);
+  }
+
+  private async saveTransition(
+    transaction: Transaction,
+    pair: Pair,
+    row: RelationshipRow | undefined,
+    { event, state }: Transition,
+    endCause?: EndCause,
+  ): Promise<RelationshipParties> {
+    const time = this.clock.getTime();
+    if (!row) {
+      return this.repository.insertRequest(transaction, pair, time);
+    }
+    if (
+      event === 'declined' ||
+      event === 'canceled' ||
+      event === 'unfriended'
+    ) {
+      return this.repository.endRelationship(
+        transaction,
+        row.id,
+        pair.actorId,
+        endCause ?? event,
+        time,
+      );
+    }
+    if (event === 'upgraded' && state.stage === 'couple') {
+      // Only a couple with a suspended partner passes the limits; the member cannot reach it to step back.
+      await this.repository.stepBackCouples(
+        transaction,
+        [pair.actorId, pair.otherId],
+        time,
+      );
+    }
+    await this.repository.updateConnectedState(
+      transaction,
+      row.id,
+      state,
+      time,
+    );
+    return event === 'approved'
+      ? {
+          ...row,
+          conversation_id: await this.repository.insertConversation(
+            transaction,
+            row.id,
+          ),
+        }
+      : row;
+  }
+
+  private publishUpdate(
+    transaction: Transaction,
+    { user_a, user_b, conversation_id }: RelationshipParties,
+    stage: Stage,
+  ): void {
+    const publishTo = (userId: string, memberId: string): void => {
+      const event: RelationshipUpdatedEvent = {
+        member_id: memberId,
+        conversation_id,
+        stage,
+      };
+      this.realtime.publish([userId], 'relationship.updated', event);
+    };
+    transaction.afterCommit(() => {
+      publishTo(user_a, user_b);
+      publishTo(user_b, user_a);
+    });
+  }
+
+  private async describeRelationship(
+    queryable: Queryable,
+    pair: Pair,
+  ): Promise<Relationship> {
+    const row = await this.repository.findLiveRelationship(queryable, pair);
+    const expiries = await this.repository.getCooldownExpiries(
+      queryable,
+      pair,
+      this.clock.getTime(),
+    );
+    const proposal = getProposal(convertToPairState(row));
+    const requestDirection =
+      row?.requested_by === pair.actorId ? 'outgoing' : 'incoming';
+    return {
+      member_id: pair.otherId,
+      stage: row?.stage ?? null,
+      request_direction: row?.stage === 'requested' ? requestDirection : null,
+      conversation_id: row?.conversation_id ?? null,
+      friends_since: row?.friends_since ?? null,
+      proposal: proposal && {
+        id: proposal.id,
+        stage: proposal.stage,
+        is_own: proposal.proposedBy === pair.actorId,
+        ...(await this.repository.countFacePhotos(queryable, pair)),
+      },
+      next_request_at: expiries.request,
+      next_proposal_at: expiries.proposal,
+    };
+  }
+}
