@@ -11,7 +11,7 @@ const MODULE_LAYERS = [
   ['blocks', 'chat', 'community', 'search', 'shop', 'registration'],
   ['reports', 'support', 'favorites', 'friend-requests', 'member-profiles'],
   ['moderation', 'account-deletion', 'data-export'],
-  ['public-pages', 'retention'],
+  ['public-pages', 'retention', 'operations'],
 ];
 
 const DEV_IMPORTS = {

@@ -28,6 +28,7 @@ export function createDevEnvironment(overrides: Environment = {}): Environment {
     SMTP_URL: 'smtp://localhost',
     MAIL_FROM: 'Yuito <no-reply@yuito.example>',
     CODE_REQUESTS_PER_IP_PER_HOUR: '10000',
+    REQUESTS_PER_MINUTE: '10000000',
     OPERATOR_NAME: 'Yuito Development',
     OPERATOR_ADDRESS: '1-1 Example, Tokyo',
     OPERATOR_EMAIL: 'support@yuito.example',

@@ -16,6 +16,7 @@ import { LegalModule } from './legal/legal.module.ts';
 import { MemberProfilesModule } from './member-profiles/member-profiles.module.ts';
 import { ModerationModule } from './moderation/moderation.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
+import { OperationsModule } from './operations/operations.module.ts';
 import { PhotosModule } from './photos/photos.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { PublicPagesModule } from './public-pages/public-pages.module.ts';
@@ -51,6 +52,7 @@ export interface ApplicationOptions {
     MemberProfilesModule,
     ModerationModule,
     NotificationsModule,
+    OperationsModule,
     PhotosModule,
     ProfilesModule,
     PublicPagesModule,

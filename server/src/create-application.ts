@@ -20,6 +20,7 @@ import {
   MAX_UPLOAD_BYTES,
 } from './http/create-http-adapter.ts';
 import { ValidationPipe } from './http/validation.pipe.ts';
+import { limitRequestRate } from './operations/limit-request-rate.ts';
 import { SocketAdapter } from './realtime/socket-adapter.ts';
 
 /** Migrates the database and returns the application, not yet listening. */
@@ -37,6 +38,7 @@ export async function createApplication(
     {
       logger: new ConsoleLogger({ json: true, logLevels }),
       abortOnError: false,
+      return503OnClosing: true,
     },
   );
   await application.register(helmet, {
@@ -50,6 +52,7 @@ export async function createApplication(
       fieldSize: 16_384,
     },
   });
+  await limitRequestRate(application);
   application.setGlobalPrefix(API_PREFIX, { exclude: ['pages/{*path}'] });
   application.useGlobalPipes(new ValidationPipe());
   application.useGlobalFilters(new ApiErrorFilter());

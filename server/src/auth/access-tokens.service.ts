@@ -29,19 +29,28 @@ export class AccessTokensService {
     });
   }
 
-  verifyToken(token: string): AccessTokenClaims {
+  /** Returns undefined for a missing, invalid or expired token. */
+  readClaims(token: string): AccessTokenClaims | undefined {
     try {
       return jwt.verify(token, this.key, {
         algorithms: ['HS256'],
         clockTimestamp: this.getEpochSeconds(),
       }) as AccessTokenClaims;
     } catch {
+      return undefined;
+    }
+  }
+
+  verifyToken(token: string): AccessTokenClaims {
+    const claims = this.readClaims(token);
+    if (!claims) {
       throw new ApiError(
         401,
         'unauthenticated',
         'The access token is missing, invalid or expired.',
       );
     }
+    return claims;
   }
 
   private getEpochSeconds(): number {

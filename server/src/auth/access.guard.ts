@@ -13,6 +13,10 @@ import {
 import { assertAccess } from './assert-access.ts';
 import { SessionsService } from './sessions.service.ts';
 
+export function getBearerToken(request: FastifyRequest): string {
+  return request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+}
+
 @Injectable()
 export class AccessGuard implements CanActivate {
   constructor(
@@ -40,8 +44,9 @@ export class AccessGuard implements CanActivate {
       const request = context
         .switchToHttp()
         .getRequest<FastifyRequest & { user: AuthenticatedUser }>();
-      const token = request.headers.authorization?.replace(/^Bearer /i, '');
-      request.user = await this.sessions.authenticateToken(token ?? '');
+      request.user = await this.sessions.authenticateToken(
+        getBearerToken(request),
+      );
       assertAccess(request.user, level);
     }
     return true;

@@ -77,6 +77,10 @@ export class Database extends Queryable implements OnApplicationShutdown {
     return result;
   }
 
+  countWaitingQueries(): number {
+    return this.client.waitingCount;
+  }
+
   async onApplicationShutdown(): Promise<void> {
     await this.client.end();
   }

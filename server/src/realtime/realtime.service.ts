@@ -27,6 +27,11 @@ export class RealtimeService {
     }
   }
 
+  /** Counts the sockets of this process only. */
+  countSockets(): number {
+    return this.server.sockets.sockets.size;
+  }
+
   disconnectUser(userId: string): void {
     this.server.in(userId).disconnectSockets(true);
   }

@@ -12,7 +12,7 @@ export class SocketAdapter extends IoAdapter {
   private readonly adapterPool?: pg.Pool;
 
   constructor(application: INestApplication, { settings }: Configuration) {
-    super(application);
+    super(application, { gracefulShutdown: true, maxWaitingMessages: 100 });
     // The PostgreSQL adapter costs a NOTIFY per event, so one process omits it.
     if (settings.IS_MULTI_PROCESS) {
       this.adapterPool = new pg.Pool({
