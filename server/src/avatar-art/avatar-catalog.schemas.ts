@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { SLOTS } from '../../../avatar/appearance.ts';
 import { GENDER_FITS, RARITIES } from '../../../avatar/catalog.ts';
 import { SIDES } from '../../../avatar/pose.ts';
+import { localizedTextSchema } from '../http/common.schemas.ts';
 import { hexColorSchema, slugSchema } from './part.schemas.ts';
 
-const localizedTextSchema = z.object({ en: z.string(), ja: z.string() });
 const namedOptionSchema = z.object({
   slug: slugSchema,
   name: localizedTextSchema,

@@ -36,8 +36,8 @@ function readJsonFile<Schema extends z.ZodType>(
 }
 
 function mergeParts(
-  common: Part | undefined,
-  override: Part | undefined,
+  common: Partial<Part> | undefined,
+  override: Partial<Part> | undefined,
 ): Part {
   return {
     ...common,

@@ -38,7 +38,7 @@ const paintSchema = z.union([
     }),
     z.strictObject({ type: z.literal('soft'), token: colorSchema }),
   ]),
-]);
+]).meta({ id: 'AvatarPaint' });
 
 const styleFields = {
   fill: paintSchema.optional(),
@@ -62,18 +62,18 @@ const shapeSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-const partSchema = z.strictObject({
-  groups: z.record(slugSchema, z.array(shapeSchema)).default({}),
+export const partSchema = z.strictObject({
+  groups: z.record(slugSchema, z.array(shapeSchema)),
   covers_arms: z.boolean().optional(),
   covers_legs: z.boolean().optional(),
   covers_ears: z.boolean().optional(),
   is_tucked: z.boolean().optional(),
   hair_clip: pathDataSchema.optional(),
   outline: pathDataSchema.optional(),
-});
+}).meta({ id: 'AvatarPart' });
 
 export const partFileSchema = z.strictObject({
-  common: partSchema.optional(),
-  feminine: partSchema.optional(),
-  masculine: partSchema.optional(),
+  common: partSchema.partial().optional(),
+  feminine: partSchema.partial().optional(),
+  masculine: partSchema.partial().optional(),
 });
