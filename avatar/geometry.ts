@@ -13,12 +13,14 @@ export interface PathCommand {
   points: Point[];
 }
 
-export const CENTER_X = 200;
+export const CANVAS = { width: 400, height: 900 };
+export const CENTER_X = CANVAS.width / 2;
 
 export const CROPS = {
   full: { x: 0, y: -10, width: 400, height: 900 },
   knee_up: { x: 0, y: -10, width: 400, height: 620 },
   waist_up: { x: 10, y: 0, width: 380, height: 430 },
+  scene: { x: -20, y: 0, width: 440, height: 395 },
   card: { x: 40, y: -4, width: 320, height: 342 },
   portrait: { x: 85, y: 20, width: 230, height: 230 },
 } satisfies Record<string, Rectangle>;

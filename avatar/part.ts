@@ -57,4 +57,4 @@ export interface Part {
 }
 
 /** Parts by key, such as `top/knit`. */
-export type PartMap = Readonly<Record<string, Part>>;
+export type PartMap = Readonly<Partial<Record<string, Part>>>;

@@ -11,6 +11,7 @@ import {
 } from '../../../avatar/appearance.ts';
 import { CROPS, type CropName } from '../../../avatar/geometry.ts';
 import { createDefaultAppearance, equipItem } from '../../../avatar/outfit.ts';
+import { AVATAR_ART_DIRECTORY } from '../../src/avatar-art/avatar-art.service.ts';
 import { composeSvg } from '../../src/avatar-art/compose-svg.ts';
 import { loadAvatarArt } from '../../src/avatar-art/load-avatar-art.ts';
 import { SHEETS, type Cell } from './sheets.ts';
@@ -50,7 +51,7 @@ if (!sheet) {
   );
 }
 
-const art = loadAvatarArt('assets/avatar');
+const art = loadAvatarArt(AVATAR_ART_DIRECTORY);
 const { catalog } = art;
 const crop = CROPS[options.crop ?? sheet.crop];
 const { width } = options;

@@ -1,3 +1,4 @@
+import { seedAvatars } from './avatars.ts';
 import { seedProfiles } from './profiles.ts';
 import { seedRelationships } from './relationships.ts';
 import { seedChat } from './chat.ts';
@@ -11,6 +12,7 @@ import type { DemoMember, DemoSeeder, ServiceLocator } from './demo-context.ts';
 import { listDemoMembers, MODERATOR_IDENTIFIER } from './member-list.ts';
 
 const SEEDERS: DemoSeeder[] = [
+  seedAvatars,
   seedProfiles,
   seedRelationships,
   seedChat,

@@ -1,14 +1,25 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { AvatarArtService } from '../avatar-art/avatar-art.service.ts';
 import { Database } from '../database/database.ts';
 import { NotFoundError } from '../http/api-error.ts';
+import { JobsService } from '../jobs/jobs.service.ts';
 import { FileStorage } from '../storage/file-storage.ts';
 import { Clock } from '../time/clock.ts';
 import { addMilliseconds, DAY_MS } from '../time/durations.ts';
 import { AvatarsRepository } from './avatars.repository.ts';
-import { IMAGE_VARIANTS, type AvatarImageParams, type ImageVariant, type ItemImageParams, type OptionImageParams } from './avatars.schemas.ts';
+import {
+  IMAGE_VARIANTS,
+  type AvatarImageParams,
+  type ImageVariant,
+  type ItemImageParams,
+  type OptionImageParams,
+} from './avatars.schemas.ts';
 import { ImageCacheService } from './image-cache.service.ts';
-import { specifyAvatarImage, specifyItemImage, specifyOptionImage } from './image-specifications.ts';
+import {
+  specifyAvatarImage,
+  specifyItemImage,
+  specifyOptionImage,
+} from './image-specifications.ts';
 
 // Other members' cached lists name a replaced appearance's hash for a while.
 const RETIRED_APPEARANCE_RETENTION_MS = 7 * DAY_MS;
@@ -18,24 +29,39 @@ function getAvatarImageKey(avatarHash: string, variant: ImageVariant): string {
 }
 
 @Injectable()
-export class AvatarImagesService {
+export class AvatarImagesService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly repository: AvatarsRepository,
     private readonly artService: AvatarArtService,
     private readonly cache: ImageCacheService,
     private readonly storage: FileStorage,
+    private readonly jobs: JobsService,
     private readonly clock: Clock,
   ) {}
 
+  onModuleInit(): void {
+    this.jobs.registerSchedule(
+      'delete-retired-avatar-images',
+      '20 4 * * *',
+      () => this.deleteRetiredImages(),
+    );
+  }
+
   getAvatarImage({ avatar_hash, variant }: AvatarImageParams): Promise<Buffer> {
-    return this.cache.getImage(getAvatarImageKey(avatar_hash, variant), async () => {
-      const appearance = await this.repository.findAppearance(this.database, avatar_hash);
-      if (!appearance) {
-        throw new NotFoundError();
-      }
-      return specifyAvatarImage(this.artService.art, appearance, variant);
-    });
+    return this.cache.getImage(
+      getAvatarImageKey(avatar_hash, variant),
+      async () => {
+        const appearance = await this.repository.findAppearance(
+          this.database,
+          avatar_hash,
+        );
+        if (!appearance) {
+          throw new NotFoundError();
+        }
+        return specifyAvatarImage(this.artService.art, appearance, variant);
+      },
+    );
   }
 
   getItemImage({ frame, item_id }: ItemImageParams): Promise<Buffer> {
@@ -44,7 +70,10 @@ export class AvatarImagesService {
     if (!item) {
       throw new NotFoundError();
     }
-    return this.cache.getImage(`avatar-art/${version}/${frame}/${item.id}.webp`, () => specifyItemImage(art, frame, item));
+    return this.cache.getImage(
+      `avatar-art/${version}/${frame}/${item.id}.webp`,
+      () => specifyItemImage(art, frame, item),
+    );
   }
 
   getOptionImage(params: OptionImageParams): Promise<Buffer> {
@@ -55,9 +84,19 @@ export class AvatarImagesService {
 
   /** An image that some member still uses is rendered again on request. */
   async deleteRetiredImages(): Promise<void> {
-    const retiredBefore = addMilliseconds(this.clock.getTime(), -RETIRED_APPEARANCE_RETENTION_MS);
-    for (const hash of await this.repository.deleteRetiredAppearances(this.database, retiredBefore)) {
-      await Promise.all(IMAGE_VARIANTS.map(variant => this.storage.deleteFile(getAvatarImageKey(hash, variant))));
+    const retiredBefore = addMilliseconds(
+      this.clock.getTime(),
+      -RETIRED_APPEARANCE_RETENTION_MS,
+    );
+    for (const hash of await this.repository.deleteRetiredAppearances(
+      this.database,
+      retiredBefore,
+    )) {
+      await Promise.all(
+        IMAGE_VARIANTS.map(variant =>
+          this.storage.deleteFile(getAvatarImageKey(hash, variant)),
+        ),
+      );
     }
   }
 }

@@ -1,0 +1,97 @@
+import { type ComponentType, memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, {
+  ClipPath,
+  Defs,
+  Ellipse,
+  G,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Stop,
+} from 'react-native-svg';
+import {
+  drawLayer,
+  type SvgElement,
+  type SvgTag,
+} from '../../../avatar/drawing';
+import { formatViewBox, scaleToWholePoints } from '../../../avatar/geometry';
+import { areLayersEqual, type Layer } from '../../../avatar/layers';
+
+const COMPONENTS = {
+  clipPath: ClipPath,
+  defs: Defs,
+  ellipse: Ellipse,
+  g: G,
+  linearGradient: LinearGradient,
+  path: Path,
+  radialGradient: RadialGradient,
+  stop: Stop,
+} as Record<SvgTag, ComponentType<{ children?: ReactElement[] }>>;
+
+export type Viewport = {
+  /** Keeps this figure's SVG ids apart from another figure's. */
+  instanceId: string;
+  /** Points per canvas unit. */
+  scale: number;
+  /** The lowest canvas y that any pose can move into view, arms excepted. */
+  maxY: number;
+};
+
+type Props = { layer: Layer; viewport: Viewport };
+
+function renderElement(
+  { tag, attributes, children }: SvgElement,
+  index: number,
+): ReactElement {
+  const Component = COMPONENTS[tag];
+  return (
+    <Component key={index} {...attributes}>
+      {children.length > 0 ? children.map(renderElement) : undefined}
+    </Component>
+  );
+}
+
+/** Android allocates a bitmap per `Svg`, so each one is only as large as its shapes. */
+function LayerSvg({
+  layer,
+  viewport: { instanceId, scale, maxY },
+}: Props): ReactElement | null {
+  const { elements, bounds } = drawLayer(layer, instanceId);
+  const visibleHeight =
+    layer.warp?.region === 'arm'
+      ? bounds.height
+      : Math.min(bounds.height, maxY - bounds.y);
+  if (visibleHeight <= 0) {
+    return null;
+  }
+  const { x, y, width, height } = scaleToWholePoints(
+    { ...bounds, height: visibleHeight },
+    scale,
+  );
+  return (
+    <Svg
+      testID={`layer-${layer.name}`}
+      width={width}
+      height={height}
+      viewBox={formatViewBox({
+        x: x / scale,
+        y: y / scale,
+        width: width / scale,
+        height: height / scale,
+      })}
+      style={[styles.layer, { left: x, top: y }]}
+    >
+      {elements.map(renderElement)}
+    </Svg>
+  );
+}
+
+export default memo(
+  LayerSvg,
+  (previous, next) =>
+    previous.viewport === next.viewport &&
+    areLayersEqual(previous.layer, next.layer),
+);
+
+const styles = StyleSheet.create({ layer: { position: 'absolute' } });
