@@ -1,10 +1,5 @@
-import {
-  type Corner,
-  type MaskRectangle,
-  type Offset,
-  moveMask,
-  resizeMask,
-} from './maskGeometry';
+import type { MaskRectangle } from '../../../api/verification';
+import { type Corner, type Offset, moveMask, resizeMask } from './maskGeometry';
 
 export const MAX_MASK_COUNT = 20;
 const NEW_MASK: MaskRectangle = { x: 0.3, y: 0.3, width: 0.34, height: 0.2 };

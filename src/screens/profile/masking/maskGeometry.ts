@@ -1,19 +1,9 @@
-/** Coordinates are fractions of the image's width and height, from 0 to 1. */
-export interface MaskRectangle {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+import type { MaskRectangle } from '../../../api/verification';
+import type { ImageSize } from '../../../device/adapters';
 
 export interface Offset {
   dx: number;
   dy: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 export const CORNERS = [
@@ -82,7 +72,7 @@ export function resizeMask(
 }
 
 /** Returns the largest size with `image`'s aspect ratio that fits `bounds`. */
-export function fitSize(image: Size, bounds: Size): Size {
+export function fitSize(image: ImageSize, bounds: ImageSize): ImageSize {
   const scale = Math.min(
     bounds.width / image.width,
     bounds.height / image.height,
