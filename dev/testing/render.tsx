@@ -8,6 +8,7 @@ import AppProviders from '../../src/context/AppProviders';
 import type { Adapters } from '../../src/device/adapters';
 import { createCredentials } from '../../src/services/credentials';
 import { createCurrentUser } from './createCurrentUser';
+import { TEST_SERVER_URL } from './createSignedInServices';
 import { createTestAdapters } from './createTestAdapters';
 import { createTokens } from './createTokens';
 import { FakeNetworkStatus } from './FakeNetworkStatus';
@@ -64,8 +65,7 @@ async function renderRoot(
     server = new FakeServer(),
     adapters: overrides,
     isOnline = true,
-    // Port 0 cannot be connected to, so a socket never reaches another process.
-    serverUrl = 'http://127.0.0.1:0',
+    serverUrl = TEST_SERVER_URL,
   }: RenderOptions = {},
 ): Promise<TestEnvironment> {
   const networkStatus = new FakeNetworkStatus();

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -9,3 +10,11 @@ jest.mock(
 );
 
 setUpTests();
+
+// TanStack Query's five-minute garbage collection timers must not keep Jest running.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
