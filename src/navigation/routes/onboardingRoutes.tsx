@@ -1,4 +1,7 @@
+import type { LegalDocumentName } from '../../api/legal';
 import AccountStatusScreen from '../../screens/onboarding/AccountStatusScreen';
+import CodeEntryScreen from '../../screens/onboarding/CodeEntryScreen';
+import LegalDocumentScreen from '../../screens/onboarding/LegalDocumentScreen';
 import RegistrationScreen from '../../screens/onboarding/RegistrationScreen';
 import WelcomeScreen from '../../screens/onboarding/WelcomeScreen';
 import { Stack } from '../stack';
@@ -7,13 +10,14 @@ export type OnboardingRouteParams = {
   Welcome: undefined;
   CodeEntry: { identifier: string };
   Registration: undefined;
-  LegalDocument: { document: 'terms' | 'privacy' };
+  LegalDocument: { document: LegalDocumentName };
   AccountStatus: undefined;
 };
 
 export const signInRoutes = (
   <Stack.Group>
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
   </Stack.Group>
 );
 
@@ -26,4 +30,6 @@ export const accountStatusRoutes = (
 );
 
 /** Available in every account state. */
-export const legalRoutes = <></>;
+export const legalRoutes = (
+  <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+);

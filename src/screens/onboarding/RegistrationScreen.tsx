@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
+import { useCatalog } from '../../api/catalog';
+import { useRegistrationDraft } from '../../api/registration';
+import ErrorState from '../../components/ErrorState';
 import Screen from '../../components/Screen';
+import RegistrationHeader from './registration/RegistrationHeader';
+import RegistrationNavigator from './registration/RegistrationNavigator';
 
 export default function RegistrationScreen(): ReactElement {
-  const { t } = useTranslation();
+  const catalogQuery = useCatalog();
+  const { data: draft } = useRegistrationDraft();
+  if (catalogQuery.data && draft) {
+    return <RegistrationNavigator catalog={catalogQuery.data} draft={draft} />;
+  }
   return (
-    <Screen gutter="regular">
-      <AppText variant="title">{t('common.appName')}</AppText>
+    <Screen header={<RegistrationHeader stepIndex={0} />}>
+      {catalogQuery.isError && (
+        <ErrorState error={catalogQuery.error} onRetry={catalogQuery.refetch} />
+      )}
     </Screen>
   );
 }

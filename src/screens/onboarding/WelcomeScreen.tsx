@@ -1,13 +1,50 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Screen from '../../components/Screen';
+import type { RootScreenProps } from '../../navigation/types';
+import { createThemedStyles, spacing } from '../../theme';
+import AgeRule from './welcome/AgeRule';
+import SignInForm from './welcome/SignInForm';
+import WelcomeHero from './welcome/WelcomeHero';
 
-export default function WelcomeScreen(): ReactElement {
-  const { t } = useTranslation();
+export default function WelcomeScreen({
+  navigation,
+}: RootScreenProps<'Welcome'>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
-    <Screen gutter="regular">
-      <AppText variant="title">{t('common.appName')}</AppText>
+    <Screen
+      isScrollable
+      gutter="none"
+      hasTopInset={false}
+      hasOfflineBanner={false}
+      contentStyle={styles.content}
+    >
+      <WelcomeHero />
+      <View
+        style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}
+      >
+        <AgeRule />
+        <SignInForm
+          onCodeSent={identifier =>
+            navigation.navigate('CodeEntry', { identifier })
+          }
+        />
+      </View>
     </Screen>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  content: { paddingBottom: 0 },
+  panel: {
+    gap: 14,
+    marginTop: -radii.sheet,
+    paddingHorizontal: spacing.xl,
+    paddingTop: 20,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,34 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useApiClient, useSession } from '../context/ServicesContext';
+import { useLanguage } from '../i18n';
+
+type CodeSubmission = { identifier: string; code: string };
+
+/** Sends a sign-in code to the identifier that is passed to `mutate`. */
+export function useRequestSignInCode(): UseMutationResult<
+  unknown,
+  Error,
+  string
+> {
+  const api = useApiClient();
+  const language = useLanguage();
+  return useMutation({
+    mutationFn: identifier =>
+      api.post('/auth/codes', { body: { identifier, language } }),
+  });
+}
+
+/** Starts a session, which makes the navigator replace the sign-in screens. */
+export function useSignIn(): UseMutationResult<void, Error, CodeSubmission> {
+  const api = useApiClient();
+  const session = useSession();
+  const language = useLanguage();
+  return useMutation({
+    async mutationFn(submission) {
+      const tokens = await api.post('/auth/tokens', {
+        body: { ...submission, language },
+      });
+      await session.signIn(tokens);
+    },
+  });
+}
