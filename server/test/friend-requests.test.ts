@@ -31,7 +31,7 @@ async function listRequests(member: TestMember, query: Record<string, string>) {
   });
   return {
     ...body,
-    memberIds: body.items.map((item: { member: TestMember }) => item.member.id),
+    memberIds: body.items.map((item: TestMember) => item.id),
   };
 }
 

@@ -1,3 +1,47 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useApiClient } from '../context/ServicesContext';
+import { flattenCardPages, MEMBER_CARDS_KEY } from './memberCards';
+import type { Schemas } from './types';
+
+export type FriendRequest = Schemas['FriendRequest'];
+export type RequestDirection = Schemas['RequestDirection'];
+
+export const FRIEND_REQUESTS_KEY = [...MEMBER_CARDS_KEY, 'requests'] as const;
+export const REQUEST_COUNTS_KEY = ['friendRequestCounts'] as const;
+
+export function useFriendRequests(
+  direction: RequestDirection,
+): UseInfiniteQueryResult<FriendRequest[]> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    queryKey: [...FRIEND_REQUESTS_KEY, direction],
+    queryFn: ({ pageParam }) =>
+      api.get('/friend-requests', {
+        query: { direction, cursor: pageParam || undefined },
+      }),
+    initialPageParam: '',
+    getNextPageParam: page => page.next_cursor,
+    select: flattenCardPages<FriendRequest>,
+    meta: { persist: true },
+  });
+}
+
+export function useRequestCounts(): UseQueryResult<
+  Schemas['FriendRequestCounts']
+> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: REQUEST_COUNTS_KEY,
+    queryFn: () => api.get('/friend-requests/counts'),
+    meta: { persist: true },
+  });
+}
+
 export function useIncomingRequestCount(): number {
-  return 0;
+  return useRequestCounts().data?.incoming ?? 0;
 }

@@ -2,12 +2,14 @@ import { useAccountSync } from '../hooks/useAccountSync';
 import { useChatSync } from '../hooks/useChatSync';
 import { useLocalNotifications } from '../hooks/useLocalNotifications';
 import { useNotificationSync } from '../hooks/useNotificationSync';
+import { useRelationshipSync } from '../hooks/useRelationshipSync';
 
 /** Mounts the socket subscriptions that run on every screen. */
 export default function RealtimeSubscriptions(): null {
   useAccountSync();
   useChatSync();
   useNotificationSync();
+  useRelationshipSync();
   useLocalNotifications();
   return null;
 }

@@ -10,8 +10,8 @@ export const friendRequestQuerySchema = pageQuerySchema.extend({
 
 export type FriendRequestQuery = z.output<typeof friendRequestQuerySchema>;
 
-const friendRequestSchema = z
-  .object({ member: memberCardSchema, requested_at: timestampSchema })
+const friendRequestSchema = memberCardSchema
+  .extend({ requested_at: timestampSchema })
   .meta({ id: 'FriendRequest' });
 
 export const friendRequestPageSchema = createPageSchema(

@@ -39,7 +39,7 @@ export class FriendRequestsService {
     );
     const items = page.items.flatMap(row => {
       const member = cards.find(card => card.id === row.member_id);
-      return member ? [{ member, requested_at: row.time }] : [];
+      return member ? [{ ...member, requested_at: row.time }] : [];
     });
     return { ...page, items };
   }

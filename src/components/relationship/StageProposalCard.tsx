@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useRelationship } from '../../api/relationships';
+import { createThemedStyles, useTheme } from '../../theme';
+import AppText from '../AppText';
+import Button from '../Button';
+import GradientBackground from '../GradientBackground';
+import IncomingProposal from './IncomingProposal';
+import { useActionConfirmation } from './useActionConfirmation';
+import { useStageCelebration } from './useStageCelebration';
+
+type Props = {
+  memberId: string;
+  nickname: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Shows the pair's pending proposal, if any. Keep it mounted: it also opens the celebration. */
+export default function StageProposalCard({
+  memberId,
+  nickname,
+  style,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const proposal = useRelationship(memberId).data?.proposal;
+  const { confirmAction, confirmation } = useActionConfirmation();
+  useStageCelebration(memberId);
+
+  return (
+    <>
+      {proposal && (
+        <View testID="stage-proposal" style={[styles.card, style]}>
+          <GradientBackground colors={[colors.tint, colors.surface]} />
+          {proposal.is_own ? (
+            <View style={styles.ownProposal}>
+              <View style={styles.ownTexts}>
+                <AppText variant="label">
+                  {t(`relationships.proposal.${proposal.stage}.outgoing`)}
+                </AppText>
+                <AppText variant="secondary" color="textSecondary">
+                  {t('relationships.proposal.waiting', { nickname })}
+                </AppText>
+              </View>
+              <Button
+                label={t('relationships.proposal.withdraw')}
+                variant="text"
+                size="small"
+                onPress={() =>
+                  confirmAction({
+                    name: 'withdraw',
+                    action: {
+                      type: 'withdraw-proposal',
+                      proposalId: proposal.id,
+                    },
+                    memberId,
+                    nickname,
+                  })
+                }
+              />
+            </View>
+          ) : (
+            <IncomingProposal
+              memberId={memberId}
+              nickname={nickname}
+              proposal={proposal}
+            />
+          )}
+        </View>
+      )}
+      {confirmation}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  card: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.tintBorder,
+    borderRadius: radii.card,
+  },
+  ownProposal: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 10,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  ownTexts: { flex: 1 },
+}));
