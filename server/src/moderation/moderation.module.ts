@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { WarningsModule } from '../warnings/warnings.module.ts';
 
-@Module({})
+@Module({ imports: [WarningsModule] })
 export class ModerationModule {}

@@ -1,0 +1,100 @@
+import { Injectable } from '@nestjs/common';
+import { Database, type Transaction } from '../database/database.ts';
+import { ApiError } from '../http/api-error.ts';
+import {
+  createPage,
+  decodeTimeCursor,
+  type Page,
+  type PageQuery,
+} from '../http/pagination.ts';
+import { NotificationsService } from '../notifications/notifications.service.ts';
+import { ReviewOutdatedError } from '../reviews/review.ts';
+import { Clock } from '../time/clock.ts';
+import { type SupportAnswer, SupportRepository } from './support.repository.ts';
+import type { NewSupportRequest, SupportRequest } from './support.schemas.ts';
+
+const MAX_UNANSWERED_REQUEST_COUNT = 5;
+
+@Injectable()
+export class SupportService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: SupportRepository,
+    private readonly clock: Clock,
+    private readonly notifications: NotificationsService,
+  ) {}
+
+  async listRequests(
+    userId: string,
+    { cursor, limit }: PageQuery,
+  ): Promise<Page<SupportRequest>> {
+    const rows = await this.repository.listRequests(
+      this.database,
+      userId,
+      decodeTimeCursor(cursor),
+      limit + 1,
+    );
+    return createPage(rows, limit, row => ({
+      time: row.created_at,
+      id: row.id,
+    }));
+  }
+
+  /** Repeating an unanswered request returns it, so a retry stores nothing. */
+  createRequest(
+    userId: string,
+    request: NewSupportRequest,
+  ): Promise<SupportRequest> {
+    return this.database.runTransaction(async transaction => {
+      await transaction.acquireLock(`support:${userId}`);
+      const unansweredRequests = await this.repository.listUnansweredRequests(
+        transaction,
+        userId,
+      );
+      const duplicate = unansweredRequests.find(
+        ({ topic, body }) => topic === request.topic && body === request.body,
+      );
+      if (duplicate) {
+        return duplicate;
+      }
+      if (unansweredRequests.length >= MAX_UNANSWERED_REQUEST_COUNT) {
+        throw new ApiError(
+          409,
+          'support_limit_reached',
+          `An account has at most ${MAX_UNANSWERED_REQUEST_COUNT} unanswered requests.`,
+        );
+      }
+      return this.repository.insertRequest(
+        transaction,
+        userId,
+        request,
+        this.clock.getTime(),
+      );
+    });
+  }
+
+  /** Throws `review_outdated` unless the request is unanswered. */
+  async answerRequest(
+    transaction: Transaction,
+    answer: SupportAnswer,
+  ): Promise<{ user_id: string }> {
+    const request = await this.repository.recordAnswer(
+      transaction,
+      answer,
+      this.clock.getTime(),
+    );
+    if (!request) {
+      throw new ReviewOutdatedError();
+    }
+    await this.notifications.createNotification(transaction, {
+      userId: request.user_id,
+      kind: 'support_answered',
+      targetId: answer.requestId,
+    });
+    return request;
+  }
+
+  deleteRequests(transaction: Transaction, userId: string): Promise<void> {
+    return this.repository.deleteRequests(transaction, userId);
+  }
+}
