@@ -4,7 +4,7 @@ import typescript from 'typescript-eslint';
 // A module imports only from modules on an earlier line.
 const MODULE_LAYERS = [
   ['database', 'storage', 'realtime'],
-  ['jobs', 'rate-limits', 'catalog', 'items'],
+  ['jobs', 'rate-limits', 'catalog', 'avatar-art'],
   ['accounts', 'members', 'legal'],
   ['auth', 'notifications', 'wallet', 'inventory'],
   ['avatars', 'profiles', 'photos', 'verification', 'relationships'],

@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Appearance, Frame, Outfit } from '../../avatar/appearance';
+import type { AvatarCatalog } from '../../avatar/catalog';
 import type { Part } from '../../avatar/part';
 import { findPoseDefinition } from '../../avatar/pose';
 import { useApiClient, useServerUrl } from '../context/ServicesContext';
@@ -18,7 +19,8 @@ import { CURRENT_USER_KEY } from './queryClient';
 import type { Schemas } from './types';
 
 export type Avatar = Schemas['Avatar'];
-export type VersionedCatalog = Schemas['AvatarCatalog'];
+// The generated types widen tuples to arrays, so art uses the composer's types.
+export type VersionedCatalog = AvatarCatalog & { version: string };
 export type OwnedItem = Schemas['OwnedItem'];
 export type SavedOutfit = Schemas['SavedOutfit'];
 
@@ -37,7 +39,7 @@ export function useAvatarCatalog(): UseQueryResult<VersionedCatalog> {
   const api = useApiClient();
   return useQuery({
     queryKey: AVATAR_CATALOG_KEY,
-    queryFn: () => api.get('/avatar-catalog'),
+    queryFn: () => api.get('/avatar-catalog') as Promise<VersionedCatalog>,
     staleTime: CATALOG_STALE_TIME_MS,
     meta: { persist: true },
   });
@@ -64,7 +66,7 @@ export function createPartQuery(
     queryFn: () =>
       api.get('/avatar-art/{version}/{frame}/parts/{kind}/{slug}', {
         path: { version, frame, kind, slug },
-      }),
+      }) as Promise<Part>,
     staleTime: Infinity,
     structuralSharing: false,
   };
