@@ -34,7 +34,7 @@ export const browserAdapters: Adapters = {
   pushTokenSource: { getPushToken: async () => null },
   SafeAreaProvider: SimulatedSafeAreaProvider,
   screenCaptureProtection: { preventCapture: () => () => {} },
-  sharing: { shareFile: downloadFile },
+  sharing: { shareFile: downloadFile, deleteSharedFiles: async () => {} },
   splashScreen: { hideSplashScreen: async () => {} },
   systemSettings: {
     openAppSettings: async () =>

@@ -53,7 +53,10 @@ export function createTestAdapters(httpTransport: AxiosAdapter): Adapters {
     pushTokenSource: { getPushToken: jest.fn(async () => null) },
     SafeAreaProvider,
     screenCaptureProtection: { preventCapture: jest.fn(() => jest.fn()) },
-    sharing: { shareFile: jest.fn(async () => {}) },
+    sharing: {
+      shareFile: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
+    },
     splashScreen: { hideSplashScreen: jest.fn(async () => {}) },
     systemSettings: {
       openAppSettings: jest.fn(async () => {}),

@@ -83,6 +83,7 @@ export type TextFile = { fileName: string; mimeType: string; content: string };
 export interface Sharing {
   /** Opens the share sheet. Resolves also when the user dismisses it. */
   shareFile(file: TextFile): Promise<void>;
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface SystemSettings {

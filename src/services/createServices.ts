@@ -29,6 +29,7 @@ export function createServices(
     async clearData(userId, reason) {
       await clearAccountData(adapters.keyValueStorage, userId, reason);
       await adapters.localNotifications.cancelAllNotifications();
+      await adapters.sharing.deleteSharedFiles();
     },
   });
 
