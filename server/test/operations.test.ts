@@ -7,7 +7,7 @@ import {
 import { DEV_DATABASE_URL } from '../dev/dev-configuration.ts';
 import { runMigrations } from '../src/database/run-migrations.ts';
 import { createMember } from './factories/accounts.ts';
-import { findFreePort } from './support/find-free-port.ts';
+import { findFreePort } from '../dev/find-free-port.ts';
 import { type TestAccount, useTestServer } from './support/test-server.ts';
 
 const metricsPort = await findFreePort();
