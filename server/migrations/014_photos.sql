@@ -4,7 +4,7 @@ CREATE TABLE photos (
   id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users,
   -- Chosen by the app, so that a retried upload stores one photo.
-  client_id uuid,
+  client_id text,
   kind photo_kind NOT NULL,
   storage_path text NOT NULL,
   thumbnail_path text NOT NULL,

@@ -2,6 +2,7 @@ import { useAccountSync } from '../hooks/useAccountSync';
 import { useChatSync } from '../hooks/useChatSync';
 import { useLocalNotifications } from '../hooks/useLocalNotifications';
 import { useNotificationSync } from '../hooks/useNotificationSync';
+import { usePhotoSync } from '../hooks/usePhotoSync';
 import { useRelationshipSync } from '../hooks/useRelationshipSync';
 
 /** Mounts the socket subscriptions that run on every screen. */
@@ -9,6 +10,7 @@ export default function RealtimeSubscriptions(): null {
   useAccountSync();
   useChatSync();
   useNotificationSync();
+  usePhotoSync();
   useRelationshipSync();
   useLocalNotifications();
   return null;

@@ -19,7 +19,9 @@ export const photoRejectionReasonSchema = z
 
 export const photoUploadSchema = z.object({
   kind: z.enum(PHOTO_KINDS),
-  client_id: idSchema
+  client_id: z
+    .string()
+    .regex(/^[\w-]{1,64}$/)
     .optional()
     .describe('An upload that repeats a client_id returns the first photo.'),
 });

@@ -161,16 +161,11 @@ export default {
     inappropriate: 'It doesn’t follow our community rules.',
     other: 'We couldn’t approve this photo.',
   },
-  fieldErrors: {
+  errors: {
     contact_details: 'Please remove the phone number or e-mail address.',
-    nickname_length: 'Use 2 to 12 characters.',
     too_long: 'This is too long. Please shorten it.',
     invalid_characters: 'This has a character we can’t save.',
     height_range: 'Enter a whole number from 100 to 230.',
-    too_few_hobbies: 'Pick at least 3 hobbies.',
-    invalid: 'Please check this field.',
-  },
-  errors: {
     image_format_unsupported: 'Please choose a JPEG, PNG or WebP photo.',
     image_corrupt: 'We couldn’t open that photo. Please choose another.',
     image_too_large: 'That photo is too large. Please choose a smaller one.',

@@ -25,7 +25,7 @@ export default {
   photoLoadFailed: '読み込めません',
   locked: {
     title: '顔写真と詳細プロフィール',
-    message: '特別な友だちになると、顔写真や身長、職業などが見られます。',
+    message: '特別な友達になると、顔写真や身長、職業などが見られます。',
   },
   unlocked: '公開中',
   noFacePhotos: '顔写真はまだありません。',
@@ -33,9 +33,9 @@ export default {
   viewer: { previous: '前の写真', next: '次の写真', report: 'この写真を通報' },
   picker: {
     title: '顔写真を送る',
-    share: 'チャットに送る',
+    share: 'トークに送る',
     manage: '写真の管理へ',
-    note: '特別な友だちかカップルでいる間だけ表示されます。',
+    note: '特別な友達かカップルでいる間だけ表示されます。',
     empty:
       '承認済みの顔写真がまだありません。追加すると、スタッフの確認後に送れるようになります。',
     inReview: '顔写真は審査中です。送れるようになったらお知らせします。',
@@ -62,17 +62,17 @@ export default {
     add: '追加',
     start: '始める',
     steps: {
-      verification: '次は、チャットのための年齢確認',
+      verification: '次は、トークのための年齢確認',
       intro: '次は、自己紹介を書きましょう',
       subPhoto: '次は、趣味が伝わるサブ写真を',
       detail: '次は、詳細プロフィールの入力',
-      facePhoto: '次は、特別な友だちに見せる顔写真を',
+      facePhoto: '次は、特別な友達に見せる顔写真を',
     },
   },
   editor: {
     title: 'プロフィール編集',
     publicTitle: '全員に公開',
-    privateTitle: '特別な友だちだけに公開',
+    privateTitle: '特別な友達だけに公開',
     privateMessage:
       'おたがいが同意するまで公開されません。入力はすべて任意です。',
     guidance:
@@ -93,10 +93,10 @@ export default {
   photos: {
     title: '写真',
     sections: { sub: 'サブ写真', face: '顔写真' },
-    audiences: { sub: '全員に公開', face: '特別な友だちのみ' },
+    audiences: { sub: '全員に公開', face: '特別な友達のみ' },
     guidance: {
       sub: '趣味や料理、好きな場所の写真を。顔や本名が写ったもの、他の人の写真は使えません。',
-      face: 'あなただけがはっきり写った最近の写真を。おたがいが特別な友だちに同意するまで公開されません。',
+      face: 'あなただけがはっきり写った最近の写真を。おたがいが特別な友達に同意するまで公開されません。',
     },
     add: { sub: 'サブ写真を追加', face: '顔写真を追加' },
     addShort: '追加',
@@ -109,8 +109,7 @@ export default {
     view: '写真を見る',
     delete: '写真を削除',
     deleteTitle: 'この写真を削除しますか？',
-    deleteMessage:
-      'プロフィールからも、送ったチャットからも見られなくなります。',
+    deleteMessage: 'プロフィールからも、送ったトークからも見られなくなります。',
   },
   source: {
     camera: '写真を撮る',
@@ -127,7 +126,7 @@ export default {
   },
   preview: {
     title: 'プレビュー',
-    viewers: { stranger: '全員', special: '特別な友だち' },
+    viewers: { stranger: '全員', special: '特別な友達' },
     unapprovedNote: 'まだ承認されていない文章や写真は表示されません。',
   },
   textReasons: {
@@ -146,16 +145,11 @@ export default {
     inappropriate: 'コミュニティのルールに沿っていません。',
     other: 'この写真は承認できませんでした。',
   },
-  fieldErrors: {
+  errors: {
     contact_details: '電話番号やメールアドレスは入力できません。',
-    nickname_length: '2〜12文字で入力してください。',
     too_long: '文字数が上限を超えています。',
     invalid_characters: '保存できない文字が含まれています。',
     height_range: '100〜230の整数で入力してください。',
-    too_few_hobbies: '趣味を3つ以上選んでください。',
-    invalid: '入力内容を確認してください。',
-  },
-  errors: {
     image_format_unsupported: 'JPEG、PNG、WebPの写真を選んでください。',
     image_corrupt: '写真を開けませんでした。別の写真を選んでください。',
     image_too_large: '写真のサイズが大きすぎます。小さい写真を選んでください。',

@@ -4,8 +4,8 @@ export default {
   title: '年齢確認',
   step: '{{step}} / {{total}}',
   guide: {
-    title: '写真1枚でチャット開始',
-    accent: 'チャット開始',
+    title: '写真1枚でトーク開始',
+    accent: 'トーク開始',
     message:
       '法律に基づき、18歳以上であることを確認しています。証明書が他の会員に公開されることはありません。',
     sampleLabel:
@@ -73,15 +73,15 @@ export default {
     title: '証明書を確認しています',
     accent: '確認しています',
     message:
-      '完了したらすぐにお知らせします。お待ちの間も、検索や友だち申請、着せ替えができます。',
+      '完了したらすぐにお知らせします。お待ちの間も、検索や友達申請、着せ替えができます。',
     submittedAt: '{{time}} に提出',
     replace: '別の写真を送り直す',
   },
   approved: {
     title: '年齢確認が完了しました',
     accent: '完了しました',
-    message: '友だちと好きなだけチャットできます。証明書の画像は削除しました。',
-    openChats: 'チャットへ',
+    message: '友達と好きなだけトークできます。証明書の画像は削除しました。',
+    openChats: 'トークへ',
   },
   rejectedTitle: '年齢を確認できませんでした',
   reasons: {
