@@ -1,6 +1,7 @@
 const preset = require('@react-native/jest-preset');
 
 const UNTRANSPILED_PACKAGES = [
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
