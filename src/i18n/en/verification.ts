@@ -1,6 +1,5 @@
 export default {
   title: 'Verify your age',
-  step: '{{step}} of {{total}}',
   guide: {
     title: 'One photo, and you can chat',
     accent: 'you can chat',

@@ -2,7 +2,6 @@ import type en from '../en/verification';
 
 export default {
   title: '年齢確認',
-  step: '{{step}} / {{total}}',
   guide: {
     title: '写真1枚でトーク開始',
     accent: 'トーク開始',

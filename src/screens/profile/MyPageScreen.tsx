@@ -1,13 +1,57 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentUser } from '../../api/account';
+import { useOwnPhotos } from '../../api/photos';
+import { useOwnProfile } from '../../api/profile';
+import GradientBackground from '../../components/GradientBackground';
 import Screen from '../../components/Screen';
+import { spacing, useTheme } from '../../theme';
+import { listRemainingSteps } from './myPage/completion';
+import CompletionCard from './myPage/CompletionCard';
+import MyPageHeader from './myPage/MyPageHeader';
+import MyPageMenu from './myPage/MyPageMenu';
 
 export default function MyPageScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { backdrops, colors, scheme } = useTheme();
+  const { verification } = useCurrentUser();
+  // The menu must work without these, so the screens that it opens report their errors.
+  const { data: profile } = useOwnProfile();
+  const { data: photos } = useOwnPhotos();
+  const topColor = scheme === 'light' ? backdrops.peach : colors.tintBorder;
   return (
-    <Screen gutter="regular">
-      <AppText variant="title">{t('common.tabs.me')}</AppText>
+    <Screen
+      isScrollable
+      background="canvas"
+      backdrop={
+        <View style={styles.backdrop}>
+          <GradientBackground
+            colors={[
+              topColor,
+              colors.tintStrong,
+              colors.tintStrong,
+              colors.canvas,
+            ]}
+          />
+        </View>
+      }
+    >
+      <MyPageHeader />
+      <View style={styles.cards}>
+        {profile && photos && (
+          <CompletionCard
+            remainingSteps={listRemainingSteps(verification, profile, photos)}
+          />
+        )}
+        <MyPageMenu
+          textReviews={profile?.reviews ?? []}
+          photos={photos ?? []}
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', top: 0, right: 0, left: 0, height: 400 },
+  cards: { gap: spacing.md },
+});

@@ -24,7 +24,7 @@ interface MaskChange {
 }
 
 export type MaskEditorAction =
-  | { type: 'add' | 'undo' | 'endDrag' | 'reset' }
+  | { type: 'add' | 'undo' | 'endDrag' }
   | { type: 'select'; index: number | null }
   | { type: 'delete'; index: number }
   /** `offset` counts from the start of the drag, which is one undo step. */
@@ -37,6 +37,13 @@ export const INITIAL_MASK_EDITOR_STATE: MaskEditorState = {
   history: [],
   masksBeforeDrag: null,
 };
+
+export function getSelectedMask({
+  masks,
+  selectedIndex,
+}: MaskEditorState): MaskRectangle | undefined {
+  return selectedIndex === null ? undefined : masks[selectedIndex];
+}
 
 function applyChange(
   masks: MaskRectangle[],
@@ -109,7 +116,5 @@ export function reduceMaskEditor(
         masks: state.history[state.history.length - 1] ?? state.masks,
         history: state.history.slice(0, -1),
       };
-    case 'reset':
-      return INITIAL_MASK_EDITOR_STATE;
   }
 }

@@ -1,0 +1,117 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Clock from 'lucide-react-native/icons/clock';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Shirt from 'lucide-react-native/icons/shirt';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useCurrentUser } from '../../../api/account';
+import MemberAvatar from '../../../components/avatar/MemberAvatar';
+import Button from '../../../components/Button';
+import Sparkle from '../../../components/Sparkle';
+import StatusPill from '../../../components/StatusPill';
+import Touchable from '../../../components/Touchable';
+import { createThemedStyles } from '../../../theme';
+import MemberHeadline from '../MemberHeadline';
+
+const MAX_ARCH_WIDTH = 186;
+const ARCH_WIDTH_FRACTION = 0.477;
+const ARCH_ASPECT_RATIO = 0.8;
+
+const UNVERIFIED_PILL = {
+  labelKey: 'profile.myPage.verifyAge',
+  icon: ShieldAlert,
+  tone: 'primary',
+} as const;
+const VERIFICATION_PILLS = {
+  none: UNVERIFIED_PILL,
+  rejected: UNVERIFIED_PILL,
+  pending: {
+    labelKey: 'profile.myPage.verificationPending',
+    icon: Clock,
+    tone: 'warning',
+  },
+  approved: {
+    labelKey: 'common.ageVerified',
+    icon: BadgeCheck,
+    tone: 'success',
+  },
+} as const;
+
+export default function MyPageHeader(): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const user = useCurrentUser();
+  const width = Math.round(
+    Math.min(MAX_ARCH_WIDTH, useWindowDimensions().width * ARCH_WIDTH_FRACTION),
+  );
+  const height = Math.round(width / ARCH_ASPECT_RATIO);
+  const { labelKey, ...pill } = VERIFICATION_PILLS[user.verification];
+  return (
+    <View style={styles.header}>
+      <View style={styles.summary}>
+        <MemberHeadline />
+        <Touchable
+          hitSlop={10}
+          onPress={() => navigation.navigate('AgeVerification')}
+        >
+          <StatusPill label={t(labelKey)} {...pill} style={styles.pill} />
+        </Touchable>
+        <Button
+          label={t('profile.myPage.dressUp')}
+          icon={Shirt}
+          size="small"
+          isPill
+          style={styles.button}
+          onPress={() => navigation.navigate('DressUp')}
+        />
+      </View>
+      <View style={[styles.figure, { width, height }]}>
+        <View style={styles.arch} />
+        <MemberAvatar
+          memberId={user.id}
+          crop="waist_up"
+          height={height}
+          motion="wave"
+          isPaused={!isFocused}
+        />
+        <Sparkle size={16} style={styles.sparkle} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: spacing.xl,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+  },
+  summary: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  pill: { backgroundColor: colors.surface },
+  button: { marginTop: spacing.lg },
+  figure: { alignSelf: 'flex-end', alignItems: 'center' },
+  // Extends under the card below, to fill that card's rounded corner.
+  arch: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: -radii.card,
+    left: 0,
+    borderTopLeftRadius: MAX_ARCH_WIDTH / 2,
+    borderTopRightRadius: MAX_ARCH_WIDTH / 2,
+    backgroundColor: colors.backdropHighlight,
+  },
+  sparkle: { position: 'absolute', top: 0, right: 0 },
+}));
