@@ -12,6 +12,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* Black over light content and white over dark content. */
 .system-bar {
   position: fixed;

@@ -8,7 +8,6 @@ export function useAccountSync(): void {
 
   function refetchAccount(): void {
     queryClient.invalidateQueries({ queryKey: CURRENT_USER_KEY });
-    queryClient.invalidateQueries({ queryKey: ['me'] });
   }
 
   useSocketEvent('connect', refetchAccount);

@@ -8,7 +8,7 @@ import { useApiClient } from '../context/ServicesContext';
 import type { LocalNotification } from '../device/adapters';
 import { useLanguage } from '../i18n';
 import { navigationRef } from '../navigation/navigationRef';
-import { openNotificationTarget } from '../navigation/openNotificationTarget';
+import { openNotification } from '../navigation/notificationActions';
 import type { Message } from '../services/socketEvents';
 import { useSocketEvent } from './useSocketEvent';
 
@@ -52,9 +52,7 @@ export function useLocalNotifications(): void {
   const hasPushToken = usePushRegistration();
 
   useEffect(() => {
-    const unsubscribe = localNotifications.subscribeToPresses(
-      ({ kind, target_id }) => openNotificationTarget(kind, target_id),
-    );
+    const unsubscribe = localNotifications.subscribeToPresses(openNotification);
     return () => {
       unsubscribe();
       localNotifications.cancelAllNotifications();

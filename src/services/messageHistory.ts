@@ -65,6 +65,22 @@ export function hasOlderMessages(history: Message[]): boolean {
   return (history.at(-1)?.sequence ?? 0) > 1;
 }
 
+export type DisplayContent = Pick<
+  Message,
+  'type' | 'body' | 'motion_code' | 'photo_id' | 'is_locked'
+>;
+
+/** Gives an outgoing event the content fields of a stored message. */
+export function getDisplayContent(event: MessageSendEvent): DisplayContent {
+  return {
+    body: null,
+    motion_code: null,
+    photo_id: null,
+    ...event,
+    is_locked: false,
+  };
+}
+
 /** Builds the message that the server stored for an acknowledged event. */
 export function createSentMessage(
   event: MessageSendEvent,
@@ -72,12 +88,9 @@ export function createSentMessage(
   senderId: string,
 ): Message {
   return {
-    body: null,
-    motion_code: null,
-    photo_id: null,
-    ...event,
+    ...getDisplayContent(event),
     ...ack,
+    conversation_id: event.conversation_id,
     sender_id: senderId,
-    is_locked: false,
   };
 }

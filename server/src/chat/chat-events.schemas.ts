@@ -8,25 +8,35 @@ export const MAX_MESSAGE_LENGTH = 1000;
 
 const clientIdSchema = z.string().regex(/^[\w.:-]{1,64}$/);
 
-const messageKeySchema = z.object({
+const messageKeyShape = {
   conversation_id: idSchema,
   client_id: clientIdSchema,
+};
+
+const textContentSchema = z.object({
+  type: z.literal('text'),
+  body: createTextSchema({ maxLength: MAX_MESSAGE_LENGTH }),
 });
+const motionContentSchema = z.object({
+  type: z.literal('motion'),
+  motion_code: z.enum(MOTION_CODES),
+});
+const faceShareContentSchema = z.object({
+  type: z.literal('face_share'),
+  photo_id: idSchema,
+});
+
+export type MessageContent = z.output<
+  | typeof textContentSchema
+  | typeof motionContentSchema
+  | typeof faceShareContentSchema
+>;
 
 export const messageSendEventSchema = z
   .discriminatedUnion('type', [
-    messageKeySchema.extend({
-      type: z.literal('text'),
-      body: createTextSchema({ maxLength: MAX_MESSAGE_LENGTH }),
-    }),
-    messageKeySchema.extend({
-      type: z.literal('motion'),
-      motion_code: z.enum(MOTION_CODES),
-    }),
-    messageKeySchema.extend({
-      type: z.literal('face_share'),
-      photo_id: idSchema,
-    }),
+    textContentSchema.extend(messageKeyShape),
+    motionContentSchema.extend(messageKeyShape),
+    faceShareContentSchema.extend(messageKeyShape),
   ])
   .meta({ id: 'MessageSendEvent' });
 

@@ -17,14 +17,14 @@ const KIND_DEFINITIONS = {
     toggle: 'notifies_relationships',
     text: {
       en: '{nickname} sent you a friend request.',
-      ja: '{nickname}さんから友だちリクエストが届きました。',
+      ja: '{nickname}さんから友達リクエストが届きました。',
     },
   },
   request_approved: {
     toggle: 'notifies_relationships',
     text: {
       en: 'You and {nickname} are now friends. Say hello!',
-      ja: '{nickname}さんと友だちになりました。あいさつしてみましょう。',
+      ja: '{nickname}さんと友達になりました。あいさつしてみましょう。',
     },
   },
   stage_proposed: {

@@ -1,13 +1,69 @@
-import type { ReactElement } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
+import { useConversations } from '../../api/conversations';
+import IconButton from '../../components/IconButton';
+import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import SearchField from '../../components/SearchField';
+import ConversationList from './list/ConversationList';
+import ReconnectingBanner from './ReconnectingBanner';
 
 export default function ConversationsScreen(): ReactElement {
   const { t } = useTranslation();
+  const query = useConversations();
+  // `null` while the search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+
+  const header =
+    searchText === null ? (
+      <ScreenHeader
+        leading="none"
+        title={t('chat.title')}
+        trailing={
+          Boolean(query.data?.length) && (
+            <IconButton
+              icon={Search}
+              accessibilityLabel={t('chat.list.search')}
+              onPress={() => setSearchText('')}
+            />
+          )
+        }
+      />
+    ) : (
+      <ScreenHeader
+        leading="none"
+        trailing={
+          <IconButton
+            icon={X}
+            accessibilityLabel={t('chat.list.closeSearch')}
+            onPress={() => setSearchText(null)}
+          />
+        }
+      >
+        <SearchField
+          autoFocus
+          label={t('chat.list.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </ScreenHeader>
+    );
+
   return (
-    <Screen gutter="regular">
-      <AppText variant="title">{t('common.tabs.chats')}</AppText>
+    <Screen header={header}>
+      <ReconnectingBanner />
+      <QueryContent query={query}>
+        {conversations => (
+          <ConversationList
+            conversations={conversations}
+            query={query}
+            searchText={searchText}
+          />
+        )}
+      </QueryContent>
     </Screen>
   );
 }

@@ -1,0 +1,155 @@
+import { callApi, createMember } from './support/api';
+import { createFriends, openChat, sendText } from './support/chat';
+import { openTab, setSwitch } from './support/device';
+import { expect, test } from './support/fixtures';
+
+test('acceptance 3: after an approved request both see a friend chat and can send text', async ({
+  openApp,
+}) => {
+  const akari = await createMember({ nickname: 'Akari' });
+  const bunta = await createMember({ nickname: 'Bunta' });
+  const [akariPage, buntaPage] = [await openApp(akari), await openApp(bunta)];
+  await callApi(akari, `POST /relationships/${bunta.id}/request`);
+
+  await openTab(buntaPage, 'Requests');
+  await buntaPage
+    .getByRole('button', { name: 'Approve Akari’s request' })
+    .click();
+  await buntaPage.getByRole('button', { name: 'Later' }).click();
+  const akariRoom = await openChat(akariPage, 'Bunta');
+  const buntaRoom = await openChat(buntaPage, 'Akari');
+
+  await sendText(akariRoom, 'Thanks for approving!');
+  await expect(buntaRoom.getByText('Thanks for approving!')).toBeVisible();
+  await sendText(buntaRoom, 'こちらこそ、よろしく');
+  await expect(akariRoom.getByText('こちらこそ、よろしく')).toBeVisible();
+});
+
+test('acceptance 4: an unverified member gets the verification prompt instead of the send box', async ({
+  openApp,
+}) => {
+  const [akari, bunta] = await createFriends(
+    { nickname: 'Akari' },
+    { nickname: 'Bunta', is_verified: false },
+  );
+  await sendText(
+    await openChat(await openApp(akari), 'Bunta'),
+    'Meet me at the station',
+  );
+
+  const page = await openApp(bunta);
+  const room = await openChat(page, 'Akari');
+
+  await expect(
+    room.getByRole('link', { name: 'Verify your age to send messages' }),
+  ).toBeVisible();
+  await expect(room.getByRole('textbox')).toHaveCount(0);
+  await expect(room.getByText('Verify your age to read this')).toBeVisible();
+  await expect(page.getByText('Meet me at the station')).toHaveCount(0);
+});
+
+test('acceptance 10: a message sent offline shows "not sent", and a retry after reconnecting delivers it', async ({
+  openApp,
+}) => {
+  const [akari, bunta] = await createFriends(
+    { nickname: 'Akari' },
+    { nickname: 'Bunta' },
+  );
+  const page = await openApp(akari);
+  const room = await openChat(page, 'Bunta');
+  const buntaRoom = await openChat(await openApp(bunta), 'Akari');
+
+  await setSwitch(page, 'offline', true);
+  await sendText(room, 'In a tunnel');
+  await expect(room.getByText('not sent')).toBeVisible();
+
+  await setSwitch(page, 'offline', false);
+  await sendText(buntaRoom, 'Are you there?');
+  await expect(room.getByText('Are you there?')).toBeVisible();
+  await expect(buntaRoom.getByText('In a tunnel')).toHaveCount(0);
+
+  await room.getByRole('button', { name: 'Retry', exact: true }).click();
+  await expect(buntaRoom.getByText('In a tunnel')).toHaveCount(1);
+  await expect(room.getByText('not sent')).toHaveCount(0);
+});
+
+test('the history, an unsent message and a draft survive an offline restart', async ({
+  openApp,
+}) => {
+  const [akari] = await createFriends(
+    { nickname: 'Akari' },
+    { nickname: 'Bunta' },
+  );
+  const page = await openApp(akari);
+  const room = await openChat(page, 'Bunta');
+  await sendText(room, 'Delivered');
+  await expect(room.getByText('Today', { exact: true })).toBeVisible();
+  await setSwitch(page, 'offline', true);
+  await sendText(room, 'Queued');
+  await room.getByRole('textbox').fill('Half a thought');
+
+  await page.reload();
+  await openChat(page, 'Bunta');
+
+  await expect(room.getByText('Delivered')).toBeVisible();
+  await expect(room.getByText('Queued')).toBeVisible();
+  await expect(room.getByText('not sent')).toBeVisible();
+  await expect(room.getByRole('textbox')).toHaveValue('Half a thought');
+});
+
+test('a message raises the badge, and reading it shows the sender a read mark', async ({
+  openApp,
+}) => {
+  const [akari, bunta] = await createFriends(
+    { nickname: 'Akari' },
+    { nickname: 'Bunta' },
+  );
+  const buntaPage = await openApp(bunta);
+  await setSwitch(buntaPage, 'notificationsDenied', true);
+  const akariRoom = await openChat(await openApp(akari), 'Bunta');
+
+  await sendText(akariRoom, 'Good morning');
+  await expect(
+    buntaPage.getByRole('tab', { name: 'Chats, 1 new' }),
+  ).toBeVisible();
+  await openChat(buntaPage, 'Akari');
+
+  await expect(akariRoom.getByText('Read', { exact: true })).toBeVisible();
+});
+
+test('a motion plays in the partner’s scene', async ({ openApp }) => {
+  const [akari, bunta] = await createFriends(
+    { nickname: 'Akari' },
+    { nickname: 'Bunta' },
+  );
+  const akariRoom = await openChat(await openApp(akari), 'Bunta');
+  const buntaRoom = await openChat(await openApp(bunta), 'Akari');
+
+  await akariRoom.getByRole('button', { name: 'Choose a motion' }).click();
+  await akariRoom.getByRole('radio', { name: 'Laugh' }).click();
+  await akariRoom.getByRole('button', { name: 'Send', exact: true }).click();
+
+  await expect(
+    buntaRoom.getByRole('button', { name: 'Akari: Motion · Laugh' }),
+  ).toBeVisible();
+  await expect(
+    buntaRoom.getByTestId('avatar-scene').getByLabel(/Laugh/),
+  ).toBeVisible();
+});
+
+test('an open chat becomes unavailable when the partner unfriends', async ({
+  openApp,
+}) => {
+  const [akari, bunta] = await createFriends(
+    { nickname: 'Akari' },
+    { nickname: 'Bunta' },
+  );
+  const page = await openApp(akari);
+  await expect(await openChat(page, 'Bunta')).toBeVisible();
+
+  await callApi(bunta, `POST /relationships/${akari.id}/unfriend`);
+
+  await expect(
+    page.getByText('This chat is no longer available'),
+  ).toBeVisible();
+});

@@ -1,0 +1,36 @@
+import type { Locator, Page } from '@playwright/test';
+import {
+  callApi,
+  createMember,
+  type MemberOptions,
+  type TestMember,
+} from './api';
+import { openTab } from './device';
+
+/** Creates two members; the first sent the friend request. */
+export async function createFriends(
+  first: MemberOptions,
+  second: MemberOptions,
+): Promise<[TestMember, TestMember]> {
+  const requester = await createMember(first);
+  const recipient = await createMember(second);
+  await callApi(requester, `POST /relationships/${recipient.id}/request`);
+  await callApi(recipient, `POST /relationships/${requester.id}/approve`);
+  return [requester, recipient];
+}
+
+/** Opens the chat from the list, and returns the chat screen. */
+export async function openChat(page: Page, nickname: string): Promise<Locator> {
+  await openTab(page, 'Chats');
+  await page
+    .getByRole('button', {
+      name: new RegExp(`^${nickname}, (Friend|Special friend|Couple),`),
+    })
+    .click();
+  return page.getByTestId('chat-room');
+}
+
+export async function sendText(room: Locator, text: string): Promise<void> {
+  await room.getByRole('textbox').fill(text);
+  await room.getByRole('button', { name: 'Send', exact: true }).click();
+}

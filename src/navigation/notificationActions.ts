@@ -1,0 +1,53 @@
+import type { NotificationData } from '../device/adapters';
+import { navigationRef } from './navigationRef';
+import type { TabParamList } from './types';
+
+function openTab(screen: keyof TabParamList): void {
+  navigationRef.navigate('Tabs', { screen }, { pop: true });
+}
+
+/** Returns the function that opens the screen a notification is about, if it has one. */
+export function findNotificationAction(
+  kind: string | undefined,
+  targetId: string | null | undefined,
+): (() => void) | undefined {
+  switch (kind) {
+    case 'friend_request':
+      return () => openTab('FriendRequests');
+    case 'message':
+    case 'request_approved':
+    case 'stage_proposed':
+    case 'stage_accepted':
+      return targetId
+        ? () => navigationRef.navigate('ChatRoom', { conversationId: targetId })
+        : undefined;
+    case 'verification_approved':
+      return () => openTab('Conversations');
+    case 'verification_rejected':
+      return () => navigationRef.navigate('AgeVerification');
+    case 'photo_approved':
+    case 'photo_rejected':
+      return () => navigationRef.navigate('PhotoManager');
+    case 'text_approved':
+    case 'text_rejected':
+      return () => navigationRef.navigate('ProfileEditor');
+    case 'post_replied':
+      return targetId
+        ? () => navigationRef.navigate('PostDetail', { postId: targetId })
+        : undefined;
+    case 'support_answered':
+      return () => navigationRef.navigate('SupportRequest');
+    default:
+      return undefined;
+  }
+}
+
+/** Handles the press of a system notification. One without a screen of its own opens the list. */
+export function openNotification({ kind, target_id }: NotificationData): void {
+  const openTarget = findNotificationAction(kind, target_id);
+  if (openTarget) {
+    openTarget();
+  } else {
+    navigationRef.navigate('NotificationCenter');
+  }
+}

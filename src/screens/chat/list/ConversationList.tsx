@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../../components/EmptyState';
+import NotificationPermissionNotice from '../../../components/NotificationPermissionNotice';
+import PagedListFooter from '../../../components/PagedListFooter';
+import type { Conversation } from '../../../services/conversationUpdates';
+import { normalizeSearchText } from '../../../utils/text';
+import ConversationRow from './ConversationRow';
+import NewFriendBanner from './NewFriendBanner';
+
+type Props = {
+  conversations: Conversation[];
+  query: UseInfiniteQueryResult<Conversation[]>;
+  /** `null` when the member is not searching. */
+  searchText: string | null;
+};
+
+export default function ConversationList({
+  conversations,
+  query,
+  searchText,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isSearching = searchText !== null;
+  const { fetchNextPage } = query;
+  const canLoadNextPage =
+    query.hasNextPage && !query.isFetching && !query.isError;
+
+  // The search runs on the device, so that it works offline; it needs every page.
+  useEffect(() => {
+    if (isSearching && canLoadNextPage) {
+      fetchNextPage();
+    }
+  }, [isSearching, canLoadNextPage, fetchNextPage, conversations]);
+
+  const searchTerm = normalizeSearchText(searchText ?? '');
+  const matches = conversations.filter(({ partner }) =>
+    normalizeSearchText(partner.nickname).includes(searchTerm),
+  );
+  const newFriendship = isSearching
+    ? undefined
+    : conversations.find(({ last_message }) => last_message === null);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  const emptyState = isSearching ? (
+    <EmptyState
+      icon={Search}
+      motion="thinking"
+      title={t('chat.list.noMatchTitle')}
+      message={t('chat.list.noMatchMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon={MessageCircle}
+      motion="wave"
+      title={t('chat.list.emptyTitle')}
+      titleAccent={t('chat.list.emptyAccent')}
+      message={t('chat.list.emptyMessage')}
+      action={{
+        label: t('chat.list.findPeople'),
+        icon: Search,
+        onPress: () => navigation.navigate('Tabs', { screen: 'MemberSearch' }),
+      }}
+    />
+  );
+
+  return (
+    <FlashList
+      data={matches}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ConversationRow conversation={item} />}
+      // A conversation that moves to the top must come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      onEndReached={() => canLoadNextPage && fetchNextPage()}
+      ListHeaderComponent={
+        newFriendship && <NewFriendBanner conversation={newFriendship} />
+      }
+      ListEmptyComponent={query.isFetchingNextPage ? null : emptyState}
+      ListFooterComponent={
+        <>
+          <PagedListFooter query={query} />
+          {!isSearching && conversations.length > 0 && (
+            <NotificationPermissionNotice />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import Bell from 'lucide-react-native/icons/bell';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useMarkNotificationsRead,
+  useNotifications,
+} from '../../api/notifications';
+import EmptyState from '../../components/EmptyState';
+import NotificationPermissionNotice from '../../components/NotificationPermissionNotice';
+import PagedListFooter from '../../components/PagedListFooter';
+import QueryContent from '../../components/QueryContent';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import NotificationRow from './NotificationRow';
+
+export default function NotificationCenterScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useNotifications();
+  const { mutate: markRead } = useMarkNotificationsRead();
+  const newestUnreadId = query.data?.find(({ is_read }) => !is_read)?.id;
+
+  // The list is not refetched afterwards, so the new rows stay tinted during this visit.
+  useEffect(() => {
+    if (newestUnreadId) {
+      markRead(newestUnreadId);
+    }
+  }, [newestUnreadId, markRead]);
+
+  return (
+    <Screen header={<ScreenHeader title={t('notifications.title')} />}>
+      <QueryContent query={query}>
+        {notifications => (
+          <FlashList
+            data={notifications}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <NotificationRow notification={item} />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={() =>
+              query.hasNextPage &&
+              !query.isFetching &&
+              !query.isError &&
+              query.fetchNextPage()
+            }
+            ListHeaderComponent={
+              <NotificationPermissionNotice explainsDenial />
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon={Bell}
+                motion="calm"
+                title={t('notifications.emptyTitle')}
+                titleAccent={t('notifications.emptyAccent')}
+                message={t('notifications.emptyMessage')}
+              />
+            }
+            ListFooterComponent={<PagedListFooter query={query} />}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
