@@ -2,6 +2,7 @@ import type { Configuration } from '../src/configuration/configuration.ts';
 import type { Adapters } from '../src/platform.module.ts';
 import { DirectoryFileStorage } from '../src/storage/directory-file-storage.ts';
 import { AdjustableClock } from './fakes/adjustable-clock.ts';
+import { FakeReceiptVerifier } from './fakes/fake-receipt-verifier.ts';
 import {
   FakeMailSender,
   FakeSmsSender,
@@ -23,6 +24,7 @@ export function createDevAdapters(
     fileStorage: new DirectoryFileStorage(settings.STORAGE_DIRECTORY),
     mailSender: new FakeMailSender(recorder),
     pushSender: new RecordingPushSender(),
+    receiptVerifier: new FakeReceiptVerifier(),
     smsSender: new FakeSmsSender(recorder),
   };
 }

@@ -2,6 +2,7 @@ import type { Configuration } from './configuration/configuration.ts';
 import { SmtpMailSender } from './mail/smtp-mail-sender.ts';
 import { GatewayPushSender } from './notifications/gateway-push-sender.ts';
 import type { Adapters } from './platform.module.ts';
+import { SignedReceiptVerifier } from './receipts/signed-receipt-verifier.ts';
 import { GatewaySmsSender } from './sms/gateway-sms-sender.ts';
 import { DirectoryFileStorage } from './storage/directory-file-storage.ts';
 import { SystemClock } from './time/clock.ts';
@@ -17,6 +18,7 @@ export function createProductionAdapters({
       settings.PUSH_GATEWAY_URL,
       settings.PUSH_GATEWAY_TOKEN,
     ),
+    receiptVerifier: new SignedReceiptVerifier(settings),
     smsSender: new GatewaySmsSender(
       settings.SMS_GATEWAY_URL,
       settings.SMS_GATEWAY_TOKEN,

@@ -6,6 +6,7 @@ import { MailSender } from './mail/mail-sender.ts';
 import { PushSender } from './notifications/push-sender.ts';
 import { RateLimitService } from './rate-limits/rate-limit.service.ts';
 import { RealtimeService } from './realtime/realtime.service.ts';
+import { ReceiptVerifier } from './receipts/receipt-verifier.ts';
 import { KeyedHasher } from './security/keyed-hasher.ts';
 import { SmsSender } from './sms/sms-sender.ts';
 import { FileStorage } from './storage/file-storage.ts';
@@ -17,6 +18,7 @@ export interface Adapters {
   fileStorage: FileStorage;
   mailSender: MailSender;
   pushSender: PushSender;
+  receiptVerifier: ReceiptVerifier;
   smsSender: SmsSender;
 }
 
@@ -33,6 +35,7 @@ export class PlatformModule {
       { provide: FileStorage, useValue: adapters.fileStorage },
       { provide: MailSender, useValue: adapters.mailSender },
       { provide: PushSender, useValue: adapters.pushSender },
+      { provide: ReceiptVerifier, useValue: adapters.receiptVerifier },
       { provide: SmsSender, useValue: adapters.smsSender },
       Database,
       JobsService,

@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import {
+  publicKeySchema,
+  rootCertificateSchema,
+} from '../receipts/store-settings.schemas.ts';
 import { StartupError } from './startup-error.ts';
 
 const secretSchema = z
@@ -29,6 +33,13 @@ const environmentSchema = z.object({
   SMS_GATEWAY_TOKEN: z.string().optional(),
   PUSH_GATEWAY_URL: gatewayUrlSchema.optional(),
   PUSH_GATEWAY_TOKEN: z.string().optional(),
+  APP_STORE_ROOT_CERTIFICATE: rootCertificateSchema.optional(),
+  APP_STORE_BUNDLE_ID: z.string().optional(),
+  APP_STORE_ENVIRONMENT: z
+    .enum(['Production', 'Sandbox'])
+    .default('Production'),
+  GOOGLE_PLAY_PUBLIC_KEY: publicKeySchema.optional(),
+  GOOGLE_PLAY_PACKAGE_NAME: z.string().optional(),
   CODE_REQUESTS_PER_IP_PER_HOUR: countSchema.default(60),
   OPERATOR_NAME: z.string(),
   OPERATOR_ADDRESS: z.string(),

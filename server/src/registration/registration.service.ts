@@ -7,6 +7,7 @@ import { LEGAL_DOCUMENT_VERSIONS } from '../legal/legal-document-versions.ts';
 import { ProfilesService } from '../profiles/profiles.service.ts';
 import { Clock } from '../time/clock.ts';
 import { calculateAge, MINIMUM_AGE } from '../time/japan-calendar.ts';
+import { WalletService } from '../wallet/wallet.service.ts';
 import type { Registration } from './registration.schemas.ts';
 
 @Injectable()
@@ -15,6 +16,7 @@ export class RegistrationService {
     private readonly database: Database,
     private readonly accounts: AccountsService,
     private readonly profiles: ProfilesService,
+    private readonly wallets: WalletService,
     private readonly clock: Clock,
   ) {}
 
@@ -44,6 +46,7 @@ export class RegistrationService {
         nickname: registration.nickname,
         tags: registration.tags,
       });
+      await this.wallets.openWallet(transaction, userId);
       return this.accounts.getAccount(userId, transaction);
     });
   }

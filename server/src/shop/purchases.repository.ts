@@ -1,0 +1,124 @@
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../database/queryable.ts';
+import type { Receipt } from '../receipts/receipt-verifier.ts';
+import type { PurchaseResult, Spending } from './shop.schemas.ts';
+
+export interface Purchase {
+  id: string;
+  store: Receipt['store'];
+  pack_id: string;
+  points: number;
+  price_yen: number;
+  status: PurchaseResult['status'];
+  updated_at: Date;
+}
+
+interface NewPurchase {
+  userId: string;
+  receipt: Receipt;
+  transactionId: string;
+  packId: string;
+  points: number;
+  priceYen: number;
+  time: Date;
+}
+
+interface Settlement {
+  status: 'granted' | 'failed';
+  receipt: Receipt;
+  ledgerEntryId?: string;
+  time: Date;
+}
+
+const PURCHASE_COLUMNS =
+  'id, store, pack_id, points, price_yen, status, updated_at';
+
+@Injectable()
+export class PurchasesRepository {
+  /** Returns the locked row of the store's transaction, inserting it as pending if it is new. */
+  findOrInsertPurchase(
+    queryable: Queryable,
+    purchase: NewPurchase,
+  ): Promise<Purchase> {
+    const { userId, receipt, transactionId, packId, points, priceYen, time } =
+      purchase;
+    return queryable.getRow(
+      `INSERT INTO purchases (user_id, store, store_transaction_id, store_receipt, pack_id, points, price_yen, updated_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+       ON CONFLICT (store, store_transaction_id) DO UPDATE SET status = purchases.status
+       RETURNING ${PURCHASE_COLUMNS}`,
+      [
+        userId,
+        receipt.store,
+        transactionId,
+        JSON.stringify(receipt),
+        packId,
+        points,
+        priceYen,
+        time,
+      ],
+    );
+  }
+
+  settlePurchase(
+    queryable: Queryable,
+    purchaseId: string,
+    settlement: Settlement,
+  ): Promise<Purchase> {
+    const { status, receipt, ledgerEntryId, time } = settlement;
+    return queryable.getRow(
+      `UPDATE purchases SET status = $2, store_receipt = $3, ledger_entry_id = $4, updated_at = $5
+       WHERE id = $1
+       RETURNING ${PURCHASE_COLUMNS}`,
+      [purchaseId, status, JSON.stringify(receipt), ledgerEntryId, time],
+    );
+  }
+
+  listPurchases(queryable: Queryable, userId: string): Promise<Purchase[]> {
+    return queryable.query(
+      `SELECT ${PURCHASE_COLUMNS} FROM purchases WHERE user_id = $1 ORDER BY updated_at DESC`,
+      [userId],
+    );
+  }
+
+  async getPricesByEntryId(
+    queryable: Queryable,
+    ledgerEntryIds: string[],
+  ): Promise<Map<string, number>> {
+    const rows = await queryable.query<{
+      ledger_entry_id: string;
+      price_yen: number;
+    }>(
+      'SELECT ledger_entry_id, price_yen FROM purchases WHERE ledger_entry_id = ANY ($1)',
+      [ledgerEntryIds],
+    );
+    return new Map(rows.map(row => [row.ledger_entry_id, row.price_yen]));
+  }
+
+  getSpending(
+    queryable: Queryable,
+    userId: string,
+    time: Date,
+  ): Promise<Spending> {
+    return queryable.getRow(
+      `SELECT
+         coalesce(sum(price_yen), 0) AS spent_yen,
+         (SELECT limit_yen FROM spending_limits WHERE user_id = $1) AS limit_yen
+       FROM purchases
+       WHERE user_id = $1 AND status = 'granted' AND updated_at >= date_trunc('month', $2::timestamptz, 'Asia/Tokyo')`,
+      [userId, time],
+    );
+  }
+
+  async upsertSpendingLimit(
+    queryable: Queryable,
+    userId: string,
+    limitYen: number | null,
+  ): Promise<void> {
+    await queryable.query(
+      `INSERT INTO spending_limits (user_id, limit_yen) VALUES ($1, $2)
+       ON CONFLICT (user_id) DO UPDATE SET limit_yen = excluded.limit_yen`,
+      [userId, limitYen],
+    );
+  }
+}
