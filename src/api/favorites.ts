@@ -14,17 +14,17 @@ import {
 } from './memberCards';
 import { getMemberProfileKey, type MemberProfile } from './members';
 
-const FAVORITES_KEY = [...MEMBER_CARDS_KEY, 'favorites'] as const;
-
 export function useFavorites(): UseInfiniteQueryResult<MemberCard[]> {
   const api = useApiClient();
   return useInfiniteQuery({
-    queryKey: FAVORITES_KEY,
+    queryKey: [...MEMBER_CARDS_KEY, 'favorites'],
     queryFn: ({ pageParam }) =>
       api.get('/favorites', { query: { cursor: pageParam || undefined } }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
     select: flattenCardPages<MemberCard>,
+    // Only opening the list refetches it: an unmarked card stays, so a mistaken press can be undone.
+    staleTime: 0,
     meta: { persist: true },
   });
 }
@@ -56,11 +56,5 @@ export function useSetFavorite(
     },
     onMutate: showMark,
     onError: (_error, isFavorite) => showMark(!isFavorite),
-    // An open list keeps the unmarked card, so that a mistaken press can be undone.
-    onSuccess: () =>
-      queryClient.invalidateQueries({
-        queryKey: FAVORITES_KEY,
-        refetchType: 'none',
-      }),
   });
 }

@@ -29,8 +29,7 @@ export default {
   },
   profile: {
     send: 'Send friend request',
-    sent: 'Request sent to {{nickname}}',
-    waiting: 'Request sent. Waiting for {{nickname}}.',
+    outgoing: 'Request sent. Waiting for {{nickname}}.',
     incoming: '{{nickname}} wants to be your friend.',
     nextRequest: 'You can send {{nickname}} a request again from {{date}}.',
     message: 'Message {{nickname}}',

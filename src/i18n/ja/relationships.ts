@@ -31,8 +31,7 @@ export default {
   },
   profile: {
     send: '友達リクエストを送る',
-    sent: '{{nickname}}さんにリクエストを送りました',
-    waiting: '{{nickname}}さんの返事を待っています。',
+    outgoing: 'リクエストを送りました。{{nickname}}さんの返事を待っています。',
     incoming: '{{nickname}}さんから友達リクエストが届いています。',
     nextRequest: '{{nickname}}さんへのリクエストは{{date}}から送れます。',
     message: '{{nickname}}さんとトーク',

@@ -1,13 +1,59 @@
-import type { ReactElement } from 'react';
+import Star from 'lucide-react-native/icons/star';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
+import { StyleSheet } from 'react-native';
+import {
+  type RequestDirection,
+  useRequestCounts,
+} from '../../api/friendRequests';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import SegmentedTabs from '../../components/SegmentedTabs';
+import type { TabScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import FriendRequestList from './FriendRequestList';
 
-export default function FriendRequestsScreen(): ReactElement {
+const DIRECTIONS = ['incoming', 'outgoing'] as const;
+
+export default function FriendRequestsScreen({
+  navigation,
+}: TabScreenProps<'FriendRequests'>): ReactElement {
   const { t } = useTranslation();
+  const counts = useRequestCounts().data;
+  const [direction, setDirection] = useState<RequestDirection>('incoming');
   return (
-    <Screen gutter="regular">
-      <AppText variant="title">{t('common.tabs.requests')}</AppText>
+    <Screen
+      background="canvas"
+      header={
+        <ScreenHeader
+          title={t('relationships.requests.title')}
+          leading="none"
+          trailing={
+            <IconButton
+              icon={Star}
+              accessibilityLabel={t('search.favorites.title')}
+              onPress={() => navigation.navigate('Favorites')}
+            />
+          }
+        />
+      }
+    >
+      <SegmentedTabs
+        options={DIRECTIONS.map(value => ({
+          value,
+          label: t(`relationships.requests.${value}`),
+          count: counts?.[value],
+        }))}
+        value={direction}
+        onChange={setDirection}
+        style={styles.tabs}
+      />
+      <FriendRequestList key={direction} direction={direction} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { marginHorizontal: spacing.lg, marginBottom: 6 },
+});

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { MemberCard } from '../../api/memberCards';
+import { spacing } from '../../theme';
+import AppText from '../AppText';
+import Card from '../Card';
+import StageBadge from '../StageBadge';
+import StatusPill from '../StatusPill';
+import FavoriteButton from './FavoriteButton';
+import MemberCover from './MemberCover';
+import MemberName from './MemberName';
+import SharedTagCount from './SharedTagCount';
+import { useCardTexts } from './useCardTexts';
+
+const COVER_ASPECT_RATIO = 173 / 184;
+
+type Props = { member: MemberCard };
+
+export default function MemberGridCard({ member }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const texts = useCardTexts(member);
+  return (
+    <View>
+      <Card
+        testID="member-card"
+        hasPadding={false}
+        accessibilityLabel={texts.accessibilityLabel}
+        onPress={() =>
+          navigation.navigate('MemberProfile', { memberId: member.id })
+        }
+      >
+        <MemberCover member={member} variant="card" style={styles.cover}>
+          <View style={styles.stage}>
+            {member.stage === 'requested' ? (
+              <StatusPill label={t('search.card.requested')} icon={Clock} />
+            ) : (
+              member.stage && <StageBadge stage={member.stage} />
+            )}
+          </View>
+        </MemberCover>
+        <View style={styles.texts}>
+          <MemberName member={member} />
+          <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+            {texts.subtitle}
+          </AppText>
+          <SharedTagCount
+            label={texts.sharedTagCount}
+            hasSharedTags={member.shared_tags.length > 0}
+          />
+        </View>
+      </Card>
+      {/* A sibling of the card: screen readers cannot reach a button inside a button. */}
+      <FavoriteButton member={member} isCompact style={styles.favorite} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: COVER_ASPECT_RATIO },
+  stage: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    left: spacing.sm,
+    alignItems: 'flex-start',
+  },
+  texts: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  favorite: { position: 'absolute', top: 0, right: 0 },
+});

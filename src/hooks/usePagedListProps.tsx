@@ -1,0 +1,50 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import PagedListFooter from '../components/PagedListFooter';
+import { useToast } from '../components/ToastProvider';
+import { useTheme } from '../theme';
+
+type PagedListProps = {
+  refreshControl: ReactElement<RefreshControlProps>;
+  onEndReached: () => void;
+  onEndReachedThreshold: number;
+  ListFooterComponent: ReactElement;
+};
+
+/** Gives a list pull to refresh, the next page near its end, and that page's spinner or Retry. */
+export function usePagedListProps(
+  query: UseInfiniteQueryResult,
+): PagedListProps {
+  const { colors } = useTheme();
+  const { showErrorToast } = useToast();
+  // `query.isRefetching` would also show the spinner for background refetches.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    const { error } = await query.refetch();
+    setIsRefreshing(false);
+    if (error) {
+      showErrorToast(error);
+    }
+  }
+
+  return {
+    refreshControl: (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshList}
+        tintColor={colors.primaryText}
+        colors={[colors.primary]}
+      />
+    ),
+    onEndReached() {
+      if (query.hasNextPage && !query.isFetchNextPageError) {
+        query.fetchNextPage({ cancelRefetch: false });
+      }
+    },
+    onEndReachedThreshold: 1.5,
+    ListFooterComponent: <PagedListFooter query={query} />,
+  };
+}

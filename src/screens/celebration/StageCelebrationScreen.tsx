@@ -1,0 +1,134 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMemberProfile } from '../../api/members';
+import { useRelationship } from '../../api/relationships';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import GradientBackground from '../../components/GradientBackground';
+import Screen from '../../components/Screen';
+import StageIndicator from '../../components/StageIndicator';
+import { useAdapters } from '../../context/AdaptersContext';
+import type { RootScreenProps } from '../../navigation/types';
+import { createThemedStyles, useTheme } from '../../theme';
+import CelebrationScene, { DRAW_DURATION_MS } from './CelebrationScene';
+import Confetti from './Confetti';
+import StageBenefits from './StageBenefits';
+
+export default function StageCelebrationScreen({
+  navigation,
+  route,
+}: RootScreenProps<'StageCelebration'>): ReactElement {
+  const { memberId, stage } = route.params;
+  const styles = useStyles();
+  const { colors, spacing } = useTheme();
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const paddingTop = useSafeAreaInsets().top + spacing.xxl;
+  const nickname = useMemberProfile(memberId).data?.nickname;
+  const conversationId = useRelationship(memberId).data?.conversation_id;
+  const isOverChat = navigation.getState().routes.at(-2)?.name === 'ChatRoom';
+
+  useEffect(() => haptics.triggerHaptic('notificationSuccess'), [haptics]);
+
+  const mainAction =
+    stage === 'special' ? (
+      <Button
+        label={t('relationships.celebration.seeProfile', {
+          nickname: nickname ?? '',
+        })}
+        onPress={() => navigation.popTo('MemberProfile', { memberId })}
+      />
+    ) : (
+      <Button
+        label={t(
+          stage === 'friend'
+            ? 'relationships.celebration.sayHello'
+            : 'relationships.profile.message',
+          { nickname: nickname ?? '' },
+        )}
+        isDisabled={!conversationId}
+        onPress={() =>
+          conversationId && navigation.popTo('ChatRoom', { conversationId })
+        }
+      />
+    );
+
+  return (
+    <Screen
+      isScrollable
+      gutter="none"
+      hasTopInset={false}
+      hasOfflineBanner={false}
+      contentStyle={styles.content}
+      footer={
+        <>
+          {mainAction}
+          <Button
+            label={t(
+              isOverChat
+                ? 'relationships.celebration.backToChat'
+                : 'relationships.celebration.later',
+            )}
+            variant="text"
+            size="small"
+            onPress={navigation.goBack}
+          />
+        </>
+      }
+    >
+      <View style={[styles.hero, { paddingTop }]}>
+        <GradientBackground
+          colors={[colors.tint, colors.tintStrong, colors.tintStrong]}
+        />
+        <Confetti delayMs={DRAW_DURATION_MS} />
+        <View accessible role="heading" style={styles.titles}>
+          <AppText variant="overline" color="primaryText" align="center">
+            {t(`relationships.celebration.overline.${stage}`)}
+          </AppText>
+          <AppText variant="title" align="center">
+            {nickname
+              ? t('relationships.celebration.title', { nickname })
+              : ' '}
+          </AppText>
+          <AppText
+            variant="headline"
+            color="primaryText"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.headline}
+          >
+            {t(`relationships.celebration.headline.${stage}`)}
+          </AppText>
+        </View>
+        <CelebrationScene memberId={memberId} stage={stage} />
+      </View>
+      <View style={styles.summary}>
+        <StageIndicator stage={stage} />
+        <StageBenefits stage={stage} />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  content: { paddingBottom: spacing.lg },
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xl,
+    overflow: 'hidden',
+  },
+  titles: { gap: spacing.xs, paddingHorizontal: spacing.xl },
+  headline: { fontSize: 38, lineHeight: 48 },
+  summary: {
+    gap: spacing.lg,
+    marginTop: -radii.sheet,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+}));
