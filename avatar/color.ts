@@ -89,3 +89,11 @@ export function resolveColor(token: string, colors: ColorMap): string {
   }
   return applyColorRule(color, rule);
 }
+
+/** Perceived brightness (ITU-R BT.601 luma), from 0 to 1. */
+export function getBrightness(color: string): number {
+  return [0.299, 0.587, 0.114].reduce(
+    (sum, weight, index) => sum + (weight * parseChannel(color, index)) / 255,
+    0,
+  );
+}

@@ -22,6 +22,7 @@ export const CROPS = {
   waist_up: { x: 10, y: 0, width: 380, height: 430 },
   scene: { x: -20, y: 0, width: 440, height: 395 },
   card: { x: 40, y: -4, width: 320, height: 342 },
+  close_up: { x: 30, y: 0, width: 340, height: 285 },
   portrait: { x: 85, y: 20, width: 230, height: 230 },
 } satisfies Record<string, Rectangle>;
 

@@ -1,70 +1,69 @@
-import type { Appearance, Frame, Outfit, Slot } from './appearance.ts';
-import {
-  fitsFrame,
-  type AvatarCatalog,
-  type GenderFit,
-  type Item,
-} from './catalog.ts';
+import type {
+  Appearance,
+  AvatarBody,
+  Frame,
+  Outfit,
+  Slot,
+} from './appearance.ts';
+import { getOption, type AvatarCatalog, type Item } from './catalog.ts';
 
-function getFirst<Value>(values: readonly Value[], description: string): Value {
-  const [value] = values;
-  if (value === undefined) {
-    throw new Error(`The avatar catalog has no ${description}`);
-  }
-  return value;
-}
+export const OPTIONAL_SLOTS: readonly Slot[] = ['hat', 'accessory'];
 
-function getFirstFit<Option extends { gender_fit: GenderFit }>(
-  options: Option[],
-  frame: Frame,
-  description: string,
-): Option {
-  return getFirst(
-    options.filter(option => fitsFrame(option, frame)),
-    `${description} for frame "${frame}"`,
-  );
-}
+const DEFAULT_BODIES: Record<Frame, AvatarBody> = {
+  feminine: {
+    frame: 'feminine',
+    build: 'slim',
+    face: 'oval',
+    eyes: 'almond',
+    brows: 'arched',
+    nose: 'petite',
+    mouth: 'soft',
+    facial_hair: null,
+    details: [],
+    skin_color: 'light',
+    hair_color: 'dark_brown',
+    eye_color: 'brown',
+    lip_color: 'rose',
+  },
+  masculine: {
+    frame: 'masculine',
+    build: 'slim',
+    face: 'angular',
+    eyes: 'almond',
+    brows: 'bold',
+    nose: 'straight',
+    mouth: 'wide',
+    facial_hair: null,
+    details: [],
+    skin_color: 'light',
+    hair_color: 'black',
+    eye_color: 'dark',
+    lip_color: 'natural',
+  },
+};
 
-function getStarterItemId(
-  catalog: AvatarCatalog,
-  slot: Slot,
-  frame: Frame,
-): string {
-  const starterItems = catalog.items.filter(
-    item => item.slot === slot && item.is_starter,
-  );
-  return getFirstFit(starterItems, frame, `starter ${slot}`).id;
-}
+/** Slugs of starter items. */
+const DEFAULT_ITEM_SLUGS: Record<Frame, string[]> = {
+  feminine: [
+    'long_wave',
+    'cardigan_pink',
+    'pleated_skirt_navy',
+    'loafers_brown',
+  ],
+  masculine: ['center_part', 'blazer_navy', 'slacks_stone', 'loafers_brown'],
+};
 
-/** The first option of each kind that suits `frame`, in starter clothes. */
 export function createDefaultAppearance(
   catalog: AvatarCatalog,
   frame: Frame,
 ): Appearance {
-  const { features, palettes } = catalog;
+  const items = DEFAULT_ITEM_SLUGS[frame].map(slug =>
+    getOption(catalog.items, slug),
+  );
   return {
-    body: {
-      frame,
-      build: 'slim',
-      face: getFirstFit(features.face, frame, 'face').slug,
-      eyes: getFirstFit(features.eyes, frame, 'eyes').slug,
-      brows: getFirstFit(features.brows, frame, 'brows').slug,
-      nose: getFirstFit(features.nose, frame, 'nose').slug,
-      mouth: getFirstFit(features.mouth, frame, 'mouth').slug,
-      facial_hair: null,
-      details: [],
-      skin_color: 'light',
-      hair_color: 'dark_brown',
-      eye_color: getFirst(palettes.eye, 'eye color').slug,
-      lip_color: frame === 'feminine' ? 'rose' : 'natural',
-    },
-    equipped: {
-      hair: getStarterItemId(catalog, 'hair', frame),
-      top: getStarterItemId(catalog, 'top', frame),
-      bottom: getStarterItemId(catalog, 'bottom', frame),
-      shoes: getStarterItemId(catalog, 'shoes', frame),
-    },
-    card_pose: getFirst(catalog.stances, 'stance').code,
+    body: DEFAULT_BODIES[frame],
+    equipped: Object.fromEntries(items.map(({ slot, id }) => [slot, id])),
+    card_pose: 'relaxed',
   };
 }
 
@@ -89,12 +88,11 @@ export function equipItem(
   if (item.slot === 'set') {
     equipped = removeSlots(equipped, ['top', 'bottom']);
   } else if (equipped.set && (item.slot === 'top' || item.slot === 'bottom')) {
-    const { frame } = appearance.body;
-    equipped = {
-      ...removeSlots(equipped, ['set']),
-      top: getStarterItemId(catalog, 'top', frame),
-      bottom: getStarterItemId(catalog, 'bottom', frame),
-    };
+    const { top, bottom } = createDefaultAppearance(
+      catalog,
+      appearance.body.frame,
+    ).equipped;
+    equipped = { ...removeSlots(equipped, ['set']), top, bottom };
   }
   return { ...appearance, equipped: { ...equipped, [item.slot]: item.id } };
 }

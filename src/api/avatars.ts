@@ -10,9 +10,13 @@ import type { Appearance, Frame, Outfit } from '../../avatar/appearance';
 import type { AvatarCatalog } from '../../avatar/catalog';
 import type { Part } from '../../avatar/part';
 import { findPoseDefinition } from '../../avatar/pose';
-import { useApiClient, useServerUrl } from '../context/ServicesContext';
+import {
+  useApiClient,
+  useServerUrl,
+  useSession,
+} from '../context/ServicesContext';
 import { useLanguage } from '../i18n';
-import { type CurrentUser, useCurrentUser } from './account';
+import type { CurrentUser } from './account';
 import type { ApiClient } from './ApiClient';
 import { API_PREFIX } from './httpClient';
 import { CURRENT_USER_KEY } from './queryClient';
@@ -98,7 +102,7 @@ export function useMemberAvatar(
 export function useSaveAvatar(): UseMutationResult<Avatar, Error, Appearance> {
   const api = useApiClient();
   const queryClient = useQueryClient();
-  const userId = useCurrentUser().id;
+  const userId = useSession().getUserId() ?? '';
   return useMutation({
     mutationFn: ({ body, equipped, card_pose }) =>
       api.put('/me/avatar', { body: { body, equipped, card_pose } }),
