@@ -86,6 +86,8 @@ export const viewCapture: ViewCapture = {
       width,
       height,
       sizeUnit: 'px',
+      // On iOS the default method omits layers under screen-capture protection.
+      useRenderInContext: true,
     });
     // iOS returns a path and Android a file URI.
     const uri = path.startsWith('file://') ? path : `file://${path}`;
