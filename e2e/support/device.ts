@@ -3,6 +3,17 @@ import { getSwitchKey, type SwitchName } from '../../dev/preview/switches';
 
 export type TabName = 'Search' | 'Requests' | 'Chats' | 'Community' | 'Me';
 
+/** Vite's dev server sends hundreds of modules after the page's load event. */
+const APP_START_TIMEOUT_MS = 60_000;
+
+export async function startApp(page: Page): Promise<void> {
+  await page.goto('/');
+  await page
+    .locator('#root > *')
+    .first()
+    .waitFor({ state: 'attached', timeout: APP_START_TIMEOUT_MS });
+}
+
 export async function openTab(page: Page, name: TabName): Promise<void> {
   await page
     .getByRole('tab', { name: new RegExp(`^${name}(, \\d+ new)?$`) })
@@ -39,5 +50,5 @@ export async function restartWithoutCache(page: Page): Promise<void> {
       .filter(key => key.startsWith('account:'))
       .forEach(key => sessionStorage.removeItem(key));
   });
-  await page.goto('/');
+  await startApp(page);
 }

@@ -7,6 +7,7 @@ import {
 } from '@playwright/test';
 import { createCredentials } from '../../src/services/credentials';
 import type { Tokens } from './api';
+import { startApp } from './device';
 
 /** Opens the app on a phone of its own, signed in as `account` if one is given. */
 export type OpenApp = (
@@ -44,7 +45,7 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
         const credentials = JSON.stringify(createCredentials(account));
         await page.addInitScript(storeCredentialsOnce, credentials);
       }
-      await page.goto('/');
+      await startApp(page);
       return page;
     });
 
