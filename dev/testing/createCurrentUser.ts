@@ -10,6 +10,7 @@ export function createCurrentUser(
     role: 'member',
     status: 'active',
     status_reason: null,
+    status_note: null,
     suspended_until: null,
     verification: 'approved',
     is_registered: true,

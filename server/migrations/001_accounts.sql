@@ -16,6 +16,7 @@ CREATE TABLE users (
   role user_role NOT NULL DEFAULT 'member',
   status user_status NOT NULL DEFAULT 'active',
   status_reason text,
+  status_note text,
   suspended_until timestamptz(3),
   verification verification_status NOT NULL DEFAULT 'none',
   -- Registration order; a higher number is a newer member.

@@ -24,7 +24,7 @@ export class AccountsRepository {
     userId: string,
   ): Promise<Omit<Account, 'age'> | undefined> {
     return queryable.findRow(
-      `SELECT users.id, role, status, status_reason, suspended_until, verification,
+      `SELECT users.id, role, status, status_reason, status_note, suspended_until, verification,
               registered_at IS NOT NULL AS is_registered,
               (SELECT value FROM identifiers WHERE user_id = $1 AND kind = 'email') AS email,
               (SELECT value FROM identifiers WHERE user_id = $1 AND kind = 'phone') AS phone,
@@ -144,9 +144,15 @@ export class AccountsRepository {
     change: StatusChange,
   ): Promise<void> {
     await queryable.query(
-      `UPDATE users SET status = $2, status_reason = $3, suspended_until = $4
+      `UPDATE users SET status = $2, status_reason = $3, status_note = $4, suspended_until = $5
        WHERE id = $1 AND status <> 'deleted'`,
-      [userId, change.status, change.reason, change.suspendedUntil],
+      [
+        userId,
+        change.status,
+        change.reason,
+        change.note,
+        change.suspendedUntil,
+      ],
     );
   }
 }

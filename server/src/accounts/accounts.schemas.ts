@@ -22,6 +22,7 @@ export const accountSchema = z
     role: z.enum(['member', 'moderator']),
     status: accountStatusSchema,
     status_reason: z.string().nullable(),
+    status_note: z.string().nullable(),
     suspended_until: timestampSchema.nullable(),
     verification: verificationStatusSchema,
     is_registered: z.boolean(),
@@ -57,5 +58,6 @@ export interface MemberAttributes {
 export interface StatusChange {
   status: AccountStatus;
   reason?: string;
+  note?: string;
   suspendedUntil?: Date;
 }
