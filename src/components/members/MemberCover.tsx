@@ -28,7 +28,7 @@ export default function MemberCover({
       <AvatarImage
         avatarHash={member.avatar_hash}
         variant={variant}
-        style={styles.avatar}
+        style={variant === 'card' ? styles.cardImage : styles.motionImage}
       />
       <ScorePill score={member.score} style={styles.score} />
       {children}
@@ -47,6 +47,14 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.backdropHighlight,
   },
-  avatar: { position: 'absolute', top: '6%', right: 0, bottom: 0, left: 0 },
+  cardImage: { position: 'absolute', top: '7%', right: 0, bottom: 0, left: 0 },
+  // Sits low, so that the score does not cover the head.
+  motionImage: {
+    position: 'absolute',
+    bottom: -22,
+    alignSelf: 'center',
+    width: 114,
+    height: 152,
+  },
   score: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 }));

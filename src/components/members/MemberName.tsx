@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MemberCard } from '../../api/memberCards';
+import { countCodePoints } from '../../utils/text';
 import AppText from '../AppText';
 import VerifiedMark from '../VerifiedMark';
+
+const MAX_DISPLAY_LENGTH = 6;
 
 type Props = { member: MemberCard; isLarge?: boolean };
 
@@ -12,21 +15,24 @@ export default function MemberName({
   isLarge = false,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const variant = isLarge ? 'display' : 'header';
+  const largeVariant =
+    countCodePoints(member.nickname) > MAX_DISPLAY_LENGTH ? 'title' : 'display';
   return (
     <View style={[styles.row, isLarge && styles.wrapping]}>
       <AppText
         role={isLarge ? 'heading' : undefined}
-        variant={isLarge && member.nickname.length > 8 ? 'title' : variant}
+        variant={isLarge ? largeVariant : 'header'}
         numberOfLines={isLarge ? undefined : 1}
         style={styles.nickname}
       >
         {member.nickname}
       </AppText>
-      <AppText variant={variant} font="regular">
-        {t('common.age', { age: member.age })}
-      </AppText>
-      {member.is_verified && <VerifiedMark size={isLarge ? 22 : 17} />}
+      <View style={styles.age}>
+        <AppText variant={isLarge ? largeVariant : 'button'} font="regular">
+          {t('common.age', { age: member.age })}
+        </AppText>
+        {member.is_verified && <VerifiedMark size={isLarge ? 22 : 17} />}
+      </View>
     </View>
   );
 }
@@ -39,5 +45,6 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   wrapping: { flexWrap: 'wrap', columnGap: 8 },
+  age: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   nickname: { flexShrink: 1 },
 });

@@ -21,6 +21,8 @@ type Options = { memberId: string; nickname: string };
 type RelationshipActions = {
   /** The rows that the current stage allows; none unless the two are friends. */
   actions: MenuAction[];
+  /** The row of `actions` that proposes the next stage, if there is one. */
+  proposeAction?: MenuAction;
   /** Render it beside the menu. */
   confirmation: ReactElement | null;
 };
@@ -77,10 +79,11 @@ export function useRelationshipActions({
     return row;
   }
 
-  const actions: MenuAction[] = [];
-  if (!proposal && stage !== 'couple') {
-    actions.push(createProposeRow(stage === 'friend' ? 'special' : 'couple'));
-  }
+  const proposeAction =
+    !proposal && stage !== 'couple'
+      ? createProposeRow(stage === 'friend' ? 'special' : 'couple')
+      : undefined;
+  const actions = proposeAction ? [proposeAction] : [];
   if (proposal?.is_own) {
     actions.push(
       createRow(t('relationships.menu.withdraw'), 'withdraw', {
@@ -107,5 +110,5 @@ export function useRelationshipActions({
     }),
     isDestructive: true,
   });
-  return { actions, confirmation };
+  return { actions, proposeAction, confirmation };
 }

@@ -120,7 +120,7 @@ export default {
     },
     waiting: 'Waiting for {{nickname}}’s answer.',
     photoCounts:
-      'Face photos: {{nickname}} {{partnerCount}} · you {{ownCount}}',
+      'Face photos: {{nickname}} has {{partnerCount}}, you have {{ownCount}}',
     accept: 'Accept',
     verifyToAccept: 'Verify age to accept',
     decline: 'Decline',

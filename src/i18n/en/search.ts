@@ -4,7 +4,7 @@ export default {
   resultTitle: '{{people}} to meet',
   sortOrder: 'By match score',
   card: {
-    separator: ' · ',
+    separator: '  ·  ',
     listSeparator: ', ',
     sharedTags_one: '{{count}} shared tag',
     sharedTags_other: '{{count}} shared tags',
@@ -39,7 +39,7 @@ export default {
     showResults: 'Show results',
   },
   empty: {
-    title: 'No one matches yet — widen your filters.',
+    title: 'No one matches yet —\nwiden your filters.',
     titleAccent: 'widen your filters.',
     message: 'One small change is often enough.',
     anyPrefecture: 'Any prefecture',

@@ -16,9 +16,12 @@ export const DRAW_DURATION_MS = 900;
 
 // The scene is laid out at this size and scaled to the window.
 const SCENE_WIDTH = 390;
-const SCENE_HEIGHT = 300;
+const SCENE_HEIGHT = 284;
+const FULL_SIZE_WINDOW_HEIGHT = 780;
+// The legs continue behind the summary.
+const AVATAR_HEIGHT_RATIO = 1.18;
 const LINE_WIDTH = 120;
-const LINE_HEIGHT = 110;
+const LINE_HEIGHT = 124;
 
 type Props = { memberId: string; stage: Stage };
 
@@ -30,7 +33,11 @@ export default function CelebrationScene({
   const styles = useStyles();
   const { colors } = useTheme();
   const window = useWindowDimensions();
-  const scale = Math.min(1, window.width / SCENE_WIDTH, window.height / 780);
+  const scale = Math.min(
+    1,
+    window.width / SCENE_WIDTH,
+    window.height / FULL_SIZE_WINDOW_HEIGHT,
+  );
   const height = Math.round(SCENE_HEIGHT * scale);
   const lineSize = { width: LINE_WIDTH * scale, height: LINE_HEIGHT * scale };
   const progress = useSharedValue(0);
@@ -53,7 +60,7 @@ export default function CelebrationScene({
         <MemberAvatar
           memberId={useCurrentUser().id}
           crop="knee_up"
-          height={Math.round(height * 1.12)}
+          height={Math.round(height * AVATAR_HEIGHT_RATIO)}
           motion="wave"
         />
       </View>
@@ -61,7 +68,7 @@ export default function CelebrationScene({
         <MemberAvatar
           memberId={memberId}
           crop="knee_up"
-          height={Math.round(height * 1.12)}
+          height={Math.round(height * AVATAR_HEIGHT_RATIO)}
           motion="wave"
         />
       </View>
@@ -81,7 +88,7 @@ export default function CelebrationScene({
                 strokeWidth={1.1}
               />
               <Path
-                d="M24.8 58C10 58 12 76 22 84S30 100 24 102M95.2 58C110 58 108 76 98 84S90 100 96 102"
+                d="M24.8 58C12 58 14 72 30 86S40 128 12 116M95.2 58C108 58 106 72 90 86S80 128 108 116"
                 strokeWidth={2.4}
               />
             </G>

@@ -25,7 +25,7 @@ export default function StageCelebrationScreen({
   const { colors, spacing } = useTheme();
   const { t } = useTranslation();
   const { haptics } = useAdapters();
-  const paddingTop = useSafeAreaInsets().top + spacing.xxl;
+  const paddingTop = useSafeAreaInsets().top + spacing.xl;
   const nickname = useMemberProfile(memberId).data?.nickname;
   const conversationId = useRelationship(memberId).data?.conversation_id;
   const isOverChat = navigation.getState().routes.at(-2)?.name === 'ChatRoom';
@@ -120,8 +120,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     gap: spacing.xl,
     overflow: 'hidden',
   },
-  titles: { gap: spacing.xs, paddingHorizontal: spacing.xl },
-  headline: { fontSize: 38, lineHeight: 48 },
+  titles: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  headline: { fontSize: 35, lineHeight: 44 },
   summary: {
     gap: spacing.lg,
     marginTop: -radii.sheet,

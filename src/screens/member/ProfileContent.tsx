@@ -14,13 +14,13 @@ import Notice from '../../components/Notice';
 import ProfileSections from '../../components/ProfileSections';
 import StageProposalCard from '../../components/relationship/StageProposalCard';
 import Screen from '../../components/Screen';
-import StageIndicator from '../../components/StageIndicator';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createThemedStyles } from '../../theme';
 import ProfileActions from './ProfileActions';
 import ProfileHeader from './ProfileHeader';
 import ProfileHero from './ProfileHero';
 import ProfileMenu from './ProfileMenu';
+import StageSection from './StageSection';
 
 export default function ProfileContent({
   member,
@@ -92,7 +92,13 @@ export default function ProfileContent({
             sharedTags={member.shared_tags}
             onReportPhoto={isOtherMember ? reportPhoto : undefined}
           />
-          {stage && stage !== 'requested' && <StageIndicator stage={stage} />}
+          {stage && stage !== 'requested' && (
+            <StageSection
+              memberId={memberId}
+              nickname={nickname}
+              stage={stage}
+            />
+          )}
         </View>
       </Animated.ScrollView>
     </Screen>

@@ -89,10 +89,11 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md,
   },
   summary: {
     width: '50%',
+    minWidth: 168,
     justifyContent: 'center',
     paddingTop: HEADER_HEIGHT,
     paddingBottom: spacing.lg,

@@ -71,9 +71,9 @@ export default function FriendRequestCard({
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   card: { flexDirection: 'row', gap: spacing.md, padding: 10 },
-  coverColumn: { width: '35%', minHeight: 156 },
+  coverColumn: { width: '35%', flexShrink: 1, minHeight: 156 },
   cover: { flex: 1, borderRadius: radii.input },
-  details: { flex: 1, gap: spacing.sm },
+  details: { flex: 1, minWidth: 174, gap: spacing.sm },
   texts: { flexGrow: 1, paddingTop: 2 },
   nameRow: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { SearchFilters } from '../../api/search';
 import NotificationBell from '../../components/NotificationBell';
+import PointsPill from '../../components/PointsPill';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import Wordmark from '../../components/Wordmark';
@@ -27,7 +28,15 @@ export default function MemberSearchScreen(): ReactElement {
   return (
     <Screen
       header={
-        <ScreenHeader leading="none" trailing={<NotificationBell />}>
+        <ScreenHeader
+          leading="none"
+          trailing={
+            <>
+              <PointsPill />
+              <NotificationBell />
+            </>
+          }
+        >
           <Wordmark />
         </ScreenHeader>
       }

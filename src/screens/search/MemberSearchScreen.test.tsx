@@ -1,0 +1,74 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createMemberCard } from '../../../dev/testing/createMemberData';
+import { FakeServer } from '../../../dev/testing/FakeServer';
+import { renderApp } from '../../../dev/testing/render';
+
+function createServer(items = [createMemberCard()], totalCount = items.length) {
+  const server = new FakeServer();
+  server.setResponse('POST /search', {
+    items,
+    next_cursor: null,
+    total_count: totalCount,
+  });
+  return server;
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('a count at the server limit is shown as a lower bound', async () => {
+  await renderApp({ server: createServer([createMemberCard()], 1000) });
+
+  expect(await screen.findByText('1,000+ people to meet')).toBeOnTheScreen();
+});
+
+test('a failed search shows its cause instead of the empty state', async () => {
+  const server = new FakeServer();
+  server.setError('POST /search', 429, 'rate_limited');
+
+  await renderApp({ server });
+
+  expect(await screen.findByText(/too many tries/)).toBeOnTheScreen();
+});
+
+test('closing the sheet discards its draft', async () => {
+  await renderApp({ server: createServer() });
+  await pressButton('Filters');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Woman' }));
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Filters (1)')).toBeNull();
+});
+
+test('a screen reader can adjust the age range', async () => {
+  const { server } = await renderApp({ server: createServer() });
+  await pressButton('Filters');
+
+  fireEvent(
+    await screen.findByRole('slider', { name: 'Minimum age' }),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'increment' } },
+  );
+  await pressButton(/^Show/);
+
+  await waitFor(() =>
+    expect(server.getRequests('POST /search').at(-1)?.body).toEqual({
+      min_age: 19,
+    }),
+  );
+});
+
+test('a favorite that the server refuses is unmarked again', async () => {
+  const server = createServer();
+  server.setError('PUT /favorites/ren', 404, 'not_found');
+  await renderApp({ server });
+
+  await pressButton('Add Ren to favorites');
+
+  await screen.findByText('This is no longer available.');
+  expect(
+    await screen.findByRole('button', { name: 'Add Ren to favorites' }),
+  ).toBeOnTheScreen();
+});
