@@ -1,4 +1,5 @@
 import type { Adapters, TextFile } from '../../src/device/adapters';
+import { FakePointsStore } from '../store/FakePointsStore';
 import BrowserDatePicker from './BrowserDatePicker';
 import {
   browserImagePicker,
@@ -21,6 +22,8 @@ async function downloadFile(file: TextFile): Promise<void> {
   link.click();
 }
 
+export const browserPointsStore = new FakePointsStore(browserStorage);
+
 export const browserAdapters: Adapters = {
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   DatePicker: BrowserDatePicker,
@@ -31,6 +34,7 @@ export const browserAdapters: Adapters = {
   keyValueStorage: browserStorage,
   localNotifications: browserNotifications,
   networkStatus: browserNetworkStatus,
+  pointsStore: browserPointsStore,
   pushTokenSource: { getPushToken: async () => null },
   SafeAreaProvider: SimulatedSafeAreaProvider,
   screenCaptureProtection: { preventCapture: () => () => {} },

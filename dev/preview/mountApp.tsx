@@ -1,7 +1,11 @@
 import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import { i18n } from '../../src/i18n';
-import { browserAdapters } from '../adapters/browserAdapters';
+import {
+  browserAdapters,
+  browserPointsStore,
+} from '../adapters/browserAdapters';
+import FakeStoreSheet from '../store/FakeStoreSheet';
 import './phone.css';
 import { SERVER_URL } from './serverUrl';
 import SystemBars from './SystemBars';
@@ -19,6 +23,7 @@ window.addEventListener('preview:language', event => {
 createRoot(document.getElementById('root') as HTMLElement).render(
   <>
     <App serverUrl={SERVER_URL} adapters={browserAdapters} />
+    <FakeStoreSheet store={browserPointsStore} />
     <SystemBars />
   </>,
 );

@@ -11,6 +11,7 @@ import {
   createMemoryStorage,
   createTokenStorage,
 } from '../adapters/memoryStorage';
+import { FakePointsStore } from '../store/FakePointsStore';
 import { FakeNetworkStatus } from './FakeNetworkStatus';
 
 /** Confirm a date with `fireEvent.changeText(screen.getByTestId('date-picker'), '1995-04-01')`. */
@@ -50,6 +51,7 @@ export function createTestAdapters(httpTransport: AxiosAdapter): Adapters {
       subscribeToPresses: jest.fn(() => jest.fn()),
     },
     networkStatus: new FakeNetworkStatus(),
+    pointsStore: new FakePointsStore(createMemoryStorage()),
     pushTokenSource: { getPushToken: jest.fn(async () => null) },
     SafeAreaProvider,
     screenCaptureProtection: { preventCapture: jest.fn(() => jest.fn()) },

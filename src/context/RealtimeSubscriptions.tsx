@@ -4,6 +4,7 @@ import { useLocalNotifications } from '../hooks/useLocalNotifications';
 import { useNotificationSync } from '../hooks/useNotificationSync';
 import { usePhotoSync } from '../hooks/usePhotoSync';
 import { useRelationshipSync } from '../hooks/useRelationshipSync';
+import { useShopRecovery } from '../hooks/useShopRecovery';
 
 /** Mounts the socket subscriptions that run on every screen. */
 export default function RealtimeSubscriptions(): null {
@@ -13,5 +14,6 @@ export default function RealtimeSubscriptions(): null {
   usePhotoSync();
   useRelationshipSync();
   useLocalNotifications();
+  useShopRecovery();
   return null;
 }

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType, ReactNode } from 'react';
 import type { View } from 'react-native';
+import type { Schemas } from '../api/types';
 
 export type Unsubscribe = () => void;
 
@@ -135,6 +136,26 @@ export interface SplashScreen {
   hideSplashScreen(): Promise<void>;
 }
 
+/** `price` is the store's localized text, such as `¥320`. */
+export type StorePack = { id: string; price: string };
+
+export type StorePurchase =
+  | { id: string; status: 'pending' }
+  | { id: string; status: 'paid'; receipt: Schemas['Receipt'] };
+
+export type BuyResult = StorePurchase | { status: 'canceled' | 'failed' };
+
+/** The billing service of the App Store or Google Play. */
+export interface PointsStore {
+  listPacks(): Promise<StorePack[]>;
+  /** The store must sign `memberId` into the receipt, as its account token. */
+  buy(packId: string, memberId: string): Promise<BuyResult>;
+  /** Includes the purchases of earlier launches. */
+  listUnfinishedPurchases(memberId: string): Promise<StorePurchase[]>;
+  /** Resolves also when the purchase is already finished. */
+  finishPurchase(purchaseId: string): Promise<void>;
+}
+
 /** Everything the app needs from the device. Each entry point passes its own set to `App`. */
 export interface Adapters {
   clipboard: Clipboard;
@@ -146,6 +167,7 @@ export interface Adapters {
   keyValueStorage: KeyValueStorage;
   localNotifications: LocalNotifications;
   networkStatus: NetworkStatus;
+  pointsStore: PointsStore;
   pushTokenSource: PushTokenSource;
   SafeAreaProvider: ComponentType<{ children: ReactNode }>;
   screenCaptureProtection: ScreenCaptureProtection;

@@ -12,6 +12,7 @@ import { imagePicker, imageResizer, viewCapture } from './images';
 import { createLocalNotifications } from './localNotifications';
 import NativeDatePicker from './NativeDatePicker';
 import { networkStatus } from './networkStatus';
+import { pointsStore } from './pointsStore';
 import { createScreenCaptureProtection } from './screenCaptureProtection';
 import { tokenStorage } from './tokenStorage';
 
@@ -33,6 +34,7 @@ export const nativeAdapters: Adapters = {
   keyValueStorage,
   localNotifications: createLocalNotifications(keyValueStorage),
   networkStatus,
+  pointsStore,
   // The app has no push vendor, so there is no device token to register.
   pushTokenSource: { getPushToken: async () => null },
   SafeAreaProvider,

@@ -1,0 +1,157 @@
+import type { Page } from '@playwright/test';
+import {
+  callApi,
+  createMember,
+  signIn,
+  type TestAccount,
+} from '../support/api';
+import { PROJECT_DIRECTORY } from '../support/environment';
+import { test } from '../support/fixtures';
+import {
+  captureLoadingAndError,
+  captureOffline,
+  captureScreen,
+  captureVariants,
+} from '../support/screenshots';
+import {
+  confirmDraw,
+  createMemberWithBalances,
+  openShop,
+} from '../support/shop';
+
+type Odds = { items: { item_id: string }[] };
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+/** Draws are random, so the screenshots replace the response. Each pair is a rarity index and an item index. */
+async function fixDrawResult(
+  page: Page,
+  account: TestAccount,
+  positions: [number, number][],
+) {
+  const { odds } = await callApi<{ odds: Odds[] }>(account, 'GET /shop');
+  const wallet = await callApi(account, 'GET /me/wallet');
+  const items = positions.map(([rarityIndex, itemIndex], index) => ({
+    item_id: odds[rarityIndex]?.items[itemIndex]?.item_id,
+    is_new: index % 3 === 0,
+  }));
+  await page.route('**/shop/draws', route =>
+    route.fulfill({ json: { kind: 'draw', items, wallet } }),
+  );
+}
+
+test('draw tab', async ({ openApp }) => {
+  const page = await openApp(await signIn('hana@example.com'));
+  await openShop(page);
+  await page.getByTestId('live-avatar').nth(1).waitFor({ state: 'attached' });
+  await page.waitForTimeout(1000);
+  await captureVariants(page, 'shop');
+  await captureOffline(page, 'shop');
+
+  await pressButton(page, /^10 draws/);
+  await captureVariants(page, 'shop-draw-confirmation');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'See odds');
+  await captureVariants(page, 'shop-odds');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Points and history$/);
+  await page.getByText('Spent this month').waitFor();
+  await captureVariants(page, 'shop-history');
+  await pressButton(page, /^Monthly limit/);
+  await captureScreen(page, 'shop-spending-limit');
+
+  await captureLoadingAndError(page, 'shop', {
+    path: /^\/shop$/,
+    openScreen: () => openShop(page),
+  });
+});
+
+test('ten draws', async ({ openApp }) => {
+  const hana = await signIn('hana@example.com');
+  const page = await openApp(hana);
+  await fixDrawResult(page, hana, [
+    [2, 8],
+    [1, 4],
+    [1, 20],
+    [0, 6],
+    [0, 20],
+    [0, 38],
+    [0, 55],
+    [0, 70],
+    [0, 90],
+    [0, 110],
+  ]);
+  await openShop(page);
+  await confirmDraw(page, 10);
+  await page.getByText('Turning the handle…').waitFor();
+  await page.screenshot({
+    path: `${PROJECT_DIRECTORY}/build/screenshots/shop-reveal-machine.png`,
+  });
+  await page.getByText('Super rare').waitFor();
+  await page.screenshot({
+    path: `${PROJECT_DIRECTORY}/build/screenshots/shop-reveal-capsule.png`,
+  });
+  await page.getByRole('img', { name: /^You, wearing/ }).waitFor();
+  await page.waitForTimeout(1500);
+  await captureVariants(page, 'shop-draw-result');
+});
+
+test('one draw', async ({ openApp }) => {
+  const hana = await signIn('hana@example.com');
+  const page = await openApp(hana);
+  await fixDrawResult(page, hana, [[1, 6]]);
+  await openShop(page);
+  await confirmDraw(page, 1);
+  await page.getByRole('img', { name: /^You, wearing/ }).waitFor();
+  await page.waitForTimeout(1000);
+  await captureVariants(page, 'shop-draw-result-single');
+});
+
+test('recycle tab', async ({ openApp }) => {
+  const page = await openApp(await signIn('hana@example.com'));
+  await openShop(page, 'recycle');
+  await pressButton(page, 'Select all duplicates');
+  await captureVariants(page, 'shop-recycle');
+  await page.getByRole('checkbox').first().click();
+  await pressButton(page, /^Recycle \d+ items/);
+  await captureScreen(page, 'shop-recycle-confirmation');
+  await pressButton(page, 'Cancel');
+
+  await page.getByTestId('item-card').first().click();
+  await page.getByRole('img', { name: /^You, wearing/ }).waitFor();
+  await captureVariants(page, 'shop-try-on');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'See all');
+  await page.getByRole('tab', { name: 'All' }).click();
+  await captureVariants(page, 'shop-collection');
+});
+
+test('new member', async ({ openApp }) => {
+  const page = await openApp(await createMember({ gender: 'male' }));
+  await openShop(page, 'recycle');
+  await page.getByText('Nothing to recycle yet').waitFor();
+  await captureScreen(page, 'shop-recycle-empty');
+});
+
+test('short balance and a pending purchase', async ({ openApp }) => {
+  const page = await openApp(
+    await createMemberWithBalances({ free_points: 50 }),
+  );
+  await openShop(page);
+  await pressButton(page, /^1 draw/);
+  await captureScreen(page, 'shop-short-balance');
+  await pressButton(page, 'OK');
+
+  await pressButton(page, /^Buy 300 points/);
+  await page.getByText(/^Test store/).waitFor();
+  await captureScreen(page, 'shop-test-store');
+  await pressButton(page, /^Stay pending/);
+  await page.getByText('Waiting for your payment').waitFor();
+  await page.getByText('Your balance, spending').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'shop-purchase-pending');
+});

@@ -1,0 +1,131 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useAccountStorage } from '../context/AccountScope';
+import { useApiClient } from '../context/ServicesContext';
+import { IdempotentRequests } from '../services/IdempotentRequests';
+import { hasErrorCode } from './ApiError';
+import { INVENTORY_KEY } from './avatars';
+import type { RequestBody, Schemas } from './types';
+import { HISTORY_KEY, useStoreWallet, WALLET_KEY } from './wallet';
+
+export type Shop = Schemas['Shop'];
+export type OperationItem = Schemas['OperationItem'];
+export type OperationResult = Schemas['OperationResult'];
+export type HistoryEntry = Schemas['HistoryEntry'];
+
+type OperationPath = '/shop/draws' | '/shop/recycles' | '/shop/exchanges';
+type OperationRequest<Path extends OperationPath> = Omit<
+  RequestBody<'post', Path>,
+  'idempotency_key'
+>;
+type OperationMutation<Path extends OperationPath> = UseMutationResult<
+  OperationResult,
+  Error,
+  OperationRequest<Path>
+>;
+
+export type DrawCount = OperationRequest<'/shop/draws'>['count'];
+
+const SHOP_KEY = ['shop'] as const;
+
+export function useShop(): UseQueryResult<Shop> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: SHOP_KEY,
+    queryFn: () => api.get('/shop'),
+    meta: { persist: true },
+  });
+}
+
+export function useHistory(): UseInfiniteQueryResult<HistoryEntry[]> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    queryKey: HISTORY_KEY,
+    queryFn: ({ pageParam }) =>
+      api.get('/shop/history', { query: { cursor: pageParam || undefined } }),
+    initialPageParam: '',
+    getNextPageParam: page => page.next_cursor,
+    select: ({ pages }) => pages.flatMap(page => page.items),
+    meta: { persist: true },
+  });
+}
+
+function useIdempotentRequests(): IdempotentRequests<OperationResult> {
+  const storage = useAccountStorage();
+  return useMemo(() => new IdempotentRequests(storage), [storage]);
+}
+
+function useOperation<Request extends object>(
+  send: (
+    body: Request & { idempotency_key: string },
+  ) => Promise<OperationResult>,
+): UseMutationResult<OperationResult, Error, Request> {
+  const queryClient = useQueryClient();
+  const requests = useIdempotentRequests();
+  const storeWallet = useStoreWallet();
+  return useMutation({
+    mutationFn: request =>
+      requests.sendRequest(request, key =>
+        send({ ...request, idempotency_key: key }),
+      ),
+    onSuccess({ wallet }) {
+      storeWallet(wallet);
+      queryClient.invalidateQueries({ queryKey: INVENTORY_KEY });
+    },
+    // A refusal means that the cached balances, odds or inventory were outdated.
+    onError() {
+      for (const queryKey of [WALLET_KEY, SHOP_KEY, INVENTORY_KEY]) {
+        queryClient.invalidateQueries({ queryKey });
+      }
+    },
+  });
+}
+
+export function useDrawItems(): OperationMutation<'/shop/draws'> {
+  const api = useApiClient();
+  return useOperation(body => api.post('/shop/draws', { body }));
+}
+
+export function useRecycleItems(): OperationMutation<'/shop/recycles'> {
+  const api = useApiClient();
+  return useOperation(body => api.post('/shop/recycles', { body }));
+}
+
+export function useExchangeTokens(): OperationMutation<'/shop/exchanges'> {
+  const api = useApiClient();
+  return useOperation(body => api.post('/shop/exchanges', { body }));
+}
+
+/** Asks the server about operations whose response never arrived. It never sends one again. */
+export function useResolveOperations(
+  onResult: (result: OperationResult) => void,
+): UseMutationResult<OperationResult[], Error, void> {
+  const api = useApiClient();
+  const requests = useIdempotentRequests();
+
+  async function findResult(key: string): Promise<OperationResult | undefined> {
+    try {
+      return await api.get('/shop/operations/{idempotency_key}', {
+        path: { idempotency_key: key },
+      });
+    } catch (error) {
+      if (hasErrorCode(error, 'not_found')) {
+        return undefined;
+      }
+      throw error;
+    }
+  }
+
+  return useMutation({
+    mutationFn: () => requests.resolveKeys(findResult),
+    onSuccess: results => results.forEach(onResult),
+  });
+}

@@ -1,0 +1,187 @@
+import Shirt from 'lucide-react-native/icons/shirt';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { type Slot, SLOTS } from '../../../avatar/appearance';
+import type { Item } from '../../../avatar/catalog';
+import AppText from '../../components/AppText';
+import Chip from '../../components/Chip';
+import EmptyState from '../../components/EmptyState';
+import ProgressTrack from '../../components/ProgressTrack';
+import QueryContent from '../../components/QueryContent';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import SegmentedTabs from '../../components/SegmentedTabs';
+import BalancePill from '../../components/wallet/BalancePill';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import ItemCard from './items/ItemCard';
+import ItemSheet from './items/ItemSheet';
+import { listCollection } from './items/shopItems';
+import { COLUMN_COUNT, TILE_GAP } from './items/useTileWidth';
+import { type ShopData, useShopData } from './useShopData';
+
+const OWNERSHIPS = ['all', 'missing', 'owned'] as const;
+
+type Ownership = (typeof OWNERSHIPS)[number];
+
+export default function ItemCollectionScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ItemCollection'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useShopData();
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('shop.collection.title')}
+          trailing={
+            <BalancePill
+              currency="tokens"
+              destinationLabel={t('shop.history.title')}
+              onPress={() => navigation.navigate('PointsHistory')}
+            />
+          }
+        />
+      }
+    >
+      <QueryContent query={query}>
+        {data => (
+          <Collection
+            data={data}
+            initialOwnership={route.params?.ownership ?? 'all'}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function Collection({
+  data,
+  initialOwnership,
+}: {
+  data: ShopData;
+  initialOwnership: Ownership;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [ownership, setOwnership] = useState(initialOwnership);
+  const [slot, setSlot] = useState<Slot | null>(null);
+  const [openItem, setOpenItem] = useState<Item | null>(null);
+
+  const slotEntries = listCollection(data).filter(
+    ({ item }) => slot === null || item.slot === slot,
+  );
+  const ownedEntries = slotEntries.filter(({ ownedCount }) => ownedCount > 0);
+  const entries = {
+    all: slotEntries,
+    owned: ownedEntries,
+    missing: slotEntries.filter(({ ownedCount }) => ownedCount === 0),
+  }[ownership];
+  const progressText = t('shop.collection.progress', {
+    owned: ownedEntries.length,
+    total: slotEntries.length,
+  });
+
+  function clearFilters(): void {
+    setOwnership('all');
+    setSlot(null);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <SegmentedTabs
+        options={OWNERSHIPS.map(value => ({
+          value,
+          label: t(`shop.collection.filters.${value}`),
+        }))}
+        value={ownership}
+        onChange={setOwnership}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipScroller}
+        contentContainerStyle={styles.chips}
+      >
+        {[null, ...SLOTS].map(value => (
+          <Chip
+            key={value ?? 'all'}
+            label={
+              value ? t(`avatar.tabs.${value}`) : t('shop.collection.allSlots')
+            }
+            isSelected={value === slot}
+            onPress={() => setSlot(value)}
+          />
+        ))}
+      </ScrollView>
+      <AppText variant="chip" font="semibold">
+        {progressText}
+      </AppText>
+      <ProgressTrack
+        value={ownedEntries.length}
+        max={slotEntries.length}
+        accessibilityLabel={progressText}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <FlatList
+        data={entries}
+        numColumns={COLUMN_COUNT}
+        initialNumToRender={5}
+        windowSize={5}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: { item, ownedCount } }) => (
+          <ItemCard
+            item={item}
+            frame={data.avatar.body.frame}
+            price={data.shop.token_prices[item.rarity]}
+            isOwned={ownedCount > 0}
+            onPress={() => setOpenItem(item)}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Shirt}
+            title={t('shop.collection.emptyTitle')}
+            message={t('shop.collection.empty')}
+            action={{
+              label: t('shop.collection.showAll'),
+              onPress: clearFilters,
+            }}
+          />
+        }
+        columnWrapperStyle={styles.row}
+        contentContainerStyle={styles.content}
+      />
+      {openItem && (
+        <ItemSheet
+          item={openItem}
+          data={data}
+          onHidden={() => setOpenItem(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  header: { gap: spacing.sm, paddingTop: 2, paddingBottom: spacing.lg },
+  chipScroller: { marginHorizontal: -spacing.lg },
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  row: { gap: TILE_GAP, paddingBottom: TILE_GAP },
+});

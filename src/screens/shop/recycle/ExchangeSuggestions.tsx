@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Item } from '../../../../avatar/catalog';
+import Notice from '../../../components/Notice';
+import TextLink from '../../../components/TextLink';
+import ItemCard from '../items/ItemCard';
+import ItemSheet from '../items/ItemSheet';
+import { suggestExchanges } from '../items/shopItems';
+import { COLUMN_COUNT, TILE_GAP } from '../items/useTileWidth';
+import ShopHeading from '../ShopHeading';
+import type { ShopData } from '../useShopData';
+
+export default function ExchangeSuggestions({
+  data,
+}: {
+  data: ShopData;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const [openItem, setOpenItem] = useState<Item | null>(null);
+  const items = suggestExchanges(data, COLUMN_COUNT);
+  return (
+    <>
+      <ShopHeading
+        title={t('shop.recycle.spendTitle')}
+        trailing={
+          <TextLink
+            label={t('shop.recycle.seeAll')}
+            trailingIcon={ChevronRight}
+            onPress={() =>
+              navigation.navigate('ItemCollection', { ownership: 'missing' })
+            }
+          />
+        }
+      />
+      {items.length === 0 ? (
+        <Notice tone="success" message={t('shop.recycle.complete')} />
+      ) : (
+        <View style={styles.row}>
+          {items.map(item => (
+            <ItemCard
+              key={item.id}
+              item={item}
+              frame={data.avatar.body.frame}
+              price={data.shop.token_prices[item.rarity]}
+              onPress={() => setOpenItem(item)}
+            />
+          ))}
+        </View>
+      )}
+      {openItem && (
+        <ItemSheet
+          item={openItem}
+          data={data}
+          onHidden={() => setOpenItem(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: TILE_GAP },
+});

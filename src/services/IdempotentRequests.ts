@@ -1,0 +1,75 @@
+import type { KeyValueStorage } from '../device/adapters';
+import { createClientId } from '../utils/clientId';
+
+const STORAGE_PREFIX = 'idempotencyKey:';
+
+/**
+ * Stores a request's idempotency key before it is sent and keeps it until a
+ * response confirms success, so repeating the request after any failure, or
+ * after a restart, reuses the key.
+ */
+export class IdempotentRequests<Result> {
+  private readonly inFlightRequests = new Map<string, Promise<Result>>();
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  /** Concurrent calls with an equal `request` share one call of `send`. */
+  sendRequest(
+    request: object,
+    send: (idempotencyKey: string) => Promise<Result>,
+  ): Promise<Result> {
+    const signature = JSON.stringify(request);
+    let result = this.inFlightRequests.get(signature);
+    if (!result) {
+      result = this.sendWithKey(signature, send).finally(() =>
+        this.inFlightRequests.delete(signature),
+      );
+      this.inFlightRequests.set(signature, result);
+    }
+    return result;
+  }
+
+  /**
+   * Removes the unconfirmed keys and returns the results of those that the
+   * server executed. If `findResult` rejects, its key stays.
+   */
+  async resolveKeys(
+    findResult: (idempotencyKey: string) => Promise<Result | undefined>,
+  ): Promise<Result[]> {
+    const results: Result[] = [];
+    for (const key of await this.listKeys()) {
+      const result = await findResult(key);
+      await this.storage.removeItem(STORAGE_PREFIX + key);
+      if (result !== undefined) {
+        results.push(result);
+      }
+    }
+    return results;
+  }
+
+  private async sendWithKey(
+    signature: string,
+    send: (idempotencyKey: string) => Promise<Result>,
+  ): Promise<Result> {
+    const key = (await this.findKey(signature)) ?? createClientId();
+    await this.storage.setItem(STORAGE_PREFIX + key, signature);
+    const result = await send(key);
+    await this.storage.removeItem(STORAGE_PREFIX + key);
+    return result;
+  }
+
+  private async findKey(signature: string): Promise<string | undefined> {
+    for (const key of await this.listKeys()) {
+      if ((await this.storage.getItem(STORAGE_PREFIX + key)) === signature) {
+        return key;
+      }
+    }
+    return undefined;
+  }
+
+  private async listKeys(): Promise<string[]> {
+    return (await this.storage.listKeys())
+      .filter(key => key.startsWith(STORAGE_PREFIX))
+      .map(key => key.slice(STORAGE_PREFIX.length));
+  }
+}
