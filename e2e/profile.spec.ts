@@ -165,3 +165,19 @@ test('the masked ID is flattened, confirmed and submitted', async ({
   await getButton(page, 'Done').click();
   await expect(getButton(page, /^Age verification/)).toContainText('In review');
 });
+
+test('a swipe in the viewer shows the next photo', async ({ openApp }) => {
+  const page = await openMenuRow(openApp, await createMember(), /^Photos/);
+  for (const number of [1, 2]) {
+    await getButton(page, 'Add a sub photo').click();
+    await chooseFromLibrary(page, HOBBY_PICTURE);
+    await getButton(page, `Sub photo ${number}, In review`).waitFor();
+  }
+  await getButton(page, 'Sub photo 1, In review').click();
+  const viewer = page.getByRole('dialog');
+  await expect(viewer).toContainText('1 of 2');
+
+  await dragBy(viewer.getByRole('img', { name: 'Sub photo' }), -150, 0);
+
+  await expect(viewer).toContainText('2 of 2');
+});

@@ -128,7 +128,7 @@ test('age verification', async ({ openApp }) => {
   await dragBy(page.getByRole('button', { name: 'Box 1' }), -88, 10);
   await dragBy(page.getByTestId('mask-handle-bottomRight'), 80, -20);
   await pressButton(page, 'Add a box');
-  await dragBy(page.getByRole('button', { name: 'Box 2' }), 116, -60);
+  await dragBy(page.getByRole('button', { name: 'Box 2' }), 122, -60);
   await dragBy(page.getByTestId('mask-handle-bottomRight'), -28, 76);
   await captureVariants(page, 'verification-masking');
   await pressButton(page, 'Adjust without dragging');

@@ -21,7 +21,7 @@ const MIN_SWIPE_DISTANCE = 60;
 
 type Props = {
   /** Called for a horizontal swipe at scale 1: with 1 for leftward, -1 for rightward. */
-  onSwipe: (step: number) => void;
+  onSwipe?: (step: number) => void;
   children: ReactNode;
 };
 
@@ -57,7 +57,11 @@ export default function ZoomableView({
       offsetY.value += scale.value > 1 ? event.changeY : 0;
     },
     onDeactivate: ({ translationX }) => {
-      if (scale.value === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE) {
+      if (
+        onSwipe &&
+        scale.value === 1 &&
+        Math.abs(translationX) > MIN_SWIPE_DISTANCE
+      ) {
         scheduleOnRN(onSwipe, -Math.sign(translationX));
       }
       settleAtScale(scale.value);

@@ -116,7 +116,7 @@ export default {
     add: { sub: 'Add a sub photo', face: 'Add a face photo' },
     addShort: 'Add',
     reviewNote:
-      'Our staff check every photo before anyone sees it. Location data is removed.',
+      'Our staff check every photo before other members see it. Location data is removed.',
     uploading: 'Uploading photo',
     uploaded: 'Photo sent for review',
     uploadFailed: 'Your photo wasn’t uploaded',

@@ -9,7 +9,7 @@ export default {
       'A sample ID with the document type, birth date, issuer and expiry date visible, and the photo and address covered',
     documentsTitle: 'Documents we accept',
     documents:
-      'Driver’s license, passport, residence card, health insurance eligibility certificate, or My Number card (front only, never the back).',
+      'Driver’s license, passport, residence card, health insurance eligibility certificate, or My Number card.',
     maskingTitle: 'You can cover the rest',
     masking:
       'Your photo, name, address and document number can all be hidden in the next step.',
@@ -27,6 +27,7 @@ export default {
     stamp: 'SPECIMEN',
   },
   requiredTitle: 'Keep these four visible',
+  frontOnly: 'Using a My Number card? Send the front only, never the back.',
   requiredFields: {
     documentType: 'Document type',
     birthDate: 'Birth date',

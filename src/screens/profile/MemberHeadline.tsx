@@ -22,12 +22,12 @@ export default function MemberHeadline(): ReactElement {
   return (
     <View>
       <AppText role="heading" variant={variant} maxFontSizeMultiplier={1.3}>
-        {`${nickname} `}
+        {`${nickname}  `}
         <AppText variant={variant} font="regular">
           {t('common.age', { age })}
         </AppText>
       </AppText>
-      <AppText>{attributes.filter(Boolean).join(' · ')}</AppText>
+      <AppText>{attributes.filter(Boolean).join('  ·  ')}</AppText>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { useOwnPhotos } from '../../api/photos';
 import { useOwnProfile } from '../../api/profile';
 import GradientBackground from '../../components/GradientBackground';
 import Screen from '../../components/Screen';
+import BalanceTiles from '../../components/wallet/BalanceTiles';
 import { spacing, useTheme } from '../../theme';
 import { listRemainingSteps } from './myPage/completion';
 import CompletionCard from './myPage/CompletionCard';
@@ -42,6 +43,7 @@ export default function MyPageScreen(): ReactElement {
             remainingSteps={listRemainingSteps(verification, profile, photos)}
           />
         )}
+        <BalanceTiles />
         <MyPageMenu
           textReviews={profile?.reviews ?? []}
           photos={photos ?? []}

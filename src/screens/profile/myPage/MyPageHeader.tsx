@@ -16,7 +16,8 @@ import { createThemedStyles } from '../../../theme';
 import MemberHeadline from '../MemberHeadline';
 
 const MAX_ARCH_WIDTH = 186;
-const ARCH_WIDTH_FRACTION = 0.477;
+/** The width that the gutters and the summary need beside the arch. */
+const RESERVED_WIDTH = 186;
 const ARCH_ASPECT_RATIO = 0.8;
 
 const UNVERIFIED_PILL = {
@@ -45,8 +46,8 @@ export default function MyPageHeader(): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const user = useCurrentUser();
-  const width = Math.round(
-    Math.min(MAX_ARCH_WIDTH, useWindowDimensions().width * ARCH_WIDTH_FRACTION),
+  const width = Math.floor(
+    Math.min(MAX_ARCH_WIDTH, useWindowDimensions().width - RESERVED_WIDTH),
   );
   const height = Math.round(width / ARCH_ASPECT_RATIO);
   const { labelKey, ...pill } = VERIFICATION_PILLS[user.verification];
@@ -73,7 +74,7 @@ export default function MyPageHeader(): ReactElement {
         <View style={styles.arch} />
         <MemberAvatar
           memberId={user.id}
-          crop="waist_up"
+          crop="card"
           height={height}
           motion="wave"
           isPaused={!isFocused}

@@ -38,6 +38,9 @@ export default function RequiredFields(): ReactElement {
           </View>
         ))}
       </View>
+      <AppText variant="secondary" color="textSecondary">
+        {t('verification.frontOnly')}
+      </AppText>
     </View>
   );
 }
