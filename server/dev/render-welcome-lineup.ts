@@ -1,8 +1,11 @@
 import sharp from 'sharp';
 import type { Appearance, AvatarBody, Frame } from '../../avatar/appearance.ts';
+import { createFigure } from '../../avatar/figure.ts';
+import { composeLayers } from '../../avatar/layers.ts';
 import { createDefaultAppearance, equipItem } from '../../avatar/outfit.ts';
+import { resolvePose } from '../../avatar/pose.ts';
+import { serializeSvg } from '../../avatar/svg.ts';
 import { AVATAR_ART_DIRECTORY } from '../src/avatar-art/avatar-art.service.ts';
-import { composeSvg } from '../src/avatar-art/compose-svg.ts';
 import { loadAvatarArt } from '../src/avatar-art/load-avatar-art.ts';
 
 interface LineupFigure {
@@ -10,7 +13,8 @@ interface LineupFigure {
   body: Partial<AvatarBody>;
   /** `<slot>/<slug>` of each equipped item. */
   itemKeys: string[];
-  poseCode: string;
+  /** The mouth's state, which replaces the neutral pose's. */
+  mouth: string;
   /** The center line and top edge of the figure's canvas, in points. */
   position: { x: number; y: number };
   /** Points per canvas unit. */
@@ -35,7 +39,7 @@ const FIGURES: LineupFigure[] = [
       lip_color: 'rose',
     },
     itemKeys: ['hair/bob', 'hat/beret_wine', 'top/blazer_beige'],
-    poseCode: 'neutral',
+    mouth: 'neutral',
     position: { x: 50, y: 74 },
     scale: 0.49,
   },
@@ -51,7 +55,7 @@ const FIGURES: LineupFigure[] = [
       hair_color: 'black',
     },
     itemKeys: ['hair/short_curls', 'top/overshirt_mustard'],
-    poseCode: 'smile',
+    mouth: 'smile',
     position: { x: 342, y: 72 },
     scale: 0.48,
   },
@@ -66,7 +70,7 @@ const FIGURES: LineupFigure[] = [
       hair_color: 'black',
     },
     itemKeys: ['hair/center_part', 'top/blazer_navy'],
-    poseCode: 'smile',
+    mouth: 'smile',
     position: { x: 246, y: 28 },
     scale: 0.59,
   },
@@ -82,7 +86,7 @@ const FIGURES: LineupFigure[] = [
       lip_color: 'rose',
     },
     itemKeys: ['hair/long_wave', 'top/knit_ivory'],
-    poseCode: 'smile',
+    mouth: 'smile',
     position: { x: 140, y: 38 },
     scale: 0.58,
   },
@@ -104,7 +108,19 @@ function createAppearance({ frame, body, itemKeys }: LineupFigure): Appearance {
 // Each figure is a separate image, because the figures' gradient ids would collide in one document.
 async function renderFigure(figure: LineupFigure): Promise<string> {
   const width = CROP.width * figure.scale;
-  const svg = composeSvg(art, createAppearance(figure), figure.poseCode, {
+  const pose = {
+    ...resolvePose(art.catalog, 'neutral', figure.frame),
+    mouth: figure.mouth,
+  };
+  const layers = composeLayers(
+    createFigure(
+      art.catalog,
+      art.parts[figure.frame],
+      createAppearance(figure),
+    ),
+    pose,
+  );
+  const svg = serializeSvg(layers, pose, {
     crop: CROP,
     width: Math.round(width * PIXEL_RATIO),
   });

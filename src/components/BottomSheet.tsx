@@ -2,7 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDragToDismiss } from '../hooks/useDragToDismiss';
 import { createThemedStyles, useTheme } from '../theme';
 import AccentTitle from './AccentTitle';
 import ActionBar from './ActionBar';
@@ -39,6 +41,7 @@ export default function BottomSheet({
   const { colors, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const { panHandlers, dragStyle } = useDragToDismiss(onClose);
   return (
     <ModalOverlay
       isVisible={isVisible}
@@ -46,27 +49,30 @@ export default function BottomSheet({
       onClose={onClose}
       onHidden={onHidden}
     >
-      <View
+      <Animated.View
         style={[
           styles.sheet,
+          dragStyle,
           isFullHeight && styles.fullHeight,
           !footer && { paddingBottom: insets.bottom },
         ]}
       >
-        <View style={styles.handle} />
-        <View style={styles.header}>
-          <AccentTitle
-            text={title}
-            accent={titleAccent}
-            variant={titleAccent ? 'title' : 'header'}
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}
-          />
-          <IconButton
-            icon={X}
-            accessibilityLabel={t('common.close')}
-            onPress={onClose}
-          />
+        <View {...panHandlers}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <AccentTitle
+              text={title}
+              accent={titleAccent}
+              variant={titleAccent ? 'title' : 'header'}
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            />
+            <IconButton
+              icon={X}
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -83,7 +89,7 @@ export default function BottomSheet({
             {footer}
           </ActionBar>
         ) : null}
-      </View>
+      </Animated.View>
     </ModalOverlay>
   );
 }

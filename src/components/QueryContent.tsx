@@ -7,7 +7,6 @@ import ListSkeleton from './ListSkeleton';
 type QueryState<Data> = {
   data: Data | undefined;
   error: unknown;
-  isPaused: boolean;
   isFetching: boolean;
   refetch: () => unknown;
 };
@@ -30,13 +29,8 @@ export default function QueryContent<Data>({
   if (query.data !== undefined) {
     return <>{children(query.data)}</>;
   }
-  if (query.isPaused || (query.error && !query.isFetching)) {
-    return (
-      <ErrorState
-        error={query.error ?? 'network_error'}
-        onRetry={query.refetch}
-      />
-    );
+  if (query.error && !query.isFetching) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
   }
   return (
     <View

@@ -3,7 +3,7 @@ import type { LegalText } from './legal.schemas.ts';
 export const PRIVACY_EN: LegalText = {
   title: 'Privacy Policy',
   summary:
-    'We never ask for your real name or your location. Only your special friends see your face. We delete your ID image as soon as it has been checked. We do not sell your data or show ads.',
+    'We never ask for your real name or your exact location. Only your special friends see your face. We delete your ID image as soon as it has been checked. We do not sell your data or show ads.',
   sections: [
     {
       heading: 'What we collect',

@@ -30,6 +30,15 @@ export default {
   genders: { female: 'Woman', male: 'Man', other: 'Other' },
   purposes: { friends: 'Friends', dating: 'Dating', marriage: 'Marriage' },
   stages: { friend: 'Friend', special: 'Special friend', couple: 'Couple' },
+  violations: {
+    harassment: 'Harassment or abuse',
+    sexual_content: 'Sexual content',
+    spam: 'Spam or advertising',
+    fraud: 'Fraud or asking for money',
+    impersonation: 'Pretending to be someone else',
+    underage: 'Under 18 or a high-school student',
+    other: 'Another breach of the Terms of Use',
+  },
   currentStage: 'Stage: {{stage}}',
   proposedStage: 'Stage: {{stage}}. Proposed: {{proposed}}',
   tabs: {

@@ -67,7 +67,7 @@ export default {
         title: 'What are you looking for?',
         accent: 'looking for?',
         description:
-          'Everyone starts as friends. You can change this at any time.',
+          'Choose what fits you today. You can change it from your profile at any time.',
       },
     },
     birthDate: 'Date of birth',
@@ -102,8 +102,7 @@ export default {
     reason: 'Reason',
     endsAt: 'Ends',
     noEndDate: 'When our staff finish their review',
-    appealHint:
-      'If you think this is a mistake, tell us and our staff will look again.',
+    appealHint: 'Think this is a mistake? Our staff will look again.',
     appeal: 'Appeal this decision',
     checkAgain: 'Check my status again',
     unchanged: 'Your status hasn’t changed.',

@@ -32,6 +32,15 @@ export default {
   genders: { female: '女性', male: '男性', other: 'その他' },
   purposes: { friends: '友達づくり', dating: '恋活', marriage: '婚活' },
   stages: { friend: '友達', special: '特別な友達', couple: 'カップル' },
+  violations: {
+    harassment: '嫌がらせ・暴言',
+    sexual_content: '性的な内容',
+    spam: 'スパム・宣伝',
+    fraud: '詐欺・金銭の要求',
+    impersonation: 'なりすまし',
+    underage: '18歳未満または高校生',
+    other: 'その他の利用規約違反',
+  },
   currentStage: '現在の関係：{{stage}}',
   proposedStage: '現在の関係：{{stage}}。提案中：{{proposed}}',
   tabs: {

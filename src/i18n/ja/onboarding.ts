@@ -65,9 +65,10 @@ export default {
           '趣味を3つ以上選んでください。共通のタグが多いほど、相性スコアが上がります。',
       },
       purpose: {
-        title: 'どんな出会いを？',
+        title: 'さがしている出会いは？',
         accent: '出会い',
-        description: 'はじまりは、みんな友達から。目的はいつでも変更できます。',
+        description:
+          '今の気持ちに近いものを選んでください。あとからいつでも変更できます。',
       },
     },
     birthDate: '生年月日',
@@ -101,8 +102,7 @@ export default {
     reason: '理由',
     endsAt: '解除予定',
     noEndDate: 'スタッフの確認が終わりしだい',
-    appealHint:
-      'お心当たりがない場合はご連絡ください。スタッフが改めて確認します。',
+    appealHint: 'お心当たりがない場合は、改めて確認いたします。',
     appeal: '異議を申し立てる',
     checkAgain: '最新の状況を確認',
     unchanged: '状況に変更はありません。',

@@ -88,7 +88,9 @@ export default function AccountStatusScreen({
             <ListRow
               icon={Info}
               label={t('onboarding.status.reason')}
-              description={user.status_reason}
+              description={t(`common.violations.${user.status_reason}`, {
+                defaultValue: t('common.violations.other'),
+              })}
             />
           )}
           {isSuspended && (

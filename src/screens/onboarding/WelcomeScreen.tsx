@@ -17,7 +17,7 @@ export default function WelcomeScreen({
     <Screen
       isScrollable
       gutter="none"
-      hasTopInset={false}
+      backdrop={<View style={[styles.statusBarFill, { height: insets.top }]} />}
       hasOfflineBanner={false}
       contentStyle={styles.content}
     >
@@ -37,6 +37,12 @@ export default function WelcomeScreen({
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
+  statusBarFill: {
+    position: 'absolute',
+    width: '100%',
+    top: 0,
+    backgroundColor: colors.tint,
+  },
   content: { paddingBottom: 0 },
   panel: {
     gap: 14,

@@ -2,7 +2,7 @@ import Smile from 'lucide-react-native/icons/smile';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import TextField from '../../../components/TextField';
-import { MAX_NICKNAME_LENGTH } from './registrationSchema';
+import { MAX_NICKNAME_LENGTH } from '../../../utils/memberSchemas';
 import StepLayout from './StepLayout';
 import { useCompleteStep } from './useCompleteStep';
 import { useRegistrationField } from './useRegistrationField';

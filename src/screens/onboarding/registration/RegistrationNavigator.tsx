@@ -8,7 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { type ObjectSchema } from 'yup';
+import type { ObjectSchema } from 'yup';
 import type { Catalog } from '../../../api/catalog';
 import {
   type RegistrationAnswers,

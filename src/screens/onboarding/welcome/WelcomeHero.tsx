@@ -2,7 +2,6 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import lineupImage from '../../../assets/images/welcome-lineup.png';
 import AppText from '../../../components/AppText';
@@ -14,7 +13,7 @@ import {
 } from '../../../components/stagePaths';
 import Wordmark from '../../../components/Wordmark';
 import { useDevicePreferences } from '../../../context/DevicePreferencesProvider';
-import { LANGUAGE_NAMES } from '../../../i18n';
+import { LANGUAGE_NAMES, useLanguage } from '../../../i18n';
 import { createThemedStyles, useTheme } from '../../../theme';
 
 const ILLUSTRATION_WIDTH = 390;
@@ -23,12 +22,12 @@ const ILLUSTRATION_HEIGHT = 276;
 export default function WelcomeHero(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
-  const { language, setLanguage } = useDevicePreferences();
+  const language = useLanguage();
+  const { setLanguage } = useDevicePreferences();
   const otherLanguage = language === 'en' ? 'ja' : 'en';
   return (
-    <View style={[styles.hero, { paddingTop: insets.top }]}>
+    <View style={styles.hero}>
       <GradientBackground
         colors={[colors.tint, colors.tintStrong, colors.tintStrong]}
       />
