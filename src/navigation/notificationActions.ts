@@ -35,6 +35,8 @@ export function findNotificationAction(
       return targetId
         ? () => navigationRef.navigate('PostDetail', { postId: targetId })
         : undefined;
+    case 'warning':
+      return () => navigationRef.navigate('Warnings');
     case 'support_answered':
       return () => navigationRef.navigate('SupportRequest');
     default:

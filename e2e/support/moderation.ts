@@ -1,0 +1,63 @@
+import { expect, type Page } from '@playwright/test';
+import { callApi, type TestAccount } from './api';
+import { renderPicture } from './images';
+
+// The console sends a decision 10 seconds after it is made.
+const DECISION_TIMEOUT_MS = 25_000;
+
+/** Uploads `svg` as a PNG to a route such as `POST /me/photos`. `page` only renders it. */
+export async function uploadPicture(
+  page: Page,
+  member: TestAccount,
+  route: string,
+  svg: string,
+  fields: Record<string, string> = {},
+): Promise<{ id: string }> {
+  const form = new FormData();
+  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
+  form.append(
+    'file',
+    new Blob([new Uint8Array(await renderPicture(page, svg))]),
+    'picture.png',
+  );
+  return callApi(member, route, form);
+}
+
+export async function openQueue(
+  page: Page,
+  name: 'IDs' | 'Photos' | 'Text' | 'Reports' | 'Support',
+): Promise<void> {
+  await page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+}
+
+export async function openCase(
+  page: Page,
+  member: { identifier: string },
+): Promise<void> {
+  await page.getByRole('button', { name: 'Find a member' }).click();
+  const lookup = page.waitForResponse(/member-lookup$/);
+  await page.getByRole('textbox').last().fill(member.identifier);
+  await lookup;
+  await page
+    .getByRole('heading', { name: 'Watch list' })
+    .waitFor({ state: 'hidden' });
+  await page.getByRole('button', { name: /Joined/ }).click();
+  await page.getByRole('heading', { name: 'History and notes' }).waitFor();
+}
+
+/** Opens a member's item from their case, since tests share the queues. */
+export async function openMemberItem(
+  page: Page,
+  member: { identifier: string },
+  title: string,
+): Promise<void> {
+  await openCase(page, member);
+  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+}
+
+export async function waitUntilDecisionSent(page: Page): Promise<void> {
+  await expect(page.getByTestId('undo-bar')).toBeVisible();
+  await expect(page.getByTestId('undo-bar')).toBeHidden({
+    timeout: DECISION_TIMEOUT_MS,
+  });
+}

@@ -1,0 +1,50 @@
+import { Injectable } from '@nestjs/common';
+import { z } from 'zod';
+import { Database, type Transaction } from '../../database/database.ts';
+import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import { Clock } from '../../time/clock.ts';
+import {
+  type AuditContext,
+  type AuditDetails,
+  AuditLogRepository,
+} from './audit-log.repository.ts';
+import type { AuditEntry, AuditQuery } from './audit-log.schemas.ts';
+
+const positionSchema = z.object({ id: z.int() });
+
+@Injectable()
+export class AuditLogService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: AuditLogRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Takes the action's transaction, so that neither commits without the other. */
+  recordAction(
+    transaction: Transaction,
+    context: AuditContext,
+    details: AuditDetails,
+  ): Promise<void> {
+    return this.repository.insertEntry(
+      transaction,
+      { ...context, ...details },
+      this.clock.getTime(),
+    );
+  }
+
+  async listEntries({
+    cursor,
+    limit,
+    member_id,
+  }: AuditQuery): Promise<Page<AuditEntry>> {
+    const position =
+      cursor === undefined ? undefined : decodeCursor(positionSchema, cursor);
+    const rows = await this.repository.listEntries(
+      this.database,
+      { memberId: member_id, beforeId: position?.id },
+      limit + 1,
+    );
+    return createPage(rows, limit, ({ id }) => ({ id }));
+  }
+}

@@ -1,0 +1,49 @@
+import {
+  Body,
+  Controller,
+  Get,
+  Param,
+  Post,
+  StreamableFile,
+} from '@nestjs/common';
+import { ApiProduces } from '@nestjs/swagger';
+import {
+  Access,
+  type AuthenticatedUser,
+  CurrentUser,
+} from '../../http/access.decorator.ts';
+import { idSchema } from '../../http/common.schemas.ts';
+import { Responds } from '../../http/responds.decorator.ts';
+import { type Decision, decisionSchema } from './decisions.schemas.ts';
+import { DecisionsService } from './decisions.service.ts';
+import { EvidenceService } from './evidence.service.ts';
+
+@Controller('moderation')
+@Access('moderator')
+export class DecisionsController {
+  constructor(
+    private readonly decisions: DecisionsService,
+    private readonly evidence: EvidenceService,
+  ) {}
+
+  @Post('queue-items/:id/decision')
+  @Responds(204)
+  decideItem(
+    @CurrentUser() user: AuthenticatedUser,
+    @Param('id', { schema: idSchema }) itemId: string,
+    @Body({ schema: decisionSchema }) decision: Decision,
+  ): Promise<void> {
+    return this.decisions.decideItem(user.id, itemId, decision);
+  }
+
+  @Get('queue-items/:id/image')
+  @ApiProduces('image/jpeg', 'image/png')
+  @Responds(200)
+  async readImage(
+    @CurrentUser() user: AuthenticatedUser,
+    @Param('id', { schema: idSchema }) itemId: string,
+  ): Promise<StreamableFile> {
+    const { content, type } = await this.evidence.readImage(user.id, itemId);
+    return new StreamableFile(content, { type });
+  }
+}

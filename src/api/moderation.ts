@@ -1,0 +1,117 @@
+import {
+  keepPreviousData,
+  type QueryClient,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useApiClient } from '../context/ServicesContext';
+import type { Schemas } from './types';
+
+export type AccountAction = Schemas['AccountAction'];
+export type AuditEntry = Schemas['AuditEntry'];
+export type CaseSummary = Schemas['CaseSummary'];
+export type MemberCase = Schemas['MemberCase'];
+
+/** No query under this key is persisted: the console keeps nothing on the device. */
+export const MODERATION_KEY = ['moderation'] as const;
+
+const PAGED_LIST_OPTIONS = {
+  initialPageParam: '',
+  getNextPageParam: (page: { next_cursor: string | null }) => page.next_cursor,
+  staleTime: 0,
+};
+
+export function refetchModerationQueries(
+  queryClient: QueryClient,
+): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: MODERATION_KEY });
+}
+
+export function useMemberLookup(
+  text: string,
+): UseInfiniteQueryResult<CaseSummary[]> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    ...PAGED_LIST_OPTIONS,
+    queryKey: [...MODERATION_KEY, 'lookup', text],
+    queryFn: ({ pageParam, signal }) =>
+      api.post('/moderation/member-lookup', {
+        body: { text, cursor: pageParam || undefined },
+        signal,
+      }),
+    select: ({ pages }) => pages.flatMap(page => page.items),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useWatchList(): UseInfiniteQueryResult<CaseSummary[]> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    ...PAGED_LIST_OPTIONS,
+    queryKey: [...MODERATION_KEY, 'watchList'],
+    queryFn: ({ pageParam }) =>
+      api.get('/moderation/watch-list', {
+        query: { cursor: pageParam || undefined },
+      }),
+    select: ({ pages }) => pages.flatMap(page => page.items),
+  });
+}
+
+/** Without `memberId`, the entries about every member. */
+export function useAuditLog(
+  memberId?: string,
+): UseInfiniteQueryResult<AuditEntry[]> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    ...PAGED_LIST_OPTIONS,
+    queryKey: [...MODERATION_KEY, 'auditLog', memberId],
+    queryFn: ({ pageParam }) =>
+      api.get('/moderation/audit-log', {
+        query: { member_id: memberId, cursor: pageParam || undefined },
+      }),
+    select: ({ pages }) => pages.flatMap(page => page.items),
+  });
+}
+
+export function useMemberCase(id: string): UseQueryResult<MemberCase> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: [...MODERATION_KEY, 'case', id],
+    queryFn: () => api.get('/moderation/members/{id}', { path: { id } }),
+    staleTime: 0,
+  });
+}
+
+export function useAddCaseNote(
+  id: string,
+): UseMutationResult<undefined, Error, string> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: note =>
+      api.post('/moderation/members/{id}/notes', {
+        path: { id },
+        body: { note },
+      }),
+    onSuccess: () => refetchModerationQueries(queryClient),
+  });
+}
+
+export function useSetWatched(
+  id: string,
+): UseMutationResult<undefined, Error, boolean> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: isWatched =>
+      isWatched
+        ? api.put('/moderation/watch-list/{id}', { path: { id } })
+        : api.delete('/moderation/watch-list/{id}', { path: { id } }),
+    onSuccess: () => refetchModerationQueries(queryClient),
+  });
+}

@@ -1,0 +1,39 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useApiClient } from '../context/ServicesContext';
+import type { Schemas } from './types';
+
+export type Warning = Schemas['Warning'];
+
+export const WARNINGS_KEY = ['warnings'] as const;
+
+export function useWarnings(): UseInfiniteQueryResult<Warning[]> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    queryKey: WARNINGS_KEY,
+    queryFn: ({ pageParam }) =>
+      api.get('/me/warnings', { query: { cursor: pageParam || undefined } }),
+    initialPageParam: '',
+    getNextPageParam: page => page.next_cursor,
+    select: ({ pages }) => pages.flatMap(page => page.items),
+  });
+}
+
+export function useAcknowledgeWarning(): UseMutationResult<
+  undefined,
+  Error,
+  string
+> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: id =>
+      api.put('/me/warnings/{id}/acknowledgment', { path: { id } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: WARNINGS_KEY }),
+  });
+}

@@ -1,0 +1,219 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { createCurrentUser } from '../../../dev/testing/createCurrentUser';
+import { FakeServer } from '../../../dev/testing/FakeServer';
+import { renderApp, type RenderOptions } from '../../../dev/testing/render';
+import type { QueueItem } from '../../api/moderationQueues';
+import { UNDO_DELAY_MS } from '../../services/UndoQueue';
+
+const TIME = '2026-01-10T09:00:00.000Z';
+const DECISION_ROUTE = 'POST /moderation/queue-items/leo/decision';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function createItem(
+  nickname: string,
+  overrides: Partial<QueueItem> = {},
+): QueueItem {
+  const id = nickname.toLowerCase();
+  return {
+    id,
+    queue: 'texts',
+    is_urgent: false,
+    queued_at: TIME,
+    content: {
+      kind: 'profile_text',
+      field: 'intro',
+      text: `Intro of ${nickname}`,
+      is_flagged: false,
+    },
+    member: {
+      id: `member-${id}`,
+      nickname,
+      age: 30,
+      prefecture: 'tokyo',
+      avatar_hash: null,
+      status: 'active',
+      status_reason: null,
+      status_note: null,
+      suspended_until: null,
+      is_verified: true,
+      joined_at: TIME,
+      warning_count: 0,
+      watch_signals: [],
+    },
+    ...overrides,
+  };
+}
+
+function advanceTime(milliseconds: number) {
+  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(1000);
+}
+
+/** `items` is read at each request, so a test can change the queue. */
+async function openQueue(
+  tabName: RegExp,
+  items: QueueItem[],
+  adapters?: RenderOptions['adapters'],
+) {
+  const server = new FakeServer();
+  server.setResponse('GET /moderation/queues', () => ({
+    items: [
+      {
+        queue: items[0]?.queue,
+        item_count: items.length,
+        urgent_count: 0,
+        oldest_queued_at: TIME,
+      },
+    ],
+  }));
+  server.setResponse('PUT /moderation/claims', ({ body }) => ({
+    items: items.filter(
+      item => item.queue === (body as { queue: string }).queue,
+    ),
+  }));
+  server.setResponse(DECISION_ROUTE, undefined);
+  const environment = await renderApp({
+    server,
+    adapters,
+    user: createCurrentUser({ role: 'moderator' }),
+  });
+  fireEvent.press(await screen.findByRole('tab', { name: tabName }));
+  await screen.findByTestId('queue-item');
+  await advanceTime(1000);
+  return environment;
+}
+
+function getOpenItem() {
+  return within(screen.getByTestId('queue-item'));
+}
+
+test('a decision opens the next item at once and is sent after the undo period', async () => {
+  const { server } = await openQueue(/^Text/, [
+    createItem('Leo'),
+    createItem('Aoi'),
+  ]);
+
+  await pressButton('Approve');
+
+  expect(getOpenItem().getByText('Intro of Aoi')).toBeOnTheScreen();
+  expect(server.getRequests(DECISION_ROUTE)).toEqual([]);
+  await advanceTime(UNDO_DELAY_MS);
+  expect(server.getRequests(DECISION_ROUTE)).toMatchObject([
+    { body: { queue: 'texts', verdict: { review: 'approved' } } },
+  ]);
+});
+
+test('undo brings the item back and sends nothing', async () => {
+  const { server } = await openQueue(/^Text/, [
+    createItem('Leo'),
+    createItem('Aoi'),
+  ]);
+  await pressButton('Approve');
+
+  await pressButton('Undo');
+  await advanceTime(UNDO_DELAY_MS);
+
+  expect(getOpenItem().getByText('Intro of Leo')).toBeOnTheScreen();
+  expect(server.getRequests(DECISION_ROUTE)).toEqual([]);
+});
+
+test('a double tap decides one item', async () => {
+  await openQueue(/^Text/, [createItem('Leo'), createItem('Aoi')]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Approve' }));
+  await pressButton('Approve');
+
+  expect(getOpenItem().getByText('Intro of Aoi')).toBeOnTheScreen();
+});
+
+test('an item that arrives ahead of the open one does not replace it', async () => {
+  const items = [createItem('Leo')];
+  await openQueue(/^Text/, items);
+
+  items.unshift(createItem('Aoi', { is_urgent: true }));
+  await advanceTime(20_000);
+
+  expect(screen.getByText('Intro of Aoi')).toBeOnTheScreen();
+  expect(getOpenItem().getByText('Intro of Leo')).toBeOnTheScreen();
+});
+
+test('a decision that fails offline is sent by Retry', async () => {
+  const { server, setOnline } = await openQueue(/^Text/, [createItem('Leo')]);
+  await setOnline(false);
+  await pressButton('Approve');
+  await advanceTime(UNDO_DELAY_MS);
+  await setOnline(true);
+
+  await pressButton('Retry');
+
+  expect(server.getRequests(DECISION_ROUTE)).toHaveLength(1);
+});
+
+test('the reason Other requires a message', async () => {
+  await openQueue(/^Text/, [createItem('Leo')]);
+  await pressButton('Reject with reason');
+  fireEvent.press(screen.getByText('Other'));
+
+  await pressButton('Reject');
+
+  expect(
+    screen.getByText('Tell the member what the reason is.'),
+  ).toBeOnTheScreen();
+});
+
+test('undoing an answer keeps its text', async () => {
+  await openQueue(/^Support/, [
+    createItem('Leo', {
+      queue: 'support',
+      content: { kind: 'support_request', topic: 'bug', text: 'It crashes.' },
+    }),
+  ]);
+  fireEvent.changeText(
+    screen.getByLabelText('Your answer'),
+    'Please update the app.',
+  );
+  await pressButton('Send answer');
+
+  await pressButton('Undo');
+
+  expect(screen.getByDisplayValue('Please update the app.')).toBeOnTheScreen();
+});
+
+describe('an ID', () => {
+  const item = createItem('Leo', {
+    queue: 'verifications',
+    content: { kind: 'verification', birth_date: '1996-04-12' },
+  });
+
+  test('blocks screen capture', async () => {
+    const preventCapture = jest.fn(() => () => {});
+
+    await openQueue(/^IDs/, [item], {
+      screenCaptureProtection: { preventCapture },
+    });
+
+    expect(preventCapture).toHaveBeenCalled();
+  });
+
+  test('cannot be approved unless its image has loaded', async () => {
+    await openQueue(/^IDs/, [item]);
+
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  });
+});
+
+test('signing out sends the decisions that are waiting', async () => {
+  const { server } = await openQueue(/^Text/, [createItem('Leo')]);
+  await pressButton('Approve');
+
+  await pressButton('More options');
+  await pressButton(/^Sign out/);
+
+  expect(server.getRequests(DECISION_ROUTE)).toHaveLength(1);
+});

@@ -1,0 +1,51 @@
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CaseSummary } from '../../../api/moderation';
+import StatusPill from '../../../components/StatusPill';
+
+type Props = { member: CaseSummary };
+
+export default function MemberFlags({ member }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.flags}>
+      {member.status !== 'active' && (
+        <StatusPill
+          tone="primary"
+          label={t(`moderation.statuses.${member.status}`)}
+        />
+      )}
+      {member.watch_signals.map(signal => (
+        <StatusPill
+          key={signal}
+          tone="warning"
+          icon={Eye}
+          label={t(`moderation.signals.${signal}`)}
+        />
+      ))}
+      {member.warning_count > 0 ? (
+        <StatusPill
+          tone="warning"
+          label={t('moderation.member.warnings', {
+            count: member.warning_count,
+          })}
+        />
+      ) : (
+        <StatusPill label={t('moderation.member.noWarnings')} />
+      )}
+      <StatusPill
+        label={t(
+          member.is_verified
+            ? 'common.ageVerified'
+            : 'moderation.member.unverified',
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});
