@@ -4,11 +4,8 @@ import { useLocalNotifications } from '../hooks/useLocalNotifications';
 import { useNotificationSync } from '../hooks/useNotificationSync';
 import { usePhotoSync } from '../hooks/usePhotoSync';
 import { useRelationshipSync } from '../hooks/useRelationshipSync';
-<<<<<<< Updated upstream
 import { useShopRecovery } from '../hooks/useShopRecovery';
-=======
 import { useWarningPrompt } from '../hooks/useWarningPrompt';
->>>>>>> Stashed changes
 
 /** Mounts the socket subscriptions that run on every screen. */
 export default function RealtimeSubscriptions(): null {
@@ -18,10 +15,7 @@ export default function RealtimeSubscriptions(): null {
   usePhotoSync();
   useRelationshipSync();
   useLocalNotifications();
-<<<<<<< Updated upstream
   useShopRecovery();
-=======
   useWarningPrompt();
->>>>>>> Stashed changes
   return null;
 }
