@@ -17,6 +17,7 @@ CREATE TABLE users (
   status user_status NOT NULL DEFAULT 'active',
   status_reason text,
   status_note text,
+  status_changed_at timestamptz(3),
   suspended_until timestamptz(3),
   verification verification_status NOT NULL DEFAULT 'none',
   -- Registration order; a higher number is a newer member.

@@ -1,12 +1,15 @@
 CREATE TABLE blocks (
   blocker uuid NOT NULL REFERENCES users,
   blocked uuid NOT NULL REFERENCES users,
+  -- The name at the time of the block, so the list reveals nothing that happened since.
+  nickname text,
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (blocker, blocked),
   CHECK (blocker <> blocked)
 );
 
 CREATE INDEX blocks_blocked ON blocks (blocked, blocker);
+CREATE INDEX blocks_order ON blocks (blocker, created_at, blocked);
 
 -- The visibility rule: the members that viewer_id may see, viewer_id included.
 -- shares_private_profile grants face photos and detail fields. The planner

@@ -142,9 +142,10 @@ export class AccountsRepository {
     queryable: Queryable,
     userId: string,
     change: StatusChange,
+    time: Date,
   ): Promise<void> {
     await queryable.query(
-      `UPDATE users SET status = $2, status_reason = $3, status_note = $4, suspended_until = $5
+      `UPDATE users SET status = $2, status_reason = $3, status_note = $4, suspended_until = $5, status_changed_at = $6
        WHERE id = $1 AND status <> 'deleted'`,
       [
         userId,
@@ -152,6 +153,7 @@ export class AccountsRepository {
         change.reason,
         change.note,
         change.suspendedUntil,
+        time,
       ],
     );
   }

@@ -127,7 +127,12 @@ export class AccountsService {
     userId: string,
     change: StatusChange,
   ): Promise<void> {
-    await this.repository.updateStatus(transaction, userId, change);
+    await this.repository.updateStatus(
+      transaction,
+      userId,
+      change,
+      this.clock.getTime(),
+    );
     this.publishAccountUpdate(transaction, userId);
     if (change.status !== 'active') {
       transaction.afterCommit(() => this.realtime.disconnectUser(userId));
