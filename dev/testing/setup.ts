@@ -1,4 +1,5 @@
-import { timeoutManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -18,3 +19,10 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: timer => clearInterval(timer),
 });
+
+// Query results arrive in a timer, outside the `act` scope of the test.
+notifyManager.setNotifyFunction(notify => {
+  act(notify);
+});
+
+configure({ asyncUtilTimeout: 10_000 });

@@ -12,7 +12,7 @@ import { navigationRef } from './navigationRef';
 import { avatarRoutes } from './routes/avatarRoutes';
 import { chatRoutes } from './routes/chatRoutes';
 import { communityRoutes } from './routes/communityRoutes';
-import { moderationRoutes } from './routes/moderationRoutes';
+import { moderationRoutes, warningRoutes } from './routes/moderationRoutes';
 import {
   accountStatusRoutes,
   legalRoutes,
@@ -47,6 +47,7 @@ const ROUTES: Record<AccountState, ReactElement> = {
       {shopRoutes}
       {communityRoutes}
       {settingsRoutes}
+      {warningRoutes}
       {accountSupportRoutes}
     </>
   ),

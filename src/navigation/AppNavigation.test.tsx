@@ -22,7 +22,7 @@ test.each<[Partial<CurrentUser>, string]>([
   [{ avatar_hash: null }, 'DressUp'],
   [{ status: 'suspended' }, 'AccountStatus'],
   [{ status: 'removed' }, 'AccountStatus'],
-  [{ role: 'moderator', is_registered: false }, 'ModerationConsole'],
+  [{ role: 'moderator', is_registered: false }, 'Queues'],
 ])('an account with %j starts at %s', async (attributes, routeName) => {
   await renderApp({ user: createCurrentUser(attributes) });
 
