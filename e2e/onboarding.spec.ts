@@ -137,3 +137,23 @@ test('the terms are readable before signing in', async ({ openApp }) => {
     page.getByRole('heading', { name: '2. Who can join' }),
   ).toBeVisible();
 });
+
+test('dragging the header of the prefecture sheet down closes it', async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  await signInWithCode(page, createEmailAddress());
+  await answerAgeStep(page);
+  await pressContinue(page);
+  await page.getByRole('textbox', { name: 'Nickname' }).fill('Hana');
+  await pressContinue(page);
+  await page.getByRole('button', { name: /^Where you live/ }).click();
+  const sheetTitle = page.getByRole('heading', { name: 'Choose a prefecture' });
+
+  await sheetTitle.hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 500, { steps: 5 });
+  await page.mouse.up();
+
+  await expect(sheetTitle).toBeHidden();
+});

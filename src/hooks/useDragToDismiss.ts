@@ -35,6 +35,7 @@ export function useDragToDismiss(onDismiss: () => void): DragToDismiss {
     }
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
+      onPanResponderTerminationRequest: () => false,
       onPanResponderMove(_event, { dy }) {
         offset.value = Math.max(0, dy);
       },

@@ -30,5 +30,5 @@ test('checking again leaves the screen once the account is active', async () => 
 
   fireEvent.press(checkButton);
 
-  expect(await screen.findByRole('tab', { name: 'Search' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Search')).toBeOnTheScreen();
 });
