@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     overflow: 'hidden',
   },
-  texts: { maxWidth: 320, gap: spacing.sm },
+  texts: { maxWidth: 292, gap: spacing.sm },
   actions: { minWidth: 240, gap: spacing.sm },
 });
