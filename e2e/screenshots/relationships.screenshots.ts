@@ -1,7 +1,8 @@
 import { callApi, createMember, signIn } from '../support/api';
+import { createFriends } from '../support/chat';
 import { openTab } from '../support/device';
 import { test } from '../support/fixtures';
-import { createFriendship, openMemberProfile } from '../support/members';
+import { openMemberProfile } from '../support/members';
 import {
   captureLoadingAndError,
   captureOffline,
@@ -65,13 +66,10 @@ test('the profile of a special friend', async ({ openApp }) => {
 
 test('a proposal and its celebration', async ({ openApp }) => {
   const tags = ['curry', 'sauna', 'baseball', 'yoga', 'wine'];
-  const proposer = await createMember({
-    nickname: 'Maximilianus',
-    gender: 'male',
-    tags,
-  });
-  const recipient = await createMember({ nickname: 'Noa', tags });
-  await createFriendship(proposer, recipient);
+  const [proposer, recipient] = await createFriends(
+    { nickname: 'Maximilianus', gender: 'male', tags },
+    { nickname: 'Noa', tags },
+  );
   await callApi(proposer, `POST /relationships/${recipient.id}/propose`, {
     stage: 'special',
   });
@@ -83,4 +81,16 @@ test('a proposal and its celebration', async ({ openApp }) => {
   await page.getByText('Second knot tied').waitFor();
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await captureVariants(page, 'stage-celebration');
+});
+
+test('the celebration of a new friendship', async ({ openApp }) => {
+  const requester = await createMember({ nickname: 'Rio' });
+  const recipient = await createMember({ gender: 'male' });
+  await callApi(requester, `POST /relationships/${recipient.id}/request`);
+  const page = await openApp(recipient);
+  await openTab(page, 'Requests');
+  await page.getByRole('button', { name: 'Approve Rio’s request' }).click();
+  await page.getByText('You and Rio are now').waitFor();
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await captureScreen(page, 'stage-celebration-friend');
 });

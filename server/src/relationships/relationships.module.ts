@@ -3,6 +3,7 @@ import { NotificationsModule } from '../notifications/notifications.module.ts';
 import { RelationshipsController } from './relationships.controller.ts';
 import { RelationshipsRepository } from './relationships.repository.ts';
 import { RelationshipsService } from './relationships.service.ts';
+import { TransitionEffectsService } from './transition-effects.service.ts';
 import { TransitionLimitsService } from './transition-limits.service.ts';
 
 @Module({
@@ -11,6 +12,7 @@ import { TransitionLimitsService } from './transition-limits.service.ts';
   providers: [
     RelationshipsRepository,
     RelationshipsService,
+    TransitionEffectsService,
     TransitionLimitsService,
   ],
   exports: [RelationshipsService],

@@ -2,44 +2,21 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Transaction } from '../database/database.ts';
 import type { Queryable } from '../database/queryable.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
-import { NotificationsService } from '../notifications/notifications.service.ts';
-import { RealtimeService } from '../realtime/realtime.service.ts';
 import { Clock } from '../time/clock.ts';
-import { getStartedCooldown } from './cooldowns.ts';
 import {
   convertToPairState,
-  type EndCause,
-  type RelationshipParties,
-  type RelationshipRow,
   RelationshipsRepository,
 } from './relationships.repository.ts';
-import type {
-  Relationship,
-  RelationshipUpdatedEvent,
-} from './relationships.schemas.ts';
+import type { Relationship } from './relationships.schemas.ts';
 import {
   type Action,
   decideTransition,
   getEndingAction,
   getProposal,
   type Pair,
-  type Stage,
-  type Transition,
-  type TransitionEvent,
 } from './state-machine.ts';
+import { TransitionEffectsService } from './transition-effects.service.ts';
 import { TransitionLimitsService } from './transition-limits.service.ts';
-
-const NOTIFICATION_KINDS: Partial<
-  Record<
-    TransitionEvent,
-    'friend_request' | 'request_approved' | 'stage_proposed' | 'stage_accepted'
-  >
-> = {
-  requested: 'friend_request',
-  approved: 'request_approved',
-  proposed: 'stage_proposed',
-  upgraded: 'stage_accepted',
-};
 
 @Injectable()
 export class RelationshipsService {
@@ -47,8 +24,7 @@ export class RelationshipsService {
     private readonly database: Database,
     private readonly repository: RelationshipsRepository,
     private readonly limits: TransitionLimitsService,
-    private readonly notifications: NotificationsService,
-    private readonly realtime: RealtimeService,
+    private readonly effects: TransitionEffectsService,
     private readonly clock: Clock,
   ) {}
 
@@ -85,7 +61,7 @@ export class RelationshipsService {
       }
       if (decision.outcome === 'changed') {
         await this.limits.assertAllowed(transaction, pair, decision);
-        await this.applyTransition(transaction, pair, row, decision);
+        await this.effects.applyTransition(transaction, pair, row, decision);
       }
       return this.describeRelationship(transaction, pair);
     });
@@ -116,7 +92,13 @@ export class RelationshipsService {
       getEndingAction(state, pair.actorId),
     );
     if (decision.outcome === 'changed') {
-      await this.applyTransition(transaction, pair, row, decision, cause);
+      await this.effects.applyTransition(
+        transaction,
+        pair,
+        row,
+        decision,
+        cause,
+      );
     }
   }
 
@@ -132,7 +114,7 @@ export class RelationshipsService {
       this.clock.getTime(),
     );
     for (const row of rows) {
-      this.publishUpdate(transaction, row, 'ended');
+      this.effects.publishUpdate(transaction, row, 'ended');
     }
   }
 
@@ -146,7 +128,11 @@ export class RelationshipsService {
       transaction,
       userId,
     )) {
-      this.publishUpdate(transaction, row, isVisible ? row.stage : 'ended');
+      this.effects.publishUpdate(
+        transaction,
+        row,
+        isVisible ? row.stage : 'ended',
+      );
     }
   }
 
@@ -154,108 +140,6 @@ export class RelationshipsService {
     if (!(await this.repository.isMemberVisible(queryable, pair))) {
       throw new NotFoundError();
     }
-  }
-
-  private async applyTransition(
-    transaction: Transaction,
-    pair: Pair,
-    row: RelationshipRow | undefined,
-    transition: Transition,
-    endCause?: EndCause,
-  ): Promise<void> {
-    const savedRow = await this.saveTransition(
-      transaction,
-      pair,
-      row,
-      transition,
-      endCause,
-    );
-    const cooldown = getStartedCooldown(
-      transition.event,
-      pair,
-      this.clock.getTime(),
-    );
-    if (cooldown) {
-      await this.repository.saveCooldown(transaction, cooldown);
-    }
-    const kind = NOTIFICATION_KINDS[transition.event];
-    if (kind) {
-      await this.notifications.createNotification(transaction, {
-        userId: pair.otherId,
-        kind,
-        actorId: pair.actorId,
-        targetId: savedRow.conversation_id ?? undefined,
-      });
-    }
-    this.publishUpdate(transaction, savedRow, transition.state.stage);
-  }
-
-  private async saveTransition(
-    transaction: Transaction,
-    pair: Pair,
-    row: RelationshipRow | undefined,
-    { event, state }: Transition,
-    endCause?: EndCause,
-  ): Promise<RelationshipParties> {
-    const time = this.clock.getTime();
-    if (!row) {
-      return this.repository.insertRequest(transaction, pair, time);
-    }
-    if (
-      event === 'declined' ||
-      event === 'canceled' ||
-      event === 'unfriended'
-    ) {
-      return this.repository.endRelationship(
-        transaction,
-        row.id,
-        pair.actorId,
-        endCause ?? event,
-        time,
-      );
-    }
-    if (event === 'upgraded' && state.stage === 'couple') {
-      // Only a couple with a suspended partner passes the limits; the member cannot reach it to step back.
-      await this.repository.stepBackCouples(
-        transaction,
-        [pair.actorId, pair.otherId],
-        time,
-      );
-    }
-    await this.repository.updateConnectedState(
-      transaction,
-      row.id,
-      state,
-      time,
-    );
-    return event === 'approved'
-      ? {
-          ...row,
-          conversation_id: await this.repository.insertConversation(
-            transaction,
-            row.id,
-          ),
-        }
-      : row;
-  }
-
-  private publishUpdate(
-    transaction: Transaction,
-    { user_a, user_b, conversation_id }: RelationshipParties,
-    stage: Stage,
-  ): void {
-    const publishTo = (userId: string, memberId: string): void => {
-      const event: RelationshipUpdatedEvent = {
-        member_id: memberId,
-        conversation_id,
-        stage,
-      };
-      this.realtime.publish([userId], 'relationship.updated', event);
-    };
-    transaction.afterCommit(() => {
-      publishTo(user_a, user_b);
-      publishTo(user_b, user_a);
-    });
   }
 
   private async describeRelationship(
