@@ -20,6 +20,8 @@ export type MemberCase = Schemas['MemberCase'];
 /** No query under this key is persisted: the console keeps nothing on the device. */
 export const MODERATION_KEY = ['moderation'] as const;
 
+const LOOKUP_PAGE_SIZE = 20;
+
 const PAGED_LIST_OPTIONS = {
   initialPageParam: '',
   getNextPageParam: (page: { next_cursor: string | null }) => page.next_cursor,
@@ -41,7 +43,7 @@ export function useMemberLookup(
     queryKey: [...MODERATION_KEY, 'lookup', text],
     queryFn: ({ pageParam, signal }) =>
       api.post('/moderation/member-lookup', {
-        body: { text, cursor: pageParam || undefined },
+        body: { text, limit: LOOKUP_PAGE_SIZE, cursor: pageParam || undefined },
         signal,
       }),
     select: ({ pages }) => pages.flatMap(page => page.items),

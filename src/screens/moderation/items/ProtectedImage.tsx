@@ -61,9 +61,7 @@ export default function ProtectedImage({
               onRequestClose={() => setIsEnlarged(false)}
             >
               <GestureHandlerRootView style={styles.viewer}>
-                <ZoomableView onSwipe={() => {}}>
-                  {renderImage(uri)}
-                </ZoomableView>
+                <ZoomableView>{renderImage(uri)}</ZoomableView>
                 <IconButton
                   icon={X}
                   accessibilityLabel={t('common.close')}

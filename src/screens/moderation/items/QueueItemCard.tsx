@@ -46,7 +46,7 @@ export default function QueueItemCard({
 
   function scheduleDecision(decision: Decision): void {
     setAcceptsInput(false);
-    haptics.trigger('selection');
+    haptics.triggerHaptic('selection');
     undoQueue.scheduleCommand({ member, itemId: item.id, decision });
     onDecided?.();
   }
