@@ -9,7 +9,10 @@ import {
   createUploadBody,
   listStoredFiles,
 } from './factories/photos.ts';
-import { createPair } from './factories/relationships.ts';
+import {
+  createPair,
+  postRelationshipAction,
+} from './factories/relationships.ts';
 import { useTestServer } from './support/test-server.ts';
 
 const server = useTestServer();
@@ -216,6 +219,24 @@ describe('GET /photos/{id}', () => {
       ).toEqual([]);
     },
   );
+
+  it('refuses a face photo right after unfriending', async () => {
+    const [viewer, owner] = await createPair(server, 'special');
+    const photo = await createPhoto(server, owner);
+    expect((await readPhoto(viewer, photo)).status).toBe(200);
+    await postRelationshipAction(server, owner, viewer, 'unfriend');
+    expect((await readPhoto(viewer, photo)).status).toBe(404);
+  });
+
+  it('refuses a face photo right after a step back', async () => {
+    const [viewer, owner] = await createPair(server, 'special');
+    const photo = await createPhoto(server, owner);
+    expect((await readPhoto(viewer, photo)).status).toBe(200);
+    await postRelationshipAction(server, owner, viewer, 'step-back', {
+      from_stage: 'special',
+    });
+    expect((await readPhoto(viewer, photo)).status).toBe(404);
+  });
 
   it('answers for a hidden photo exactly as for a missing one', async () => {
     const [viewer, owner] = await createPair(server, 'friend');

@@ -4,7 +4,8 @@ const DOT_SPELLINGS =
   / ?[([{<【「] ?(?:\.|dot|ドット|どっと) ?[)\]}>】」] ?| ?(?:ドット|どっと|\bdot\b) ?/g;
 /** Punctuation or spaces count as a dot only before an unambiguous suffix. */
 const DOT_BEFORE_SUFFIX =
-  /(?<=[a-z\d]) ?[.。・、] ?(?=(?:com|net|org|jp|(?:co|ne|or|ac)[ .。・、]{1,3}jp)\b)/g;
+  /(?<=[a-z\d]) ?[.。・、] ?(?=(?:com|net(?! [a-z])|org|jp|(?:co|ne|or|ac)[ .。・、]{1,3}jp)\b)/g;
+const SPACED_LETTERS = /(?<![a-z\d])(?:[a-z\d@.] ){5,}/g;
 const PHONETIC_LABELS: ReadonlyArray<[RegExp, string]> = [
   [/ジーメール|じーめーる|gメール/g, 'gmail'],
   [/(?<=\.)(?:コム|こむ)/g, 'com'],
@@ -40,6 +41,7 @@ const URL_PATTERNS = [
 
 function normalizeAddresses(text: string): string {
   const punctuatedText = text
+    .replace(SPACED_LETTERS, letters => letters.replaceAll(' ', ''))
     .replace(AT_SIGN_SPELLINGS, '@')
     .replace(DOT_SPELLINGS, '.')
     .replace(DOT_BEFORE_SUFFIX, '.');

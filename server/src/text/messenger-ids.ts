@@ -56,6 +56,8 @@ const MESSENGER_ID_PATTERNS = [
   `${HANDLE}.{0,24}${SERVICE}`,
   `${SERVICE} ?(?:[:=→⇒]|は) ?@?[a-z][a-z\\d._]{3}`,
   `(?:${JAPANESE_SERVICE_NAMES}) ?[a-z]{5}`,
+  // A service and one word, outside any English sentence.
+  `(?<![a-z] )${SERVICE} (?!dancing|drawing|manager|worker)[a-z]{5,30}(?! ?[a-z])`,
   `${SERVICE} ?[のでを]? ?(?:id\\b|アイディー|交換|追加|検索|qr)`,
   `\\b(?:add|dm|follow|find|message|text) me on ${SERVICE}`,
   '(?:\\b|line)id ?(?:[:=→⇒]|は) ?@?[a-z\\d._-]{4}',

@@ -18,14 +18,14 @@ const DIGIT_SPELLINGS = [
 ];
 const ZERO_HOMOGLYPHS = /(?<![a-z])[o○◯]{1,4}(?![a-z])/g;
 const SEPARATOR_WORDS =
-  /ハイフン|はいふん|\bdash\b|\bhyphen\b|[のノー]|(?<=\d)一(?=\d{3})/g;
+  /ハイフン|はいふん|\bdash\b|\bhyphen\b|[のノとー]|(?<=\d)一(?=\d{3})/g;
 const DATE_OR_TIME =
   /(?<!\d)(?:(?:19|20)\d\d[-/.][01]?\d[-/.][0-3]?\d|[0-2]?\d:[0-5]\d)(?!\d)/g;
 /** Digit groups with no letter and only a few symbols between them. */
 const DIGIT_SEQUENCE = /\+? ?\d+(?:[^\p{L}\d+]{1,6}\d+)*/gu;
 
 /** Mobile, IP and toll-free prefixes are distinctive in any grouping. */
-const NON_GEOGRAPHIC_NUMBER = /^(?:(?:0|810?)[5-9]0\d{8}|0120\d{6})$/;
+const NON_GEOGRAPHIC_NUMBER = /^(?:(?:0|810?)[5-9]0\d{8}|0(?:120|570)\d{6})$/;
 const LANDLINE_NUMBER = /^0[1-9]\d{8}$/;
 /** Other groupings of ten digits are more often lists of scores or dates. */
 const LANDLINE_GROUPING = /^(?:\d+|\d+-\d+|\d+-\d+-\d{4}|\d(?:-\d)+)$/;

@@ -27,7 +27,7 @@ export default {
     stamp: '見　本',
   },
   requiredTitle: 'この4項目は隠さないでください',
-  frontOnly: 'マイナンバーカードは表面のみ。裏面は送らないでください。',
+  frontOnly: 'マイナンバーカードは表面のみ送ってください。',
   requiredFields: {
     documentType: '証明書の名称',
     birthDate: '生年月日',

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import type { MaskRectangle } from '../../../api/verification';
 import {
   INITIAL_MASK_EDITOR_STATE,
   MAX_MASK_COUNT,
@@ -12,6 +13,10 @@ const EPSILON = 1e-9;
 
 function applyActions(...actions: MaskEditorAction[]) {
   return actions.reduce(reduceMaskEditor, INITIAL_MASK_EDITOR_STATE);
+}
+
+function getBottomRight({ x, y, width, height }: MaskRectangle) {
+  return [x + width, y + height].map(value => value.toFixed(6));
 }
 
 const delta = fc.double({ min: -2, max: 2, noNaN: true });
@@ -45,19 +50,18 @@ describe('reduceMaskEditor', () => {
       { type: 'drag', index: 0, offset: { dx: 0.1, dy: 0 } },
       { type: 'drag', index: 0, offset: { dx: 0.2, dy: 0 } },
     );
-    expect(state.masks[0].x).toBeCloseTo(0.5);
+    expect(state.masks[0]?.x).toBeCloseTo(0.5);
   });
 
   it('keeps the opposite corner fixed while resizing', () => {
-    const [before] = applyActions(ADD).masks;
-    const [after] = applyActions(ADD, {
+    const before = applyActions(ADD).masks.map(getBottomRight);
+    const after = applyActions(ADD, {
       type: 'nudge',
       index: 0,
       corner: 'topLeft',
       offset: { dx: 1, dy: -1 },
-    }).masks;
-    expect(after.x + after.width).toBeCloseTo(before.x + before.width);
-    expect(after.y + after.height).toBeCloseTo(before.y + before.height);
+    }).masks.map(getBottomRight);
+    expect(after).toEqual(before);
   });
 
   it('undoes a whole drag in one step', () => {
