@@ -2,26 +2,34 @@ import { callApi, createMember } from './support/api';
 import { createFriends, openChat, sendText } from './support/chat';
 import { openTab, setSwitch } from './support/device';
 import { expect, test } from './support/fixtures';
+import { openMemberProfile } from './support/members';
 
 test('acceptance 3: after an approved request both see a friend chat and can send text', async ({
   openApp,
 }) => {
-  const akari = await createMember({ nickname: 'Akari' });
-  const bunta = await createMember({ nickname: 'Bunta' });
-  const [akariPage, buntaPage] = [await openApp(akari), await openApp(bunta)];
-  await callApi(akari, `POST /relationships/${bunta.id}/request`);
+  // Tags that no other test uses put Botan first in Akari's search.
+  const tags = ['calligraphy', 'fishing', 'pottery', 'shogi', 'surfing'];
+  const botanPage = await openApp(
+    await createMember({ nickname: 'Botan', tags }),
+  );
+  const akariPage = await openApp(
+    await createMember({ nickname: 'Akari', tags }),
+  );
+  await openMemberProfile(akariPage, 'Botan');
+  await akariPage.getByRole('button', { name: 'Send friend request' }).click();
+  await akariPage.getByRole('button', { name: 'Back' }).click();
 
-  await openTab(buntaPage, 'Requests');
-  await buntaPage
+  await openTab(botanPage, 'Requests');
+  await botanPage
     .getByRole('button', { name: 'Approve Akari’s request' })
     .click();
-  await buntaPage.getByRole('button', { name: 'Later' }).click();
-  const akariRoom = await openChat(akariPage, 'Bunta');
-  const buntaRoom = await openChat(buntaPage, 'Akari');
+  await botanPage.getByRole('button', { name: 'Later' }).click();
+  const akariRoom = await openChat(akariPage, 'Botan');
+  const botanRoom = await openChat(botanPage, 'Akari');
 
   await sendText(akariRoom, 'Thanks for approving!');
-  await expect(buntaRoom.getByText('Thanks for approving!')).toBeVisible();
-  await sendText(buntaRoom, 'こちらこそ、よろしく');
+  await expect(botanRoom.getByText('Thanks for approving!')).toBeVisible();
+  await sendText(botanRoom, 'こちらこそ、よろしく');
   await expect(akariRoom.getByText('こちらこそ、よろしく')).toBeVisible();
 });
 

@@ -1,11 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
-import {
-  callApi,
-  createMember,
-  type MemberOptions,
-  type TestMember,
-} from './api';
+import { createMember, type MemberOptions, type TestMember } from './api';
 import { openTab } from './device';
+import { createFriendship } from './members';
 
 /** Creates two members; the first sent the friend request. */
 export async function createFriends(
@@ -14,8 +10,7 @@ export async function createFriends(
 ): Promise<[TestMember, TestMember]> {
   const requester = await createMember(first);
   const recipient = await createMember(second);
-  await callApi(requester, `POST /relationships/${recipient.id}/request`);
-  await callApi(recipient, `POST /relationships/${requester.id}/approve`);
+  await createFriendship(requester, recipient);
   return [requester, recipient];
 }
 

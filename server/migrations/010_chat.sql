@@ -12,7 +12,9 @@ CREATE TABLE conversation_participants (
   last_sequence integer NOT NULL DEFAULT 0,
   read_sequence integer NOT NULL DEFAULT 0 CHECK (read_sequence <= last_sequence),
   is_muted boolean NOT NULL DEFAULT false,
-  last_activity_at timestamptz(3) NOT NULL,
+  -- No precision modifier: visible_conversations would cast it, and the index
+  -- could not order the list. Every value comes from a millisecond clock.
+  last_activity_at timestamptz NOT NULL,
   PRIMARY KEY (conversation_id, user_id)
 );
 
@@ -81,9 +83,15 @@ LANGUAGE sql STABLE AS $$
     participant.is_muted,
     participant.last_activity_at
   FROM conversation_participants participant
-  JOIN conversations ON conversations.id = participant.conversation_id
-  JOIN visible_members(viewer_id) partner
-    ON partner.id = participant.partner_id
-    AND partner.relationship_id = conversations.relationship_id
+  -- LIMIT keeps this a lookup per row. As a plain join, the planner reads and
+  -- sorts all of the viewer's conversations to return one page.
+  CROSS JOIN LATERAL (
+    SELECT member.*
+    FROM conversations, visible_members(viewer_id) member
+    WHERE conversations.id = participant.conversation_id
+      AND member.id = participant.partner_id
+      AND member.relationship_id = conversations.relationship_id
+    LIMIT 1
+  ) partner
   WHERE participant.user_id = viewer_id
 $$;

@@ -83,10 +83,15 @@ export function useMessageHistory(
 
   useEffect(
     () => () => {
-      queryClient.setQueryData<Message[]>(
-        getHistoryKey(conversationId),
-        history => history?.slice(0, RETAINED_MESSAGE_COUNT),
-      );
+      // Writing the history of a chat that has just ended would store it on the device again.
+      if (
+        !queryClient.getQueryState(getConversationKey(conversationId))?.error
+      ) {
+        queryClient.setQueryData<Message[]>(
+          getHistoryKey(conversationId),
+          history => history?.slice(0, RETAINED_MESSAGE_COUNT),
+        );
+      }
     },
     [queryClient, conversationId],
   );

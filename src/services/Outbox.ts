@@ -1,5 +1,6 @@
 import { array, object, string } from 'yup';
 import type { KeyValueStorage } from '../device/adapters';
+import { createClientId } from '../utils/clientId';
 import { deliverMessage, type MessageChannel } from './deliverMessage';
 import { PersistedValue } from './PersistedValue';
 import type {
@@ -37,13 +38,6 @@ function parseStoredEntries(storedValue: unknown): OutboxEntry[] {
     .map(entry =>
       entry.status === 'sending' ? { ...entry, status: 'not_sent' } : entry,
     );
-}
-
-/** Unique among one sender's messages, whatever the device's clock says. */
-function createClientId(): string {
-  return [Math.random(), Math.random()]
-    .map(value => value.toString(36).slice(2))
-    .join('-');
 }
 
 /**

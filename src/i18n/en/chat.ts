@@ -76,7 +76,7 @@ export default {
     value: 'Hello! “{{tag}}” matters to me too. What does it mean to you?',
     general:
       'Hi {{nickname}}, nice to meet you! How do you spend your days off?',
-    safety: 'Take your time before sharing your real name or contact details.',
+    safety: 'Take your time before sharing contact details.',
   },
   menu: {
     viewProfile: 'View profile',

@@ -8,15 +8,16 @@ import {
 } from '../../api/notifications';
 import EmptyState from '../../components/EmptyState';
 import NotificationPermissionNotice from '../../components/NotificationPermissionNotice';
-import PagedListFooter from '../../components/PagedListFooter';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import { usePagedListProps } from '../../hooks/usePagedListProps';
 import NotificationRow from './NotificationRow';
 
 export default function NotificationCenterScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useNotifications();
+  const listProps = usePagedListProps(query);
   const { mutate: markRead } = useMarkNotificationsRead();
   const newestUnreadId = query.data?.find(({ is_read }) => !is_read)?.id;
 
@@ -32,16 +33,11 @@ export default function NotificationCenterScreen(): ReactElement {
       <QueryContent query={query}>
         {notifications => (
           <FlashList
+            {...listProps}
             data={notifications}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <NotificationRow notification={item} />}
             maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={() =>
-              query.hasNextPage &&
-              !query.isFetching &&
-              !query.isError &&
-              query.fetchNextPage()
-            }
             ListHeaderComponent={
               <NotificationPermissionNotice explainsDenial />
             }
@@ -54,7 +50,6 @@ export default function NotificationCenterScreen(): ReactElement {
                 message={t('notifications.emptyMessage')}
               />
             }
-            ListFooterComponent={<PagedListFooter query={query} />}
           />
         )}
       </QueryContent>

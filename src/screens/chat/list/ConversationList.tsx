@@ -3,11 +3,11 @@ import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState';
 import NotificationPermissionNotice from '../../../components/NotificationPermissionNotice';
-import PagedListFooter from '../../../components/PagedListFooter';
+import { usePagedListProps } from '../../../hooks/usePagedListProps';
 import type { Conversation } from '../../../services/conversationUpdates';
 import { normalizeSearchText } from '../../../utils/text';
 import ConversationRow from './ConversationRow';
@@ -27,7 +27,7 @@ export default function ConversationList({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listProps = usePagedListProps(query);
   const isSearching = searchText !== null;
   const { fetchNextPage } = query;
   const canLoadNextPage =
@@ -47,12 +47,6 @@ export default function ConversationList({
   const newFriendship = isSearching
     ? undefined
     : conversations.find(({ last_message }) => last_message === null);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   const emptyState = isSearching ? (
     <EmptyState
@@ -78,6 +72,7 @@ export default function ConversationList({
 
   return (
     <FlashList
+      {...listProps}
       data={matches}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ConversationRow conversation={item} />}
@@ -85,16 +80,13 @@ export default function ConversationList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
-      onEndReached={() => canLoadNextPage && fetchNextPage()}
       ListHeaderComponent={
         newFriendship && <NewFriendBanner conversation={newFriendship} />
       }
       ListEmptyComponent={query.isFetchingNextPage ? null : emptyState}
       ListFooterComponent={
         <>
-          <PagedListFooter query={query} />
+          {listProps.ListFooterComponent}
           {!isSearching && conversations.length > 0 && (
             <NotificationPermissionNotice />
           )}

@@ -9,7 +9,7 @@ import GradientBackground from '../../../components/GradientBackground';
 import PrivatePhoto from '../../../components/photos/PrivatePhoto';
 import Touchable from '../../../components/Touchable';
 import type { DisplayContent } from '../../../services/messageHistory';
-import { createThemedStyles, useTheme } from '../../../theme';
+import { createThemedStyles, type Theme, useTheme } from '../../../theme';
 
 type Props = {
   content: DisplayContent;
@@ -20,6 +20,18 @@ type Props = {
   onLongPress: () => void;
 };
 
+function getMotionGradient(
+  { scheme, colors, backdrops }: Theme,
+  isPartner: boolean,
+): string[] {
+  if (scheme === 'dark') {
+    return isPartner
+      ? [colors.fill, colors.outline]
+      : [colors.ownBubble, colors.tintBorder];
+  }
+  return [isPartner ? backdrops.sky : colors.ownBubble, backdrops.butter];
+}
+
 export default function MessageBubble({
   content,
   variant,
@@ -29,7 +41,7 @@ export default function MessageBubble({
   onLongPress,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { colors, backdrops, scheme } = useTheme();
+  const theme = useTheme();
   const { t } = useTranslation();
   const getMotionName = useMotionName();
   const { body, motion_code, photo_id, is_locked } = content;
@@ -49,13 +61,7 @@ export default function MessageBubble({
       return <AppText style={styles.padded}>{body}</AppText>;
     }
     if (motion_code) {
-      const gradient =
-        scheme === 'dark'
-          ? [colors.ownBubble, colors.warningFill]
-          : [
-              variant === 'partner' ? backdrops.sky : colors.ownBubble,
-              backdrops.butter,
-            ];
+      const gradient = getMotionGradient(theme, variant === 'partner');
       return (
         <View style={styles.motion}>
           {variant !== 'unsent' && (
@@ -80,7 +86,7 @@ export default function MessageBubble({
     }
     return (
       <View style={[styles.padded, styles.locked]}>
-        <Lock size={15} color={colors.textSecondary} />
+        <Lock size={15} color={theme.colors.textSecondary} />
         <AppText color="textSecondary" style={styles.lockedText}>
           {lockedText}
         </AppText>

@@ -1,0 +1,91 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { ChatBackend } from '../../dev/chat/ChatBackend';
+import { openChatRoom, renderChatApp } from '../../dev/chat/renderChatApp';
+
+let backend: ChatBackend;
+
+beforeEach(async () => {
+  backend = new ChatBackend();
+  await backend.socketServer.start();
+});
+
+afterEach(() => backend.socketServer.stop());
+
+async function renderWithPreferences(preferences: object = {}) {
+  backend.httpServer.setResponse('GET /me/preferences', {
+    language: 'en',
+    notifies_messages: true,
+    shows_message_previews: false,
+    ...preferences,
+  });
+  const { adapters } = await renderChatApp(backend);
+  return jest.mocked(adapters.localNotifications);
+}
+
+test.each([
+  [false, 'Sent you a message.'],
+  [true, 'Dinner at 7?'],
+])(
+  'with previews %s, a message notification reads %j',
+  async (showsPreviews, body) => {
+    const { showNotification } = await renderWithPreferences({
+      shows_message_previews: showsPreviews,
+    });
+
+    backend.sendPartnerMessage('Dinner at 7?');
+
+    await waitFor(() =>
+      expect(showNotification).toHaveBeenCalledWith(
+        expect.objectContaining({ title: 'Ren', body }),
+      ),
+    );
+  },
+);
+
+test('a muted chat raises the badge without a notification', async () => {
+  backend.conversationOverrides = { is_muted: true };
+  const { showNotification } = await renderWithPreferences();
+
+  backend.sendPartnerMessage('Hello');
+  await screen.findByRole('button', { name: 'Chats, 1 new' });
+
+  expect(showNotification).not.toHaveBeenCalled();
+});
+
+test('a message in the open chat shows no notification', async () => {
+  const { showNotification } = await renderWithPreferences();
+  await openChatRoom();
+
+  backend.sendPartnerMessage('Hello');
+  await screen.findByRole('button', { name: 'Ren: Hello' });
+
+  expect(showNotification).not.toHaveBeenCalled();
+});
+
+test('pressing a message notification opens its chat', async () => {
+  const { subscribeToPresses } = await renderWithPreferences();
+
+  act(() =>
+    subscribeToPresses.mock.lastCall?.[0]({
+      kind: 'message',
+      target_id: backend.conversationId,
+    }),
+  );
+
+  expect(await screen.findByLabelText('Message Ren')).toBeOnTheScreen();
+});
+
+test('a push token is registered with the server', async () => {
+  const pushToken = { token: 'device-token', platform: 'ios' } as const;
+  backend.httpServer.setResponse('PUT /me/device', undefined);
+
+  await renderChatApp(backend, {
+    adapters: { pushTokenSource: { getPushToken: async () => pushToken } },
+  });
+
+  await waitFor(() =>
+    expect(backend.httpServer.getRequests('PUT /me/device')).toMatchObject([
+      { body: pushToken },
+    ]),
+  );
+});

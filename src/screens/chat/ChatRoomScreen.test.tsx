@@ -1,0 +1,212 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ChatBackend } from '../../../dev/chat/ChatBackend';
+import { openChatRoom, renderChatApp } from '../../../dev/chat/renderChatApp';
+import { createCurrentUser } from '../../../dev/testing/createCurrentUser';
+import { TEST_USER_ID } from '../../../dev/testing/createTokens';
+import type { RenderOptions } from '../../../dev/testing/render';
+import { MESSAGE_PAGE_SIZE } from '../../api/messages';
+import * as MessageBubbleModule from './room/MessageBubble';
+
+let backend: ChatBackend;
+
+beforeEach(async () => {
+  backend = new ChatBackend();
+  await backend.socketServer.start();
+});
+
+afterEach(() => backend.socketServer.stop());
+
+async function renderChatRoom(options?: RenderOptions) {
+  const environment = await renderChatApp(backend, options);
+  await openChatRoom();
+  return environment;
+}
+
+function typeText(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Message Ren'), text);
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+test('a double tap on Send delivers the text once', async () => {
+  await renderChatRoom();
+  typeText(' Hello ');
+  const sendButton = screen.getByRole('button', { name: 'Send' });
+
+  await act(async () => {
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+  });
+  await screen.findByText('Today');
+
+  expect(backend.listBodies()).toEqual(['Hello']);
+  expect(screen.getAllByText('Hello')).toHaveLength(1);
+});
+
+test('text over the limit stays in the input and cannot be sent', async () => {
+  await renderChatRoom();
+
+  typeText('あ'.repeat(1001));
+
+  expect(
+    screen.getByText('Messages can have up to 1,000 characters.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  expect(screen.getByLabelText('Message Ren')).toHaveDisplayValue(
+    'あ'.repeat(1001),
+  );
+});
+
+test('typing re-renders no bubble', async () => {
+  const renderBubble = jest.spyOn(MessageBubbleModule, 'default');
+  backend.storePartnerMessage('Hello');
+  await renderChatRoom();
+  await screen.findByRole('button', { name: 'Ren: Hello' });
+  expect(renderBubble).toHaveBeenCalled();
+  renderBubble.mockClear();
+
+  ['H', 'Hi', 'Hi!'].forEach(typeText);
+
+  expect(renderBubble).not.toHaveBeenCalled();
+  renderBubble.mockRestore();
+});
+
+test('a chat of 10,000 messages opens by loading one page', async () => {
+  for (let number = 1; number <= 10_000; number++) {
+    backend.storePartnerMessage(`Message ${number}`);
+  }
+
+  await renderChatRoom();
+  await screen.findByRole('button', { name: 'Ren: Message 10000' });
+
+  expect(backend.httpServer.getRequests(backend.historyRoute)).toMatchObject([
+    { query: { limit: MESSAGE_PAGE_SIZE } },
+  ]);
+});
+
+test('scrolling to the oldest loaded message requests the page before it', async () => {
+  for (let number = 1; number <= MESSAGE_PAGE_SIZE + 10; number++) {
+    backend.storePartnerMessage(`Message ${number}`);
+  }
+  await renderChatRoom();
+
+  fireEvent(await screen.findByTestId('message-list'), 'endReached');
+
+  await waitFor(() =>
+    expect(
+      backend.httpServer.getRequests(backend.historyRoute).at(-1)?.query,
+    ).toMatchObject({ before_sequence: 11 }),
+  );
+});
+
+test('a message accepted while the member is reconnecting appears without reopening the chat', async () => {
+  await renderChatRoom();
+
+  backend.socketServer.dropConnections();
+  backend.storePartnerMessage('Missed');
+
+  expect(
+    await screen.findByRole('button', { name: 'Ren: Missed' }),
+  ).toBeOnTheScreen();
+});
+
+test('a gap in the sequence fetches the missed message', async () => {
+  backend.storePartnerMessage('First');
+  await renderChatRoom();
+  await screen.findByRole('button', { name: 'Ren: First' });
+
+  backend.storePartnerMessage('Missed');
+  backend.sendPartnerMessage('Third');
+
+  expect(
+    await screen.findByRole('button', { name: 'Ren: Missed' }),
+  ).toBeOnTheScreen();
+});
+
+test('catching up clears a "not sent" message that did arrive', async () => {
+  await renderChatRoom();
+  backend.socketServer.getSendFault = () => 'lose_ack';
+
+  typeText('Hello');
+  pressButton('Send');
+  await screen.findByText('Today');
+
+  expect(screen.queryByText('not sent')).toBeNull();
+  expect(backend.listBodies()).toEqual(['Hello']);
+});
+
+test('"Retry all" sends the unsent messages in written order', async () => {
+  const { setOnline } = await renderChatRoom();
+  await setOnline(false);
+  for (const text of ['One', 'Two', 'Three']) {
+    typeText(text);
+    await act(async () => pressButton('Send'));
+  }
+  await setOnline(true);
+
+  pressButton('Retry all 3 messages');
+
+  await waitFor(() =>
+    expect(backend.listBodies()).toEqual(['One', 'Two', 'Three']),
+  );
+});
+
+test('a refusal shows its reason and offers no retry', async () => {
+  await renderChatRoom();
+  backend.socketServer.unverifiedIds.add(TEST_USER_ID);
+
+  typeText('Hello');
+  pressButton('Send');
+
+  expect(
+    await screen.findByText('Verify your age to send messages.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('opening the chat marks its messages as read', async () => {
+  backend.storePartnerMessage('Hello');
+
+  await renderChatRoom();
+
+  await waitFor(() =>
+    expect(
+      backend.socketServer.getReadSequence(
+        backend.conversationId,
+        TEST_USER_ID,
+      ),
+    ).toBe(1),
+  );
+});
+
+test('the header shows that the partner is typing', async () => {
+  await renderChatRoom();
+
+  backend.socketServer.publishEvent(TEST_USER_ID, 'typing', {
+    conversation_id: backend.conversationId,
+  });
+
+  expect(await screen.findByText('typing…')).toBeOnTheScreen();
+});
+
+test('a suggested opener is added to the text that the member typed', async () => {
+  await renderChatRoom();
+  typeText('Good evening.');
+
+  fireEvent.press(screen.getByText(/nice to meet you/));
+
+  expect(screen.getByLabelText('Message Ren')).toHaveDisplayValue(
+    /^Good evening\. Hi Ren/,
+  );
+});
+
+test('an unverified member has the verification link instead of the composer', async () => {
+  await renderChatRoom({ user: createCurrentUser({ verification: 'none' }) });
+
+  expect(
+    screen.getByRole('link', { name: /Verify your age to send messages/ }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message Ren')).toBeNull();
+});
