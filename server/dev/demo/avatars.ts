@@ -178,7 +178,9 @@ export async function seedAvatars({
 }: DemoContext): Promise<void> {
   const { catalog } = services.get(AvatarArtService).art;
   const everydayItems = catalog.items.filter(
-    item => item.rarity !== 'super_rare',
+    item =>
+      item.rarity === 'normal' ||
+      (item.rarity === 'rare' && item.slot !== 'hair'),
   );
   const hanaItemIds = catalog.items
     .filter((item, index) => index % 3 === 0 && fitsFrame(item, 'feminine'))

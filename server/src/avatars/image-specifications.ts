@@ -10,7 +10,13 @@ import {
   getOption,
   type Item,
 } from '../../../avatar/catalog.ts';
-import { CROPS, type Rectangle } from '../../../avatar/geometry.ts';
+import { drawLayer } from '../../../avatar/drawing.ts';
+import {
+  CROPS,
+  getBounds,
+  getCorners,
+  type Rectangle,
+} from '../../../avatar/geometry.ts';
 import { createDefaultAppearance, equipItem } from '../../../avatar/outfit.ts';
 import {
   findPoseDefinition,
@@ -33,7 +39,6 @@ const THUMBNAIL_WIDTH = 270;
 const MOTION_CROP = { x: 50, y: 0, width: 300, height: 400 };
 const POSE_CROP = { x: -30, y: 20, width: 460, height: 460 };
 const HAIR_CROP = { x: 85, y: 10, width: 230, height: 230 };
-const RIGHT_EAR_CROP = { x: 100, y: 110, width: 100, height: 110 };
 const FACE_CROP = { x: 125, y: 62, width: 150, height: 150 };
 const FEATURE_CROPS: Record<FeatureKind, Rectangle> = {
   face: { x: 110, y: 35, width: 180, height: 180 },
@@ -137,12 +142,26 @@ export function specifyItemImage(
   const itemLayers = layers.filter(
     ({ partKey }) => partKey === getItemPartKey(item),
   );
+  if (item.slot !== 'accessory') {
+    const garmentLayers = itemLayers.filter(
+      ({ name }) => !name.includes('hair_ornament'),
+    );
+    return {
+      svg: serializeSvg(garmentLayers, pose, { crop: CROPS.full, width: 800 }),
+      trimmedSize: THUMBNAIL_WIDTH,
+    };
+  }
+  // An accessory is small, so it is rendered at its own bounds instead of enlarged.
+  const unposedLayers = itemLayers.map(layer => ({ ...layer, joints: [] }));
+  const bounds = getBounds(
+    unposedLayers.flatMap(layer => getCorners(drawLayer(layer, 'item').bounds)),
+  );
   // One earring fills the square; a pair would be two specks at its edges.
   const crop = /earrings|ear_cuffs/.test(item.design)
-    ? RIGHT_EAR_CROP
-    : CROPS.full;
+    ? { ...bounds, width: bounds.width / 2 }
+    : bounds;
   return {
-    svg: serializeSvg(itemLayers, pose, { crop, width: 800 }),
+    svg: serializeSvg(unposedLayers, pose, { crop, width: 800 }),
     trimmedSize: THUMBNAIL_WIDTH,
   };
 }

@@ -39,7 +39,11 @@ export default function MotionPicker({
     <View style={styles.container}>
       <SectionHeader
         title={t('avatar.motions.title')}
-        note={t('avatar.motions.hint')}
+        trailing={
+          <AppText variant="secondary" color="textSecondary">
+            {t('avatar.motions.hint')}
+          </AppText>
+        }
       />
       <ScrollView
         style={[styles.scroll, { maxHeight }]}

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { createDefaultAppearance, equipItem } from '../../../avatar/outfit';
 import {
   avatarCatalog,
@@ -44,6 +45,9 @@ async function renderEditor(tryOnItemId?: string) {
     { server },
   );
   press('tab', 'Top');
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryAllByType(Image).length).toBeGreaterThan(0),
+  );
   return server;
 }
 
