@@ -8,6 +8,7 @@ import { createFriendship } from './support/members';
 import {
   openCase,
   openMemberItem,
+  openQueue,
   uploadPicture,
   waitUntilDecisionSent,
 } from './support/moderation';
@@ -44,7 +45,7 @@ test('a birth date under 18 removes the account after a confirmation', async ({
 }) => {
   const { member, page } = await openVerification(openApp);
 
-  await getButton(page, 'Correct').click();
+  await getButton(page, 'Change').click();
   await pickDate(page, `${new Date().getFullYear() - 16}-04-12`);
   await getButton(page, 'Reject and remove account').click();
   await getButton(page, 'Remove account').click();
@@ -104,6 +105,30 @@ test('acceptance 9: a rejected face photo is shown to no one, and its owner sees
   await expect(
     ownerPage.getByText(/Please use a photo of yourself/),
   ).toBeVisible();
+});
+
+test('acceptance 11: a report on a post appears in the moderator’s queue as open', async ({
+  openApp,
+}) => {
+  const author = await createMember({ nickname: 'Seller' });
+  const post = await callApi<{ id: string }>(author, 'POST /posts', {
+    board: 'cooking',
+    body: 'Join my pan-selling team.',
+  });
+
+  await callApi(await createMember(), 'POST /reports', {
+    target_kind: 'post',
+    target_ref: post.id,
+    reason: 'suspected_minor',
+    note: 'Mentions homework.',
+  });
+
+  const page = await openApp(await createModerator());
+  await openQueue(page, 'Reports');
+  const item = page.getByTestId('queue-item');
+  await expect(item).toContainText('Join my pan-selling team.');
+  await expect(item).toContainText('Mentions homework.');
+  await expect(item).toContainText('1 open report');
 });
 
 test('a warning opens on the member’s phone, where they acknowledge it', async ({

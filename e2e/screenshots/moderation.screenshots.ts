@@ -28,7 +28,7 @@ test('verification queue', async ({ openApp }) => {
   await pressButton(page, 'Enlarge');
   await captureScreen(page, 'moderation-id-enlarged');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Correct');
+  await pressButton(page, 'Change');
   await pickDate(page, `${new Date().getFullYear() - 16}-04-12`);
   await captureScreen(page, 'moderation-id-underage');
   await pressButton(page, 'Reject and remove account');
@@ -58,6 +58,16 @@ test('photo and text queues', async ({ openApp }) => {
   await captureScreen(page, 'moderation-undo');
   await page.getByText('Not sent').waitFor({ timeout: 20_000 });
   await captureScreen(page, 'moderation-undo-failed');
+});
+
+test('reports queue', async ({ openApp }) => {
+  const page = await openConsole(openApp);
+  await openQueue(page, 'Reports');
+  await page.getByText('Post when reported').waitFor();
+  await captureVariants(page, 'moderation-report-post');
+  await pressButton(page, 'Skip');
+  await page.getByText('Messages', { exact: true }).waitFor();
+  await captureVariants(page, 'moderation-report-message');
 });
 
 test('support queue', async ({ openApp }) => {

@@ -12,6 +12,16 @@ UNION ALL
     jsonb_build_object('field', field, 'text', text, 'is_flagged', is_flagged)
   FROM text_revisions WHERE review = 'pending'
 UNION ALL
+  SELECT 'texts', 'post', id, author, false, created_at, jsonb_build_object('text', body)
+  FROM posts WHERE review = 'pending'
+UNION ALL
+  SELECT 'texts', 'reply', id, author, false, created_at, jsonb_build_object('text', body)
+  FROM replies WHERE review = 'pending'
+UNION ALL
+  SELECT 'reports', 'report', id, target_user, reason = 'suspected_minor', created_at,
+    jsonb_build_object('target_kind', target_kind, 'reason', reason, 'text', note)
+  FROM reports WHERE status = 'open'
+UNION ALL
   SELECT 'support', 'support_request', id, user_id, false, created_at,
     jsonb_build_object('topic', topic, 'text', body)
   FROM support_requests WHERE answer IS NULL;
@@ -77,3 +87,4 @@ CREATE INDEX users_nickname ON users ((lower(nickname) COLLATE "C"), id);
 CREATE INDEX messages_sent_at ON messages USING brin (sent_at) WITH (autosummarize = on);
 CREATE INDEX relationships_requested_at ON relationships (requested_at);
 CREATE INDEX blocks_created_at ON blocks (created_at);
+CREATE INDEX reports_created_at ON reports (created_at);

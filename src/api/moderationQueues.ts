@@ -12,6 +12,7 @@ export type Decision = Schemas['Decision'];
 export type QueueItem = Schemas['QueueItem'];
 export type QueueName = Schemas['QueueName'];
 export type QueueStatus = Schemas['QueueStatus'];
+export type ReportSnapshot = Schemas['ReportSnapshot'];
 
 export type ItemContent<Kind extends QueueItem['content']['kind']> = Extract<
   QueueItem['content'],
@@ -83,6 +84,16 @@ export function useItemImage(
         signal,
       }),
     enabled: isEnabled,
+  });
+}
+
+export function useReportSnapshot(id: string): UseQueryResult<ReportSnapshot> {
+  const api = useApiClient();
+  return useQuery({
+    ...EVIDENCE_OPTIONS,
+    queryKey: [...EVIDENCE_KEY, 'report', id],
+    queryFn: () =>
+      api.get('/moderation/reports/{id}/snapshot', { path: { id } }),
   });
 }
 

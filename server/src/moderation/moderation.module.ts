@@ -1,10 +1,12 @@
 import { Module } from '@nestjs/common';
 import { APP_INTERCEPTOR } from '@nestjs/core';
 import { AccountsModule } from '../accounts/accounts.module.ts';
+import { CommunityModule } from '../community/community.module.ts';
 import { NotificationsModule } from '../notifications/notifications.module.ts';
 import { PhotosModule } from '../photos/photos.module.ts';
 import { ProfilesModule } from '../profiles/profiles.module.ts';
 import { RelationshipsModule } from '../relationships/relationships.module.ts';
+import { ReportsModule } from '../reports/reports.module.ts';
 import { SupportModule } from '../support/support.module.ts';
 import { VerificationModule } from '../verification/verification.module.ts';
 import { WarningsModule } from '../warnings/warnings.module.ts';
@@ -19,7 +21,9 @@ import { CasesRepository } from './cases/cases.repository.ts';
 import { CasesService } from './cases/cases.service.ts';
 import { DecisionsController } from './decisions/decisions.controller.ts';
 import { DecisionsService } from './decisions/decisions.service.ts';
-import { EvidenceService } from './decisions/evidence.service.ts';
+import { ItemContentService } from './decisions/item-content.service.ts';
+import { PublishedContentRepository } from './decisions/published-content.repository.ts';
+import { ReportDecisionsService } from './decisions/report-decisions.service.ts';
 import { ReviewDecisionsService } from './decisions/review-decisions.service.ts';
 import { ModeratorsRepository } from './moderators/moderators.repository.ts';
 import { QueuesController } from './queues/queues.controller.ts';
@@ -33,10 +37,12 @@ import { WatchListService } from './watch-list/watch-list.service.ts';
 @Module({
   imports: [
     AccountsModule,
+    CommunityModule,
     NotificationsModule,
     PhotosModule,
     ProfilesModule,
     RelationshipsModule,
+    ReportsModule,
     SupportModule,
     VerificationModule,
     WarningsModule,
@@ -58,10 +64,12 @@ import { WatchListService } from './watch-list/watch-list.service.ts';
     CasesRepository,
     CasesService,
     DecisionsService,
-    EvidenceService,
+    ItemContentService,
     ModeratorsRepository,
+    PublishedContentRepository,
     QueuesRepository,
     QueuesService,
+    ReportDecisionsService,
     ReviewDecisionsService,
     WatchListRepository,
     WatchListService,

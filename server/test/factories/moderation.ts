@@ -80,3 +80,20 @@ export async function createSupportRequest(
   });
   return response.body;
 }
+
+export async function createReport(
+  server: TestServer,
+  reporter: TestAccount,
+  kind: string,
+  target: { id: string },
+  reason = 'harassment',
+) {
+  await server.request('POST', '/reports', {
+    as: reporter,
+    body: { target_kind: kind, target_ref: target.id, reason },
+  });
+  return server.database.getRow<{ id: string }>(
+    'SELECT id FROM reports WHERE reporter = $1 AND target_ref = $2',
+    [reporter.id, target.id],
+  );
+}

@@ -62,7 +62,7 @@ export default {
     registeredDate: 'Registered birth date',
     correctedDate: 'Corrected birth date',
     dateAndAge: '{{date}} ({{age}})',
-    correct: 'Correct',
+    correct: 'Change',
     registeredAs: 'Registered as {{date}}. Approving saves the correction.',
     checklist:
       'Check the document type, birth date, issuer, and issue or expiry date.',
@@ -75,6 +75,15 @@ export default {
   },
   report: {
     noNote: 'The reporter left no note.',
+    reasons: {
+      suspected_minor: 'Suspected minor',
+      harassment: 'Harassment',
+      sexual_content: 'Sexual content',
+      solicitation: 'Scam or recruiting',
+      impersonation: 'Impersonation',
+      personal_information: 'Personal information',
+      other: 'Other',
+    },
     dismiss: 'Dismiss',
     hide: 'Hide content',
     markHandled: 'Mark as handled',

@@ -76,6 +76,15 @@ export default {
   },
   report: {
     noNote: '通報者からのコメントはありません。',
+    reasons: {
+      suspected_minor: '未成年の疑い',
+      harassment: '嫌がらせ',
+      sexual_content: '性的な内容',
+      solicitation: '詐欺・勧誘',
+      impersonation: 'なりすまし',
+      personal_information: '個人情報',
+      other: 'その他',
+    },
     dismiss: '問題なし',
     hide: '非表示にする',
     markHandled: '対応済みにする',

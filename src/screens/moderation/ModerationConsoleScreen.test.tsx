@@ -39,6 +39,7 @@ function createItem(
       suspended_until: null,
       is_verified: true,
       joined_at: TIME,
+      open_report_count: 0,
       warning_count: 0,
       watch_signals: [],
     },

@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -91,6 +92,13 @@ export default function AccountStatusScreen({
               description={t(`common.violations.${user.status_reason}`, {
                 defaultValue: t('common.violations.other'),
               })}
+            />
+          )}
+          {user.status_note !== null && (
+            <ListRow
+              icon={MessageSquareText}
+              label={t('moderation.warnings.fromTeam')}
+              description={user.status_note}
             />
           )}
           {isSuspended && (

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { AccountStatus } from '../../accounts/accounts.schemas.ts';
 import type { Queryable } from '../../database/queryable.ts';
-import type { CaseSummary } from './cases.schemas.ts';
+import type { CaseReport, CaseSummary } from './cases.schemas.ts';
 
 export type CaseRow = Omit<CaseSummary, 'age'> & { birth_date: string | null };
 
@@ -9,6 +9,8 @@ export interface NicknamePosition {
   nickname: string;
   id: string;
 }
+
+const MAX_REPORT_COUNT = 20;
 
 @Injectable()
 export class CasesRepository {
@@ -18,6 +20,7 @@ export class CasesRepository {
       `SELECT users.id, nickname, birth_date, prefecture, status, status_reason, status_note, suspended_until,
               verification = 'approved' AS is_verified, users.created_at AS joined_at,
               avatars.image_hash AS avatar_hash, coalesce(signals, '{}') AS watch_signals,
+              (SELECT count(*) FROM reports WHERE target_user = users.id AND reports.status = 'open') AS open_report_count,
               (SELECT count(*) FROM warnings WHERE warnings.user_id = users.id) AS warning_count
        FROM users
        LEFT JOIN avatars ON avatars.user_id = users.id
@@ -50,6 +53,19 @@ export class CasesRepository {
       [memberId],
     );
     return profile?.intro ?? '';
+  }
+
+  listResolvedReports(
+    queryable: Queryable,
+    memberId: string,
+  ): Promise<CaseReport[]> {
+    return queryable.query(
+      `SELECT id, target_kind, reason, status, created_at FROM reports
+       WHERE target_user = $1 AND status <> 'open'
+       ORDER BY created_at DESC
+       LIMIT $2`,
+      [memberId, MAX_REPORT_COUNT],
+    );
   }
 
   /** Serializes status changes of the member until the transaction ends. */

@@ -2,6 +2,10 @@ import { z } from 'zod';
 import { accountStatusSchema } from '../../accounts/accounts.schemas.ts';
 import { idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
+import {
+  reportReasonSchema,
+  reportTargetKindSchema,
+} from '../../reports/reports.schemas.ts';
 import { createTextSchema } from '../../text/text.schemas.ts';
 import { violationSchema } from '../../warnings/warnings.schemas.ts';
 
@@ -32,6 +36,7 @@ export const caseSummarySchema = z
     suspended_until: timestampSchema.nullable(),
     is_verified: z.boolean(),
     joined_at: timestampSchema,
+    open_report_count: z.int(),
     warning_count: z.int(),
     watch_signals: z
       .array(watchSignalSchema)
@@ -43,9 +48,20 @@ export const caseSummaryPageSchema = createPageSchema(caseSummarySchema).meta({
   id: 'CaseSummaryPage',
 });
 
+const caseReportSchema = z
+  .object({
+    id: idSchema,
+    target_kind: reportTargetKindSchema,
+    reason: reportReasonSchema,
+    status: z.enum(['actioned', 'dismissed']),
+    created_at: timestampSchema,
+  })
+  .meta({ id: 'CaseReport' });
+
 export const memberCaseSchema = caseSummarySchema
   .extend({
     intro: z.string(),
+    resolved_reports: z.array(caseReportSchema).describe('The 20 newest.'),
   })
   .meta({ id: 'MemberCase' });
 
@@ -81,6 +97,7 @@ export const accountActionSchema = z
 
 export type WatchSignal = z.output<typeof watchSignalSchema>;
 export type CaseSummary = z.input<typeof caseSummarySchema>;
+export type CaseReport = z.input<typeof caseReportSchema>;
 export type MemberCase = z.input<typeof memberCaseSchema>;
 export type MemberLookup = z.output<typeof memberLookupSchema>;
 export type CaseNote = z.output<typeof caseNoteSchema>;

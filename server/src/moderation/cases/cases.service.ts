@@ -56,6 +56,10 @@ export class CasesService {
     return {
       ...(await this.getSummary(memberId)),
       intro: await this.repository.getIntro(this.database, memberId),
+      resolved_reports: await this.repository.listResolvedReports(
+        this.database,
+        memberId,
+      ),
     };
   }
 

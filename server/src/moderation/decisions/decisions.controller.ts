@@ -14,16 +14,20 @@ import {
 } from '../../http/access.decorator.ts';
 import { idSchema } from '../../http/common.schemas.ts';
 import { Responds } from '../../http/responds.decorator.ts';
+import {
+  type ReportSnapshot,
+  reportSnapshotSchema,
+} from '../../reports/reports.schemas.ts';
 import { type Decision, decisionSchema } from './decisions.schemas.ts';
 import { DecisionsService } from './decisions.service.ts';
-import { EvidenceService } from './evidence.service.ts';
+import { ItemContentService } from './item-content.service.ts';
 
 @Controller('moderation')
 @Access('moderator')
 export class DecisionsController {
   constructor(
     private readonly decisions: DecisionsService,
-    private readonly evidence: EvidenceService,
+    private readonly itemContent: ItemContentService,
   ) {}
 
   @Post('queue-items/:id/decision')
@@ -43,7 +47,16 @@ export class DecisionsController {
     @CurrentUser() user: AuthenticatedUser,
     @Param('id', { schema: idSchema }) itemId: string,
   ): Promise<StreamableFile> {
-    const { content, type } = await this.evidence.readImage(user.id, itemId);
+    const { content, type } = await this.itemContent.readImage(user.id, itemId);
     return new StreamableFile(content, { type });
+  }
+
+  @Get('reports/:id/snapshot')
+  @Responds(200, reportSnapshotSchema)
+  readReportSnapshot(
+    @CurrentUser() user: AuthenticatedUser,
+    @Param('id', { schema: idSchema }) reportId: string,
+  ): Promise<ReportSnapshot> {
+    return this.itemContent.readReportSnapshot(user.id, reportId);
   }
 }

@@ -4,7 +4,7 @@ import { photoRejectionReasonSchema } from '../../photos/photos.schemas.ts';
 import { textRejectionReasonSchema } from '../../profiles/profiles.schemas.ts';
 import { supportTextSchema } from '../../support/support.schemas.ts';
 import { verificationRejectionReasonSchema } from '../../verification/verification.schemas.ts';
-import { noteSchema } from '../cases/cases.schemas.ts';
+import { accountActionSchema, noteSchema } from '../cases/cases.schemas.ts';
 
 const approvalSchema = z.object({ review: z.literal('approved') });
 
@@ -36,6 +36,15 @@ const textVerdictSchema = z.discriminatedUnion('review', [
   rejectionSchema.extend({ reason: textRejectionReasonSchema }),
 ]);
 
+const reportVerdictSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('dismissed') }),
+  z.object({
+    status: z.literal('actioned'),
+    hides_content: z.boolean(),
+    account_action: accountActionSchema.optional(),
+  }),
+]);
+
 export const decisionSchema = z
   .discriminatedUnion('queue', [
     z.object({
@@ -44,6 +53,7 @@ export const decisionSchema = z
     }),
     z.object({ queue: z.literal('photos'), verdict: photoVerdictSchema }),
     z.object({ queue: z.literal('texts'), verdict: textVerdictSchema }),
+    z.object({ queue: z.literal('reports'), verdict: reportVerdictSchema }),
     z.object({
       queue: z.literal('support'),
       answer: supportTextSchema,
@@ -56,3 +66,4 @@ export type Decision = z.output<typeof decisionSchema>;
 export type VerificationVerdict = z.output<typeof verificationVerdictSchema>;
 export type PhotoVerdict = z.output<typeof photoVerdictSchema>;
 export type TextVerdict = z.output<typeof textVerdictSchema>;
+export type ReportVerdict = z.output<typeof reportVerdictSchema>;

@@ -7,6 +7,7 @@ import { AccountActionsService } from '../cases/account-actions.service.ts';
 import { QueuesRepository } from '../queues/queues.repository.ts';
 import type { Decision } from './decisions.schemas.ts';
 import { createItemContext, type ItemContext } from './item-context.ts';
+import { ReportDecisionsService } from './report-decisions.service.ts';
 import { ReviewDecisionsService } from './review-decisions.service.ts';
 
 @Injectable()
@@ -16,6 +17,7 @@ export class DecisionsService {
     private readonly queues: QueuesRepository,
     private readonly accountActions: AccountActionsService,
     private readonly auditLog: AuditLogService,
+    private readonly reportDecisions: ReportDecisionsService,
     private readonly reviewDecisions: ReviewDecisionsService,
     private readonly support: SupportService,
   ) {}
@@ -53,6 +55,12 @@ export class DecisionsService {
             transaction,
             context,
             item.content.kind,
+            decision.verdict,
+          );
+        case 'reports':
+          return this.reportDecisions.decideReport(
+            transaction,
+            context,
             decision.verdict,
           );
         case 'support':

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { EntriesService } from '../../community/entries.service.ts';
 import type { Transaction } from '../../database/database.ts';
 import { PhotosService } from '../../photos/photos.service.ts';
 import { ProfilesService } from '../../profiles/profiles.service.ts';
@@ -20,6 +21,7 @@ export class ReviewDecisionsService {
   constructor(
     private readonly accountActions: AccountActionsService,
     private readonly auditLog: AuditLogService,
+    private readonly entries: EntriesService,
     private readonly photos: PhotosService,
     private readonly profiles: ProfilesService,
     private readonly verification: VerificationService,
@@ -73,7 +75,9 @@ export class ReviewDecisionsService {
     verdict: TextVerdict,
   ): Promise<void> {
     const { itemId, moderatorId } = context;
-    if (kind === 'profile_text') {
+    if (kind === 'post' || kind === 'reply') {
+      await this.entries.decideEntry(transaction, kind, itemId, verdict);
+    } else {
       await this.profiles.decideTextRevision(transaction, {
         revisionId: itemId,
         moderatorId,

@@ -2,6 +2,10 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { photoKindSchema } from '../../photos/photos.schemas.ts';
 import { textFieldSchema } from '../../profiles/profiles.schemas.ts';
+import {
+  reportReasonSchema,
+  reportTargetKindSchema,
+} from '../../reports/reports.schemas.ts';
 import { supportTopicSchema } from '../../support/support.schemas.ts';
 import { caseSummarySchema } from '../cases/cases.schemas.ts';
 
@@ -40,6 +44,12 @@ const itemContentSchema = z
     }),
     z.object({ kind: z.literal('post'), text: z.string() }),
     z.object({ kind: z.literal('reply'), text: z.string() }),
+    z.object({
+      kind: z.literal('report'),
+      target_kind: reportTargetKindSchema,
+      reason: reportReasonSchema,
+      text: z.string(),
+    }),
     z.object({
       kind: z.literal('support_request'),
       topic: supportTopicSchema,

@@ -16,6 +16,14 @@ export const FILTER_HIT_WINDOW_MS = DAY_MS;
 
 export const SIGNAL_RULES: SignalRule[] = [
   {
+    signal: 'many_reporters',
+    minCount: 3,
+    windowMs: 30 * DAY_MS,
+    query: `SELECT target_user, max(created_at) FROM reports
+            WHERE created_at > $1 AND status <> 'dismissed'
+            GROUP BY target_user HAVING count(DISTINCT reporter) >= $2`,
+  },
+  {
     signal: 'many_blockers',
     minCount: 5,
     windowMs: 7 * DAY_MS,

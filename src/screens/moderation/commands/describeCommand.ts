@@ -16,6 +16,14 @@ function getOutcome(decision: Decision): Outcome {
   switch (decision.queue) {
     case 'support':
       return decision.reinstates_member ? 'reinstate' : 'answered';
+    case 'reports':
+      if (decision.verdict.status === 'dismissed') {
+        return 'dismissed';
+      }
+      return (
+        decision.verdict.account_action?.type ??
+        (decision.verdict.hides_content ? 'hidden' : 'actioned')
+      );
     default:
       return decision.verdict.review === 'rejected' &&
         decision.verdict.reason === 'underage'

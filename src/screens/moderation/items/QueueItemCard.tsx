@@ -17,6 +17,7 @@ import { getMemberName } from '../members/getMemberName';
 import MemberHeading from '../members/MemberHeading';
 import CardDivider from './CardDivider';
 import PhotoReview from './PhotoReview';
+import ReportReview from './ReportReview';
 import SupportReview from './SupportReview';
 import TextReview from './TextReview';
 import VerificationReview from './VerificationReview';
@@ -104,6 +105,8 @@ function ItemReview(props: {
       return <VerificationReview {...props} content={content} />;
     case 'photo':
       return <PhotoReview {...props} content={content} />;
+    case 'report':
+      return <ReportReview {...props} content={content} />;
     case 'support_request':
       return <SupportReview {...props} content={content} />;
     default:

@@ -1,5 +1,15 @@
 import type { QueueItem } from '../../../api/moderationQueues';
+import type { Schemas } from '../../../api/types';
 import { i18n } from '../../../i18n';
+
+export function getReportTitle({
+  reason,
+  target_kind,
+}: Pick<Schemas['CaseReport'], 'reason' | 'target_kind'>): string {
+  return `${i18n.t(`moderation.report.reasons.${reason}`)} · ${i18n.t(
+    `moderation.report.targets.${target_kind}`,
+  )}`;
+}
 
 export function getItemTitle(content: QueueItem['content']): string {
   switch (content.kind) {
@@ -7,6 +17,8 @@ export function getItemTitle(content: QueueItem['content']): string {
       return i18n.t(`profile.photoKinds.${content.photo_kind}`);
     case 'profile_text':
       return i18n.t(`moderation.itemTitles.${content.field}`);
+    case 'report':
+      return getReportTitle(content);
     case 'support_request':
       return i18n.t(`moderation.support.topics.${content.topic}`);
     default:
@@ -16,5 +28,7 @@ export function getItemTitle(content: QueueItem['content']): string {
 
 /** The item's own text if it has one, and otherwise its title. */
 export function getItemPreview(content: QueueItem['content']): string {
-  return 'text' in content ? content.text : getItemTitle(content);
+  return 'text' in content && content.kind !== 'report'
+    ? content.text
+    : getItemTitle(content);
 }

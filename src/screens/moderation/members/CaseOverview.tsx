@@ -5,12 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { type MemberCase, useSetWatched } from '../../../api/moderation';
 import Card from '../../../components/Card';
 import ListGroup from '../../../components/ListGroup';
+import ListRow from '../../../components/ListRow';
 import SectionHeader from '../../../components/SectionHeader';
 import SwitchRow from '../../../components/SwitchRow';
 import { useToast } from '../../../components/ToastProvider';
 import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/format';
 import AccountActions from '../commands/AccountActions';
 import CardDivider from '../items/CardDivider';
+import { getReportTitle } from '../items/describeItem';
 import TextPanel from '../items/TextPanel';
 import CaseNoteAction from './CaseNoteAction';
 import MemberFlags from './MemberFlags';
@@ -53,6 +56,18 @@ export default function CaseOverview({ member }: Props): ReactElement {
         />
       </ListGroup>
       <WaitingItems memberId={member.id} />
+      {member.resolved_reports.length > 0 && (
+        <ListGroup title={t('moderation.member.resolvedReports')}>
+          {member.resolved_reports.map(report => (
+            <ListRow
+              key={report.id}
+              label={getReportTitle(report)}
+              description={formatDate(report.created_at)}
+              value={t(`moderation.outcomes.${report.status}`)}
+            />
+          ))}
+        </ListGroup>
+      )}
       <SectionHeader
         title={t('moderation.member.history')}
         trailing={<CaseNoteAction memberId={member.id} />}

@@ -1,4 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,15 @@ export default function MemberFlags({ member }: Props): ReactElement {
         <StatusPill
           tone="primary"
           label={t(`moderation.statuses.${member.status}`)}
+        />
+      )}
+      {member.open_report_count > 0 && (
+        <StatusPill
+          tone="warning"
+          icon={Flag}
+          label={t('moderation.member.openReports', {
+            count: member.open_report_count,
+          })}
         />
       )}
       {member.watch_signals.map(signal => (
