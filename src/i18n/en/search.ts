@@ -4,7 +4,7 @@ export default {
   resultTitle: '{{people}} to meet',
   sortOrder: 'By match score',
   card: {
-    separator: '  ·  ',
+    separator: ' · ',
     listSeparator: ', ',
     sharedTags_one: '{{count}} shared tag',
     sharedTags_other: '{{count}} shared tags',

@@ -88,7 +88,7 @@ export default function CelebrationScene({
                 strokeWidth={1.1}
               />
               <Path
-                d="M24.8 58C12 58 14 72 30 86S40 128 12 116M95.2 58C108 58 106 72 90 86S80 128 108 116"
+                d="M24.8 58C10 58 4 70 10 84S18 106 8 116M95.2 58C110 58 116 70 110 84S102 106 112 116"
                 strokeWidth={2.4}
               />
             </G>

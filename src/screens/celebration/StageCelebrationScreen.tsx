@@ -10,6 +10,7 @@ import GradientBackground from '../../components/GradientBackground';
 import Screen from '../../components/Screen';
 import StageIndicator from '../../components/StageIndicator';
 import { useAdapters } from '../../context/AdaptersContext';
+import { useLanguage } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { createThemedStyles, useTheme } from '../../theme';
 import CelebrationScene, { DRAW_DURATION_MS } from './CelebrationScene';
@@ -28,6 +29,8 @@ export default function StageCelebrationScreen({
   const paddingTop = useSafeAreaInsets().top + spacing.xl;
   const nickname = useMemberProfile(memberId).data?.nickname;
   const conversationId = useRelationship(memberId).data?.conversation_id;
+  // The serif typeface has no Japanese glyphs, and its fallback is too thin for a headline.
+  const headlineFont = useLanguage() === 'ja' ? 'semibold' : 'serif';
   const isOverChat = navigation.getState().routes.at(-2)?.name === 'ChatRoom';
 
   useEffect(() => haptics.triggerHaptic('notificationSuccess'), [haptics]);
@@ -94,6 +97,7 @@ export default function StageCelebrationScreen({
           </AppText>
           <AppText
             variant="headline"
+            font={headlineFont}
             color="primaryText"
             align="center"
             maxFontSizeMultiplier={1.3}
