@@ -25,6 +25,14 @@ function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last().click();
 }
 
+/** Polls on every frame, because a step of the reveal is shorter than a locator's polling interval. */
+function waitForCaption(page: Page, caption: string) {
+  return page.waitForFunction(
+    text => document.body.innerText.includes(text),
+    caption,
+  );
+}
+
 /** Draws are random, so the screenshots replace the response. Each pair is a rarity index and an item index. */
 async function fixDrawResult(
   page: Page,
@@ -53,7 +61,11 @@ test('draw tab', async ({ openApp }) => {
   await pressButton(page, /^10 draws/);
   await captureVariants(page, 'shop-draw-confirmation');
   await pressButton(page, 'Cancel');
+});
 
+test('odds and history', async ({ openApp }) => {
+  const page = await openApp(await signIn('hana@example.com'));
+  await openShop(page);
   await pressButton(page, 'See odds');
   await captureVariants(page, 'shop-odds');
   await pressButton(page, 'Back');
@@ -63,7 +75,10 @@ test('draw tab', async ({ openApp }) => {
   await captureVariants(page, 'shop-history');
   await pressButton(page, /^Monthly limit/);
   await captureScreen(page, 'shop-spending-limit');
+});
 
+test('loading and error', async ({ openApp }) => {
+  const page = await openApp(await signIn('hana@example.com'));
   await captureLoadingAndError(page, 'shop', {
     path: /^\/shop$/,
     openScreen: () => openShop(page),
@@ -87,11 +102,11 @@ test('ten draws', async ({ openApp }) => {
   ]);
   await openShop(page);
   await confirmDraw(page, 10);
-  await page.getByText('Turning the handle…').waitFor();
+  await waitForCaption(page, 'What’s inside?');
   await page.screenshot({
     path: `${PROJECT_DIRECTORY}/build/screenshots/shop-reveal-machine.png`,
   });
-  await page.getByText('Super rare').waitFor();
+  await waitForCaption(page, 'Super rare');
   await page.screenshot({
     path: `${PROJECT_DIRECTORY}/build/screenshots/shop-reveal-capsule.png`,
   });

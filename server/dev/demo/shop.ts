@@ -95,17 +95,17 @@ export async function seedShop({
   await drawItems(10);
 
   clock.advanceTime(15 * DAY_MS);
+  await buyPack('points_1000');
+  await drawItems(1);
+  await drawItems(1);
+  await claimBonusNextDay();
   await claimBonusNextDay();
   await shop.recycleItems(userId, {
     idempotency_key: randomUUID(),
     item_ids: recycledIds,
   });
   await claimBonusNextDay();
-  await claimBonusNextDay();
-  await buyPack('points_1000');
-  await claimBonusNextDay();
   await buyPack('points_300');
   await drawItems(1);
-  await drawItems(1);
-  await drawItems(1);
+  await claimBonusNextDay();
 }

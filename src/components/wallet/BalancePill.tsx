@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles, MIN_TOUCH_TARGET } from '../../theme';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
@@ -9,12 +10,14 @@ type Props = {
   currency: Currency;
   destinationLabel: string;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 };
 
 export default function BalancePill({
   currency,
   destinationLabel,
   onPress,
+  style,
 }: Props): ReactElement {
   const styles = useStyles();
   const { text, accessibilityLabel } = useBalance(currency);
@@ -22,7 +25,7 @@ export default function BalancePill({
     <Touchable
       aria-label={`${accessibilityLabel}, ${destinationLabel}`}
       onPress={() => onPress()}
-      style={[styles.pill, styles[currency]]}
+      style={[styles.pill, styles[currency], style]}
     >
       <CurrencyIcon currency={currency} size={20} />
       <AppText

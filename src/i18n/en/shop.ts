@@ -17,7 +17,7 @@ export default {
   shortfall: 'You still need',
   banner: {
     title: 'Lantern Night',
-    subtitle: 'A super rare yukata for every avatar',
+    subtitle: 'Featuring super rare yukata',
   },
   draw: {
     count_one: '{{count}} draw',
@@ -35,7 +35,7 @@ export default {
     title_one: 'Your item',
     title_other: 'Your {{count}} items',
     skip: 'Skip',
-    drawing: 'Turning the handle…',
+    drawing: 'What’s inside?',
     new: 'New',
     duplicate: 'Spare copy',
     tryOn: 'Try it on',
@@ -43,7 +43,7 @@ export default {
   odds: {
     title: 'Odds',
     intro:
-      'Every draw is independent, so you can get the same item more than once. The machine holds the items that fit your avatar’s frame, plus unisex ones.',
+      'You can get the same item more than once. The machine holds the items that fit your avatar’s frame, plus unisex ones.',
     guarantee:
       'If the first nine of 10 draws are all normal, the tenth uses the “Guaranteed” odds.',
     regular: 'Each draw',

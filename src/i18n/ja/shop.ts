@@ -59,7 +59,7 @@ export default {
   },
   bonus: {
     title: 'デイリーボーナス',
-    available: '無償{{points}}ポイントを受け取れます',
+    available: '毎日もらえる{{points}}ポイント',
     claimed: '受け取り済み。次回は日本時間の0時からです。',
     claim: '受け取る',
     granted: '無償{{points}}ポイントを受け取りました',

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 import { getItem } from '../../../avatar/catalog';
 import AppText from '../../components/AppText';
-import ItemImage from '../../components/avatar/ItemImage';
 import Card from '../../components/Card';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import { useLanguage } from '../../i18n';
 import { createThemedStyles } from '../../theme';
+import ItemThumbnail from './items/ItemThumbnail';
 import RarityLabel from './items/RarityLabel';
 import { type ShopData, useShopData } from './useShopData';
 
@@ -82,13 +82,11 @@ function OddsList({
         const name = getItem(catalog, odds.item_id).name[language];
         return (
           <OddsRow name={name} odds={odds} decimalCount={ITEM_DECIMAL_COUNT}>
-            <View style={styles.thumbnail}>
-              <ItemImage
-                itemId={odds.item_id}
-                frame={avatar.body.frame}
-                size={36}
-              />
-            </View>
+            <ItemThumbnail
+              itemId={odds.item_id}
+              frame={avatar.body.frame}
+              size={34}
+            />
             <AppText variant="secondary" style={styles.name}>
               {name}
             </AppText>
@@ -192,10 +190,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   },
   titleSubject: { flexWrap: 'wrap' },
   column: { minWidth: 64, fontVariant: ['tabular-nums'] },
-  thumbnail: {
-    padding: 2,
-    borderRadius: spacing.sm,
-    backgroundColor: colors.fill,
-  },
   name: { flex: 1 },
 }));

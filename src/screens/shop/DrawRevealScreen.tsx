@@ -1,28 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { getItem } from '../../../avatar/catalog';
 import type { OperationItem } from '../../api/shop';
 import GradientBackground from '../../components/GradientBackground';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
-import BalancePill from '../../components/wallet/BalancePill';
 import type { RootScreenProps } from '../../navigation/types';
 import { ThemeProvider } from '../../theme';
 import { REVEAL_GRADIENT } from './palette';
 import CapsuleScene from './reveal/CapsuleScene';
 import DrawResults from './reveal/DrawResults';
+import RevealHeader from './reveal/RevealHeader';
 import { sortBestFirst } from './reveal/revealSteps';
 import { useRevealStep } from './reveal/useRevealStep';
 import { type ShopData, useShopData } from './useShopData';
 
 export default function DrawRevealScreen({
-  navigation,
   route,
 }: RootScreenProps<'DrawReveal'>): ReactElement {
-  const { t } = useTranslation();
   const query = useShopData();
   const isFocused = useIsFocused();
   const { items } = route.params;
@@ -31,19 +27,7 @@ export default function DrawRevealScreen({
       {isFocused && <StatusBar barStyle="light-content" />}
       <Screen
         backdrop={<GradientBackground colors={REVEAL_GRADIENT} />}
-        header={
-          <ScreenHeader
-            leading="close"
-            title={t('shop.reveal.title', { count: items.length })}
-            trailing={
-              <BalancePill
-                currency="points"
-                destinationLabel={t('shop.history.title')}
-                onPress={() => navigation.navigate('PointsHistory')}
-              />
-            }
-          />
-        }
+        header={<RevealHeader itemCount={items.length} />}
       >
         <QueryContent query={query} skeleton={null}>
           {data => <Reveal items={items} data={data} />}

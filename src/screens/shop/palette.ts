@@ -11,6 +11,7 @@ export const MACHINE_COLORS = {
   shade: '#AF022D',
   opening: '#6C011C',
   trim: '#F2B632',
+  capsuleOutline: '#E3C9D6',
   glass: '#F6E3EC',
   highlight: '#FFFFFF',
   lantern: '#FFC861',

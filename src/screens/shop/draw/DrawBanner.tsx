@@ -20,10 +20,6 @@ import DrawMachine from './DrawMachine';
 import Lantern from './Lantern';
 import TwinklingSparkle from './TwinklingSparkle';
 
-const STANCES: Record<Frame, string> = {
-  feminine: 'clasped',
-  masculine: 'relaxed',
-};
 const REMOVED_SLOTS: Slot[] = ['hat', 'accessory'];
 const MAX_SCENE_WIDTH = 420;
 
@@ -39,7 +35,7 @@ function createModel(
   const model = {
     body: base.body,
     equipped: removeSlots(base.equipped, REMOVED_SLOTS),
-    card_pose: STANCES[frame],
+    card_pose: 'smile',
   };
   const item = catalog.items.find(({ id }) => id === itemId);
   return item ? equipItem(catalog, model, item) : model;

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasErrorCode } from '../../../api/ApiError';
 import { type DrawCount, type Shop, useDrawItems } from '../../../api/shop';
 import type { Wallet } from '../../../api/wallet';
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
 import BottomSheet from '../../../components/BottomSheet';
+import Button from '../../../components/Button';
 import ConfirmationDialog from '../../../components/ConfirmationDialog';
+import { useAdapters } from '../../../context/AdaptersContext';
 import { translateError } from '../../../i18n/translateError';
 import { createThemedStyles } from '../../../theme';
 import Amount from '../Amount';
@@ -30,6 +31,7 @@ export default function DrawDialog({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const { haptics } = useAdapters();
   const draw = useDrawItems();
   const [isOpen, setIsOpen] = useState(true);
   // Fixed at opening: a retry must repeat the request that the member confirmed.
@@ -39,6 +41,13 @@ export default function DrawDialog({
   });
   const cost = count * shop.points_per_draw;
   const needsNewOdds = hasErrorCode(draw.error, 'pool_changed');
+  const isBalanceShort = points < cost;
+
+  useEffect(() => {
+    if (isBalanceShort || draw.isError) {
+      haptics.triggerHaptic('notificationError');
+    }
+  }, [isBalanceShort, draw.isError, haptics]);
 
   function closeUnlessPending(): void {
     setIsOpen(draw.isPending);
@@ -53,7 +62,7 @@ export default function DrawDialog({
     }
   }
 
-  if (points < cost) {
+  if (isBalanceShort) {
     return (
       <BottomSheet
         isVisible={isOpen}

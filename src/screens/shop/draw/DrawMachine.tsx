@@ -194,6 +194,8 @@ const styles = StyleSheet.create({
   capsule: {
     position: 'absolute',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: MACHINE_COLORS.capsuleOutline,
     borderRadius: radii.pill,
     backgroundColor: MACHINE_COLORS.highlight,
   },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -32,6 +32,8 @@ export default function PointPacks({
   const isOnline = useIsOnline();
   const storePacksQuery = useStorePacks();
   const purchase = useBuyPack();
+  // `isPending` changes only with the next render, after a double tap's second press.
+  const isBuying = useRef(false);
   const offers = packs.flatMap(pack => {
     const price = storePacksQuery.data?.find(({ id }) => id === pack.id)?.price;
     return price === undefined ? [] : [{ pack, price }];
@@ -56,7 +58,14 @@ export default function PointPacks({
   }
 
   function buyPack(pack: PointPack): void {
+    if (isBuying.current) {
+      return;
+    }
+    isBuying.current = true;
     purchase.mutate(pack, {
+      onSettled: () => {
+        isBuying.current = false;
+      },
       onSuccess: reportOutcome,
       onError: error => showErrorToast(error, 'shop'),
     });

@@ -12,7 +12,6 @@ import type { Frame } from '../../../../avatar/appearance';
 import { useAvatarCatalog } from '../../../api/avatars';
 import type { HistoryEntry } from '../../../api/shop';
 import AppText from '../../../components/AppText';
-import ItemImage from '../../../components/avatar/ItemImage';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
@@ -21,6 +20,7 @@ import { createThemedStyles, type Tone } from '../../../theme';
 import { formatDateTime } from '../../../utils/format';
 import Amount from '../Amount';
 import { formatYen } from '../formatYen';
+import ItemThumbnail from '../items/ItemThumbnail';
 
 const MAX_THUMBNAIL_COUNT = 10;
 
@@ -47,6 +47,11 @@ export default function HistoryCard({ entry, frame }: Props): ReactElement {
   const points = entry.paid_points + entry.free_points;
   const label = t(`shop.history.kinds.${entry.kind}`);
   const hiddenItemCount = entry.item_ids.length - MAX_THUMBNAIL_COUNT;
+  const itemNames = entry.item_ids
+    .slice(0, MAX_THUMBNAIL_COUNT)
+    .map(
+      itemId => catalogItems?.find(({ id }) => id === itemId)?.name[language],
+    );
   return (
     <Card hasPadding={false}>
       <ListRow
@@ -75,14 +80,16 @@ export default function HistoryCard({ entry, frame }: Props): ReactElement {
               key={index}
               accessible
               role="img"
-              aria-label={
-                catalogItems?.find(({ id }) => id === itemId)?.name[language]
-              }
-              style={styles.thumbnail}
+              aria-label={itemNames[index]}
             >
-              <ItemImage itemId={itemId} frame={frame} size={44} />
+              <ItemThumbnail itemId={itemId} frame={frame} size={44} />
             </View>
           ))}
+          {itemNames.length === 1 && (
+            <AppText aria-hidden variant="chip" style={styles.caption}>
+              {itemNames[0]}
+            </AppText>
+          )}
           {hiddenItemCount > 0 && (
             <AppText variant="chip" color="textSecondary">
               {t('shop.history.moreItems', { count: hiddenItemCount })}
@@ -94,7 +101,7 @@ export default function HistoryCard({ entry, frame }: Props): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   amounts: { alignItems: 'flex-end', gap: 2 },
   items: {
     flexDirection: 'row',
@@ -104,9 +111,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingHorizontal: 14,
     paddingBottom: spacing.md,
   },
-  thumbnail: {
-    padding: spacing.xs,
-    borderRadius: radii.input,
-    backgroundColor: colors.fill,
-  },
+  caption: { flex: 1, marginLeft: spacing.xs },
 }));

@@ -70,7 +70,7 @@ export default function ItemCard({
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  picture: { alignItems: 'center', paddingTop: 10, paddingBottom: spacing.xs },
+  picture: { alignItems: 'center', paddingTop: 10 },
   stars: {
     position: 'absolute',
     top: 6,

@@ -7,7 +7,6 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Item } from '../../../../avatar/catalog';
 import { useExchangeTokens } from '../../../api/shop';
 import AppText from '../../../components/AppText';
-import ItemImage from '../../../components/avatar/ItemImage';
 import BottomSheet from '../../../components/BottomSheet';
 import Button from '../../../components/Button';
 import FieldError from '../../../components/FieldError';
@@ -20,6 +19,7 @@ import { createThemedStyles, useMemberBackdrop } from '../../../theme';
 import Amount from '../Amount';
 import OfflineReason from '../OfflineReason';
 import type { ShopData } from '../useShopData';
+import ItemThumbnail from './ItemThumbnail';
 import RarityLabel from './RarityLabel';
 import TryOnAvatar from './TryOnAvatar';
 
@@ -113,13 +113,12 @@ export default function ItemSheet({
           height={avatarHeight}
           motion={exchange.isSuccess ? 'cheer' : 'relaxed'}
         />
-        <View style={styles.thumbnail}>
-          <ItemImage
-            itemId={item.id}
-            frame={data.avatar.body.frame}
-            size={56}
-          />
-        </View>
+        <ItemThumbnail
+          itemId={item.id}
+          frame={data.avatar.body.frame}
+          size={56}
+          style={styles.thumbnail}
+        />
         <View style={styles.rarity}>
           <RarityLabel rarity={item.rarity} />
         </View>
@@ -143,14 +142,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     overflow: 'hidden',
     borderRadius: radii.card,
   },
-  thumbnail: {
-    position: 'absolute',
-    right: 10,
-    bottom: 10,
-    padding: spacing.xs,
-    borderRadius: radii.input,
-    backgroundColor: colors.surface,
-  },
+  thumbnail: { position: 'absolute', right: 10, bottom: 10 },
   rarity: {
     position: 'absolute',
     top: 10,

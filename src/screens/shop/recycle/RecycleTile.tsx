@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Frame } from '../../../../avatar/appearance';
 import AppText from '../../../components/AppText';
-import ItemImage from '../../../components/avatar/ItemImage';
 import StatusPill from '../../../components/StatusPill';
 import Touchable from '../../../components/Touchable';
 import { useLanguage } from '../../../i18n';
 import { createThemedStyles, useTheme } from '../../../theme';
 import Amount from '../Amount';
+import ItemThumbnail from '../items/ItemThumbnail';
 import { useTileWidth } from '../items/useTileWidth';
 import type { RecycleEntry } from './recycleSelection';
 
@@ -28,7 +28,7 @@ export default function RecycleTile({
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const { t } = useTranslation();
   const name = item.name[useLanguage()];
   const width = useTileWidth();
@@ -52,7 +52,12 @@ export default function RecycleTile({
       onPress={() => onPress()}
       style={[styles.tile, isSelected && styles.selectedTile, { width }]}
     >
-      <ItemImage itemId={item.id} frame={frame} size={width - 26} />
+      <ItemThumbnail
+        itemId={item.id}
+        frame={frame}
+        size={width - 30}
+        style={[styles.picture, scheme === 'light' && styles.transparent]}
+      />
       <View style={styles.status}>
         {isLocked ? (
           <StatusPill label={t('shop.recycle.wearing')} icon={Lock} />
@@ -84,8 +89,7 @@ export default function RecycleTile({
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   tile: {
     alignItems: 'center',
-    paddingTop: 10,
-    paddingBottom: spacing.sm,
+    padding: 2,
     borderWidth: 2,
     borderColor: colors.fill,
     borderRadius: radii.card,
@@ -95,7 +99,13 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.primaryText,
     backgroundColor: colors.tint,
   },
-  status: { justifyContent: 'center', minHeight: 26 },
+  picture: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+  },
+  transparent: { backgroundColor: 'transparent' },
+  status: { justifyContent: 'center', minHeight: 32 },
   badge: {
     position: 'absolute',
     top: 6,

@@ -1,0 +1,79 @@
+import { createMemoryStorage } from '../../dev/adapters/memoryStorage';
+import { IdempotentRequests } from './IdempotentRequests';
+
+const REQUEST = { count: 1 };
+
+/** Returns a restarted instance and the key of a request that failed before the restart. */
+async function createFailedRequest() {
+  const storage = createMemoryStorage();
+  const send = jest.fn().mockRejectedValue(new Error('No response.'));
+  await new IdempotentRequests(storage)
+    .sendRequest(REQUEST, send)
+    .catch(() => {});
+  return {
+    requests: new IdempotentRequests<string>(storage),
+    key: send.mock.calls[0][0],
+  };
+}
+
+async function returnKey(key: string) {
+  return key;
+}
+
+test('the key is stored before the request is sent', async () => {
+  const storage = createMemoryStorage();
+
+  const keysWhileSending = await new IdempotentRequests<string[]>(
+    storage,
+  ).sendRequest(REQUEST, () => storage.listKeys());
+
+  expect(keysWhileSending).toHaveLength(1);
+});
+
+test('a failed request keeps its key across a restart', async () => {
+  const { requests, key } = await createFailedRequest();
+
+  expect(await requests.sendRequest(REQUEST, returnKey)).toBe(key);
+});
+
+test('a different request gets a key of its own', async () => {
+  const { requests, key } = await createFailedRequest();
+
+  expect(await requests.sendRequest({ count: 10 }, returnKey)).not.toBe(key);
+});
+
+test('an equal request after a success gets a new key', async () => {
+  const requests = new IdempotentRequests<string>(createMemoryStorage());
+  const firstKey = await requests.sendRequest(REQUEST, returnKey);
+
+  expect(await requests.sendRequest(REQUEST, returnKey)).not.toBe(firstKey);
+});
+
+test('concurrent equal requests are sent once', async () => {
+  const requests = new IdempotentRequests<string>(createMemoryStorage());
+  const send = jest.fn(returnKey);
+
+  await Promise.all([
+    requests.sendRequest(REQUEST, send),
+    requests.sendRequest(REQUEST, send),
+  ]);
+
+  expect(send).toHaveBeenCalledTimes(1);
+});
+
+test('the result of an executed request is reported once', async () => {
+  const { requests, key } = await createFailedRequest();
+
+  expect(await requests.resolveKeys(returnKey)).toEqual([key]);
+  expect(await requests.resolveKeys(returnKey)).toEqual([]);
+});
+
+test('a key stays when its lookup fails', async () => {
+  const { requests, key } = await createFailedRequest();
+
+  await expect(
+    requests.resolveKeys(() => Promise.reject(new Error('Offline.'))),
+  ).rejects.toThrow('Offline.');
+
+  expect(await requests.resolveKeys(returnKey)).toEqual([key]);
+});
