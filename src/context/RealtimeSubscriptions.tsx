@@ -1,5 +1,6 @@
 import { useAccountSync } from '../hooks/useAccountSync';
 import { useChatSync } from '../hooks/useChatSync';
+import { useCommunitySync } from '../hooks/useCommunitySync';
 import { useLocalNotifications } from '../hooks/useLocalNotifications';
 import { useNotificationSync } from '../hooks/useNotificationSync';
 import { usePhotoSync } from '../hooks/usePhotoSync';
@@ -11,6 +12,7 @@ import { useWarningPrompt } from '../hooks/useWarningPrompt';
 export default function RealtimeSubscriptions(): null {
   useAccountSync();
   useChatSync();
+  useCommunitySync();
   useNotificationSync();
   usePhotoSync();
   useRelationshipSync();

@@ -1,0 +1,99 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useApiClient } from '../context/ServicesContext';
+import { COMMUNITY_KEY } from './community';
+import { MEMBER_CARDS_KEY, type MemberCard } from './memberCards';
+import { useRemoveMemberFromCaches } from './memberRemoval';
+import { getMemberKey } from './members';
+import { NOTIFICATIONS_KEY } from './notifications';
+import { flattenPages, removeCachedItems } from './pages';
+import { useApplyStageChange } from './relationships';
+import type { Schemas } from './types';
+
+export type BlockedMember = Schemas['BlockedMember'];
+export type EndedConnection = Schemas['EndedConnection'];
+
+export const SAFETY_KEY = ['safety'] as const;
+const BLOCKED_MEMBERS_KEY = [...SAFETY_KEY, 'blockedMembers'];
+
+export function useBlockedMembers(): UseInfiniteQueryResult<BlockedMember[]> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    queryKey: BLOCKED_MEMBERS_KEY,
+    queryFn: ({ pageParam }) =>
+      api.get('/blocks', { query: { cursor: pageParam || undefined } }),
+    initialPageParam: '',
+    getNextPageParam: page => page.next_cursor,
+    select: flattenPages<BlockedMember>,
+    staleTime: 0,
+  });
+}
+
+export function useEndedConnections(): UseInfiniteQueryResult<
+  EndedConnection[]
+> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    queryKey: [...SAFETY_KEY, 'endedConnections'],
+    queryFn: ({ pageParam }) =>
+      api.get('/ended-connections', {
+        query: { cursor: pageParam || undefined },
+      }),
+    initialPageParam: '',
+    getNextPageParam: page => page.next_cursor,
+    select: flattenPages<EndedConnection>,
+    staleTime: 0,
+  });
+}
+
+export function useBlockMember(): UseMutationResult<unknown, Error, string> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  const applyStageChange = useApplyStageChange();
+  const removeMemberFromCaches = useRemoveMemberFromCaches();
+  return useMutation({
+    mutationFn: memberId =>
+      api.put('/blocks/{member_id}', { path: { member_id: memberId } }),
+    // `relationship.updated` follows, but the socket may be disconnected.
+    onSuccess(_response, memberId) {
+      removeCachedItems<MemberCard>(
+        queryClient,
+        MEMBER_CARDS_KEY,
+        card => card.id === memberId,
+      );
+      applyStageChange(memberId, null);
+      removeMemberFromCaches(memberId);
+      queryClient.invalidateQueries({ queryKey: SAFETY_KEY });
+    },
+  });
+}
+
+export function useUnblockMember(): UseMutationResult<unknown, Error, string> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: memberId =>
+      api.delete('/blocks/{member_id}', { path: { member_id: memberId } }),
+    onSuccess(_response, memberId) {
+      removeCachedItems<BlockedMember>(
+        queryClient,
+        BLOCKED_MEMBERS_KEY,
+        member => member.member_id === memberId,
+      );
+      for (const queryKey of [
+        SAFETY_KEY,
+        COMMUNITY_KEY,
+        MEMBER_CARDS_KEY,
+        NOTIFICATIONS_KEY,
+        getMemberKey(memberId),
+      ]) {
+        queryClient.invalidateQueries({ queryKey });
+      }
+    },
+  });
+}

@@ -1,0 +1,56 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useQueryPersister } from '../context/AccountScope';
+import type { Conversation } from '../services/conversationUpdates';
+import { COMMUNITY_KEY, removeCachedEntries } from './community';
+import { CONVERSATIONS_KEY, getConversationKey } from './conversations';
+import { type Notification, NOTIFICATIONS_KEY } from './notifications';
+import { flattenPages, type Pages, removeCachedItems } from './pages';
+
+const CONVERSATION_LIST_KEY = [...CONVERSATIONS_KEY, 'list'];
+const NOTIFICATION_LIST_KEY = [...NOTIFICATIONS_KEY, 'list'];
+
+/**
+ * Returns a function that removes a member from the cached boards, chats and notifications, in
+ * memory and on the device. The refetch restores whatever the server still lets the viewer see.
+ */
+export function useRemoveMemberFromCaches(): (memberId: string) => void {
+  const queryClient = useQueryClient();
+  const persister = useQueryPersister();
+
+  return memberId => {
+    const hasPartner = ({ partner }: Conversation): boolean =>
+      partner.id === memberId;
+    const conversationPages = queryClient.getQueryData<Pages<Conversation>>(
+      CONVERSATION_LIST_KEY,
+    );
+    const conversation =
+      conversationPages && flattenPages(conversationPages).find(hasPartner);
+
+    removeCachedEntries(queryClient, memberId);
+    removeCachedItems(queryClient, CONVERSATION_LIST_KEY, hasPartner);
+    removeCachedItems<Notification>(
+      queryClient,
+      NOTIFICATION_LIST_KEY,
+      ({ actor }) => actor?.id === memberId,
+    );
+
+    const purgedKeys = [
+      COMMUNITY_KEY,
+      NOTIFICATION_LIST_KEY,
+      conversation
+        ? getConversationKey(conversation.id)
+        : CONVERSATION_LIST_KEY,
+    ];
+    for (const queryKey of purgedKeys) {
+      queryClient.removeQueries({ queryKey, type: 'inactive' });
+      persister.removeQueries({ queryKey });
+    }
+    for (const queryKey of [
+      COMMUNITY_KEY,
+      CONVERSATIONS_KEY,
+      NOTIFICATIONS_KEY,
+    ]) {
+      queryClient.invalidateQueries({ queryKey });
+    }
+  };
+}

@@ -1,0 +1,143 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import BottomSheet from '../../components/BottomSheet';
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import FieldError from '../../components/FieldError';
+import Notice from '../../components/Notice';
+import SectionHeader from '../../components/SectionHeader';
+import type { RootScreenProps } from '../../navigation/types';
+import { isBlank } from '../../utils/text';
+import BlockButtons from './BlockButtons';
+import BlockEffects from './BlockEffects';
+import ReportFields from './ReportFields';
+import { useReportForm } from './useReportForm';
+import { useSafetySheet } from './useSafetySheet';
+
+/** The steps share one sheet, because iOS presents one modal at a time. */
+type Step = 'reason' | 'note' | 'discard' | 'sent';
+
+type StepContent = {
+  title: string;
+  children: ReactElement;
+  footer: ReactElement;
+};
+
+export default function ReportFormScreen({
+  route,
+}: RootScreenProps<'ReportForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { targetKind, targetRef, nickname, isBlocked = false } = route.params;
+  const sheet = useSafetySheet(route.params);
+  const form = useReportForm(targetKind, targetRef);
+  const [step, setStep] = useState<Step>('reason');
+  const closeSheet = sheet.sheetProps.onClose;
+  const formTitle = t(`safety.report.titles.${targetKind}`, { nickname });
+
+  function requestClose(): void {
+    if (form.isPending) {
+      return;
+    }
+    if (step === 'sent' || isBlank(form.note)) {
+      closeSheet();
+    } else {
+      setStep(step === 'discard' ? 'note' : 'discard');
+    }
+  }
+
+  const steps: Record<Step, StepContent> = {
+    reason: {
+      title: formTitle,
+      children: (
+        <ReportFields step="reason" targetKind={targetKind} form={form} />
+      ),
+      footer: (
+        <Button
+          label={t('common.continue')}
+          isDisabled={form.reason === null}
+          onPress={() => setStep('note')}
+        />
+      ),
+    },
+    note: {
+      title: formTitle,
+      children: (
+        <ReportFields step="note" targetKind={targetKind} form={form} />
+      ),
+      footer: (
+        <>
+          <FieldError message={form.error} />
+          <ButtonRow>
+            <Button
+              label={t('common.back')}
+              variant="neutral"
+              isDisabled={form.isPending}
+              onPress={() => setStep('reason')}
+            />
+            <Button
+              label={t('safety.report.submit')}
+              isPending={form.isPending}
+              onPress={() => form.submitReport(() => setStep('sent'))}
+            />
+          </ButtonRow>
+        </>
+      ),
+    },
+    discard: {
+      title: t('safety.report.discardTitle'),
+      children: (
+        <AppText color="textSecondary">
+          {t('safety.report.discardMessage')}
+        </AppText>
+      ),
+      footer: (
+        <ButtonRow>
+          <Button
+            label={t('common.keepEditing')}
+            variant="neutral"
+            onPress={() => setStep('note')}
+          />
+          <Button label={t('common.discard')} onPress={closeSheet} />
+        </ButtonRow>
+      ),
+    },
+    sent: {
+      title: t('safety.report.sentTitle'),
+      children: (
+        <>
+          <Notice
+            icon={CircleCheck}
+            tone="success"
+            message={t('safety.report.sentMessage')}
+          />
+          {!isBlocked && (
+            <>
+              <SectionHeader
+                title={t('safety.report.blockOffer', { nickname })}
+              />
+              <BlockEffects />
+            </>
+          )}
+        </>
+      ),
+      footer: isBlocked ? (
+        <Button label={t('common.done')} onPress={closeSheet} />
+      ) : (
+        <BlockButtons
+          sheet={sheet}
+          cancelLabel={t('safety.report.skipBlock')}
+        />
+      ),
+    },
+  };
+
+  return (
+    <BottomSheet
+      {...sheet.sheetProps}
+      {...steps[step]}
+      onClose={requestClose}
+    />
+  );
+}

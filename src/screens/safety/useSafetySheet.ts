@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBlockMember } from '../../api/blocks';
+import { useToast } from '../../components/ToastProvider';
+import { translateError } from '../../i18n/translateError';
+import type { RootNavigation } from '../../navigation/types';
+
+/** Routes about one member, which have nothing to show once that member is blocked. */
+const MEMBER_ROUTE_NAMES = ['MemberProfile', 'ChatRoom', 'StageCelebration'];
+
+export type SafetySheet = {
+  sheetProps: { isVisible: boolean; onClose: () => void; onHidden: () => void };
+  blockMember: () => void;
+  isBlocking: boolean;
+  blockError: string | null;
+};
+
+/** The state of an overlay route whose sheet can block a member. Hiding the sheet pops the route. */
+export function useSafetySheet({
+  memberId,
+  nickname,
+}: {
+  memberId: string;
+  nickname: string;
+}): SafetySheet {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const { showToast } = useToast();
+  const block = useBlockMember();
+  const [isVisible, setIsVisible] = useState(true);
+
+  function closeSheet(): void {
+    if (!block.isPending) {
+      setIsVisible(false);
+    }
+  }
+
+  function leaveRoute(): void {
+    if (!block.isSuccess) {
+      navigation.goBack();
+      return;
+    }
+    const routesBelow = navigation.getState().routes.slice(0, -1).reverse();
+    navigation.pop(
+      1 +
+        routesBelow.findIndex(({ name }) => !MEMBER_ROUTE_NAMES.includes(name)),
+    );
+    showToast(t('safety.block.done', { nickname }));
+  }
+
+  return {
+    sheetProps: { isVisible, onClose: closeSheet, onHidden: leaveRoute },
+    blockMember: () =>
+      block.mutate(memberId, { onSuccess: () => setIsVisible(false) }),
+    isBlocking: block.isPending || block.isSuccess,
+    blockError: block.error && translateError(block.error, 'safety'),
+  };
+}
