@@ -7,10 +7,8 @@ import type {
   StatusChange,
   VerificationStatus,
 } from './accounts.schemas.ts';
-import type { Identifier } from './identifier.ts';
 
 export interface NewUser {
-  identifier: Identifier;
   identifierHash: string;
   role: Account['role'];
   language: Language;
@@ -38,34 +36,20 @@ export class AccountsRepository {
     );
   }
 
-  async findUserId(
-    queryable: Queryable,
-    identifier: Identifier,
-  ): Promise<string | undefined> {
-    const row = await queryable.findRow<{ user_id: string }>(
-      'SELECT user_id FROM identifiers WHERE value = $1',
-      [identifier.value],
-    );
-    return row?.user_id;
+  async lockUser(queryable: Queryable, userId: string): Promise<void> {
+    await queryable.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [
+      userId,
+    ]);
   }
 
   async insertUser(queryable: Queryable, user: NewUser): Promise<string> {
     const { id } = await queryable.getRow<{ id: string }>(
       `WITH new_user AS (
          INSERT INTO users (auth_id, role, created_at) VALUES ($1, $2, $3) RETURNING id
-       ), new_identifier AS (
-         INSERT INTO identifiers (value, kind, user_id) SELECT $4, $5, id FROM new_user
        )
-       INSERT INTO preferences (user_id, language) SELECT id, $6 FROM new_user
+       INSERT INTO preferences (user_id, language) SELECT id, $4 FROM new_user
        RETURNING user_id AS id`,
-      [
-        user.identifierHash,
-        user.role,
-        user.time,
-        user.identifier.value,
-        user.identifier.kind,
-        user.language,
-      ],
+      [user.identifierHash, user.role, user.time, user.language],
     );
     return id;
   }
@@ -81,7 +65,7 @@ export class AccountsRepository {
       `UPDATE users
        SET nickname = $2, birth_date = $3, prefecture = $4, gender = $5, purpose = $6,
            registered_at = $7, member_number = nextval('member_numbers')
-       WHERE id = $1 AND role = 'member' AND registered_at IS NULL
+       WHERE id = $1 AND role = 'member' AND registered_at IS NULL AND status <> 'deleted'
        RETURNING id`,
       [
         userId,
@@ -127,6 +111,14 @@ export class AccountsRepository {
     );
   }
 
+  async eraseAttributes(queryable: Queryable, userId: string): Promise<void> {
+    await queryable.query(
+      `UPDATE users SET nickname = NULL, birth_date = NULL, prefecture = NULL, gender = NULL, purpose = NULL
+       WHERE id = $1`,
+      [userId],
+    );
+  }
+
   async updateVerification(
     queryable: Queryable,
     userId: string,
@@ -138,15 +130,17 @@ export class AccountsRepository {
     ]);
   }
 
+  /** Returns false for a deleted account, whose status is final. */
   async updateStatus(
     queryable: Queryable,
     userId: string,
     change: StatusChange,
     time: Date,
-  ): Promise<void> {
-    await queryable.query(
+  ): Promise<boolean> {
+    const rows = await queryable.query(
       `UPDATE users SET status = $2, status_reason = $3, status_note = $4, suspended_until = $5, status_changed_at = $6
-       WHERE id = $1 AND status <> 'deleted'`,
+       WHERE id = $1 AND status <> 'deleted'
+       RETURNING id`,
       [
         userId,
         change.status,
@@ -156,5 +150,6 @@ export class AccountsRepository {
         time,
       ],
     );
+    return rows.length > 0;
   }
 }

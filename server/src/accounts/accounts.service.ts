@@ -4,7 +4,6 @@ import type { Queryable } from '../database/queryable.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
 import type { Language } from '../http/common.schemas.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
-import { KeyedHasher } from '../security/keyed-hasher.ts';
 import { Clock } from '../time/clock.ts';
 import { calculateAge } from '../time/japan-calendar.ts';
 import { AccountsRepository } from './accounts.repository.ts';
@@ -15,6 +14,7 @@ import type {
   VerificationStatus,
 } from './accounts.schemas.ts';
 import type { Identifier } from './identifier.ts';
+import { IdentifiersService } from './identifiers.service.ts';
 
 @Injectable()
 export class AccountsService {
@@ -22,7 +22,7 @@ export class AccountsService {
     private readonly database: Database,
     private readonly repository: AccountsRepository,
     private readonly realtime: RealtimeService,
-    private readonly hasher: KeyedHasher,
+    private readonly identifiers: IdentifiersService,
     private readonly clock: Clock,
   ) {}
 
@@ -40,15 +40,17 @@ export class AccountsService {
     return { ...account, age };
   }
 
-  hashIdentifier(identifier: Identifier): string {
-    return this.hasher.computeHash('identifier', identifier.value);
+  findUserId(identifier: Identifier): Promise<string | undefined> {
+    return this.identifiers.findOwnerId(this.database, identifier);
   }
 
-  findUserId(
-    identifier: Identifier,
-    queryable: Queryable = this.database,
-  ): Promise<string | undefined> {
-    return this.repository.findUserId(queryable, identifier);
+  /** Returns the account, whose status and identifiers then stay fixed until the transaction ends. */
+  async lockAccount(
+    transaction: Transaction,
+    userId: string,
+  ): Promise<Account> {
+    await this.repository.lockUser(transaction, userId);
+    return this.getAccount(userId, transaction);
   }
 
   /** Returns the id of the identifier's account; `role` applies to a new one. */
@@ -58,18 +60,18 @@ export class AccountsService {
     language: Language,
     role: Account['role'] = 'member',
   ): Promise<string> {
-    const identifierHash = this.hashIdentifier(identifier);
-    await transaction.acquireLock(`identifier:${identifierHash}`);
-    return (
-      (await this.repository.findUserId(transaction, identifier)) ??
-      this.repository.insertUser(transaction, {
-        identifier,
-        identifierHash,
-        role,
-        language,
-        time: this.clock.getTime(),
-      })
-    );
+    const ownerId = await this.identifiers.lockOwnerId(transaction, identifier);
+    if (ownerId) {
+      return ownerId;
+    }
+    const userId = await this.repository.insertUser(transaction, {
+      identifierHash: this.identifiers.hashIdentifier(identifier),
+      role,
+      language,
+      time: this.clock.getTime(),
+    });
+    await this.identifiers.assignIdentifier(transaction, userId, identifier);
+    return userId;
   }
 
   /** consentVersions maps each accepted document to its version. */
@@ -121,25 +123,45 @@ export class AccountsService {
     this.publishAccountUpdate(transaction, userId);
   }
 
-  /** Any status but `active` also closes the account's sockets. */
+  /**
+   * Any status but `active` also closes the account's sockets. A deleted account
+   * keeps its status; `removed` then reserves its identifiers permanently.
+   */
   async setStatus(
     transaction: Transaction,
     userId: string,
     change: StatusChange,
   ): Promise<void> {
-    await this.repository.updateStatus(
+    const isUpdated = await this.repository.updateStatus(
       transaction,
       userId,
       change,
       this.clock.getTime(),
     );
+    if (!isUpdated && change.status === 'removed') {
+      await this.identifiers.reservePermanently(transaction, userId);
+    }
     this.publishAccountUpdate(transaction, userId);
     if (change.status !== 'active') {
       transaction.afterCommit(() => this.realtime.disconnectUser(userId));
     }
   }
 
-  private publishAccountUpdate(transaction: Transaction, userId: string): void {
+  /** Marks the account deleted and releases its identifiers. `account` comes from lockAccount. */
+  async closeAccount(
+    transaction: Transaction,
+    account: Account,
+  ): Promise<void> {
+    await this.identifiers.releaseIdentifiers(transaction, account);
+    await this.setStatus(transaction, account.id, { status: 'deleted' });
+  }
+
+  /** The schema allows it for a deleted account only. */
+  eraseAttributes(transaction: Transaction, userId: string): Promise<void> {
+    return this.repository.eraseAttributes(transaction, userId);
+  }
+
+  publishAccountUpdate(transaction: Transaction, userId: string): void {
     transaction.afterCommit(() =>
       this.realtime.publish([userId], 'account.updated'),
     );

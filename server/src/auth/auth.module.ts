@@ -3,7 +3,10 @@ import { APP_GUARD } from '@nestjs/core';
 import { AccountsModule } from '../accounts/accounts.module.ts';
 import { AccessTokensService } from './access-tokens.service.ts';
 import { AccessGuard } from './access.guard.ts';
+import { AccountMessageSender } from './account-message-sender.ts';
 import { AuthController } from './auth.controller.ts';
+import { CredentialsController } from './credentials.controller.ts';
+import { IdentifierChangeService } from './identifier-change.service.ts';
 import { SessionsRepository } from './sessions.repository.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInCodesRepository } from './sign-in-codes.repository.ts';
@@ -13,10 +16,12 @@ import { SocketAuthGateway } from './socket-auth.gateway.ts';
 
 @Module({
   imports: [AccountsModule],
-  controllers: [AuthController],
+  controllers: [AuthController, CredentialsController],
   providers: [
     { provide: APP_GUARD, useClass: AccessGuard },
     AccessTokensService,
+    AccountMessageSender,
+    IdentifierChangeService,
     SessionsRepository,
     SessionsService,
     SignInCodesRepository,

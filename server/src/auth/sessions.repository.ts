@@ -2,12 +2,15 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.ts';
 import type { AuthenticatedUser } from '../http/access.decorator.ts';
 import type { AccessTokenClaims } from './access-tokens.service.ts';
+import type { Session } from './auth.schemas.ts';
 
 export interface SessionRenewal {
   refreshTokenHash: string;
   time: Date;
   expiresAt: Date;
 }
+
+const MAX_LISTED_SESSION_COUNT = 50;
 
 const RETURNING_CLAIMS = `
   RETURNING user_id AS sub, id AS sid, (SELECT role FROM users WHERE users.id = user_id)`;
@@ -55,6 +58,31 @@ export class SessionsRepository {
                WHERE sessions.id = $1 AND status <> 'deleted'`,
       },
       [sessionId],
+    );
+  }
+
+  listSessions(
+    queryable: Queryable,
+    user: AuthenticatedUser,
+    time: Date,
+  ): Promise<Session[]> {
+    return queryable.query(
+      `SELECT id, device_name, id = $2 AS is_current, created_at, last_used_at FROM sessions
+       WHERE user_id = $1 AND expires_at > $3
+       ORDER BY is_current DESC, last_used_at DESC
+       LIMIT $4`,
+      [user.id, user.sessionId, time, MAX_LISTED_SESSION_COUNT],
+    );
+  }
+
+  deleteSessions(
+    queryable: Queryable,
+    userId: string,
+    keptSessionId?: string,
+  ): Promise<{ id: string }[]> {
+    return queryable.query(
+      'DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2 RETURNING id',
+      [userId, keptSessionId],
     );
   }
 

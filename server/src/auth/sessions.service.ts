@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database.ts';
+import { Database, type Transaction } from '../database/database.ts';
 import type { Queryable } from '../database/queryable.ts';
 import type { AuthenticatedUser } from '../http/access.decorator.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
@@ -9,7 +9,7 @@ import { KeyedHasher } from '../security/keyed-hasher.ts';
 import { Clock } from '../time/clock.ts';
 import { addMilliseconds, DAY_MS } from '../time/durations.ts';
 import { AccessTokensService } from './access-tokens.service.ts';
-import type { TokenPair } from './auth.schemas.ts';
+import type { Session, TokenPair } from './auth.schemas.ts';
 import {
   type SessionRenewal,
   SessionsRepository,
@@ -100,6 +100,31 @@ export class SessionsService {
       throw new NotFoundError();
     }
     this.realtime.disconnectSession(sessionId);
+  }
+
+  listSessions(user: AuthenticatedUser): Promise<Session[]> {
+    return this.repository.listSessions(
+      this.database,
+      user,
+      this.clock.getTime(),
+    );
+  }
+
+  async endOtherSessions(user: AuthenticatedUser): Promise<void> {
+    const sessions = await this.repository.deleteSessions(
+      this.database,
+      user.id,
+      user.sessionId,
+    );
+    sessions.forEach(({ id }) => this.realtime.disconnectSession(id));
+  }
+
+  /** Also deletes the sessions' push tokens. The account's status change closes its sockets. */
+  async deleteSessions(
+    transaction: Transaction,
+    userId: string,
+  ): Promise<void> {
+    await this.repository.deleteSessions(transaction, userId);
   }
 
   private createRenewal(refreshToken: string): SessionRenewal {

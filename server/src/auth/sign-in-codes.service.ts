@@ -1,13 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { Injectable, Logger } from '@nestjs/common';
-import { AccountsService } from '../accounts/accounts.service.ts';
 import type { Identifier } from '../accounts/identifier.ts';
+import { IdentifiersService } from '../accounts/identifiers.service.ts';
 import { Configuration } from '../configuration/configuration.ts';
 import { Database } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { Language } from '../http/common.schemas.ts';
 import { describeError } from '../logging/describe-error.ts';
-import { MailSender } from '../mail/mail-sender.ts';
 import { RateLimitService } from '../rate-limits/rate-limit.service.ts';
 import { KeyedHasher } from '../security/keyed-hasher.ts';
 import { SmsSender } from '../sms/sms-sender.ts';
@@ -18,10 +17,8 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '../time/durations.ts';
-import {
-  type CodeMessage,
-  createCodeMessage,
-} from './sign-in-code-messages.ts';
+import { createCodeMessage } from './account-messages.ts';
+import { AccountMessageSender } from './account-message-sender.ts';
 import { SignInCodesRepository } from './sign-in-codes.repository.ts';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
@@ -47,9 +44,9 @@ export class SignInCodesService {
   constructor(
     private readonly database: Database,
     private readonly repository: SignInCodesRepository,
-    private readonly accounts: AccountsService,
+    private readonly identifiers: IdentifiersService,
     private readonly rateLimits: RateLimitService,
-    private readonly mailSender: MailSender,
+    private readonly messageSender: AccountMessageSender,
     private readonly smsSender: SmsSender,
     private readonly hasher: KeyedHasher,
     private readonly configuration: Configuration,
@@ -68,14 +65,17 @@ export class SignInCodesService {
         'No SMS gateway is configured; identifier must be an e-mail address.',
       );
     }
-    const identifierHash = this.accounts.hashIdentifier(identifier);
+    const identifierHash = this.identifiers.hashIdentifier(identifier);
     await this.enforceLimits(identifierHash, ipAddress);
 
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     const codeHash = this.hashCode(identifier, code);
     await this.storeCode(identifierHash, codeHash);
     try {
-      await this.deliverMessage(identifier, createCodeMessage(code, language));
+      await this.messageSender.sendMessage(
+        identifier,
+        createCodeMessage(code, language),
+      );
     } catch (error) {
       this.logger.error(describeError(error));
       await this.repository.deleteCode(this.database, identifierHash, codeHash);
@@ -89,7 +89,7 @@ export class SignInCodesService {
 
   /** Call it outside any transaction: a rollback would undo the attempt count. */
   async consumeCode(identifier: Identifier, code: string): Promise<void> {
-    const identifierHash = this.accounts.hashIdentifier(identifier);
+    const identifierHash = this.identifiers.hashIdentifier(identifier);
     const attempt = await this.repository.countAttempt(
       this.database,
       identifierHash,
@@ -157,15 +157,6 @@ export class SignInCodesService {
     if (!isStored) {
       throw createResendError(createdAt);
     }
-  }
-
-  private deliverMessage(
-    identifier: Identifier,
-    message: CodeMessage,
-  ): Promise<void> {
-    return identifier.kind === 'email'
-      ? this.mailSender.send({ to: identifier.value, ...message })
-      : this.smsSender.send(identifier.value, message.text);
   }
 
   private hashCode(identifier: Identifier, code: string): string {

@@ -28,7 +28,7 @@ export class BlocksRepository {
        UNION ALL
        SELECT nickname, false FROM users JOIN visible_members($1) USING (id) WHERE id = $2 AND id <> $1
        UNION ALL
-       SELECT nickname, false FROM blocks WHERE blocker = $1 AND blocked = $2
+       SELECT nickname, false FROM blocks WHERE blocker = $1 AND blocked = $2 AND inherited_from IS NULL
        ORDER BY is_ended_connection DESC
        LIMIT 1`,
       [viewerId, memberId, endedSince],
@@ -65,7 +65,7 @@ export class BlocksRepository {
   ): Promise<BlockedMember[]> {
     return queryable.query(
       `SELECT blocked AS member_id, nickname, created_at AS blocked_at FROM blocks
-       WHERE blocker = $1 AND ($2::timestamptz IS NULL OR (created_at, blocked) < ($2, $3))
+       WHERE blocker = $1 AND inherited_from IS NULL AND ($2::timestamptz IS NULL OR (created_at, blocked) < ($2, $3))
        ORDER BY created_at DESC, blocked DESC
        LIMIT $4`,
       [blockerId, before?.time, before?.id, limit],

@@ -1,4 +1,15 @@
 import { Module } from '@nestjs/common';
+import { AccountsModule } from '../accounts/accounts.module.ts';
+import { ProfilesModule } from '../profiles/profiles.module.ts';
+import { VerificationModule } from '../verification/verification.module.ts';
+import { WalletModule } from '../wallet/wallet.module.ts';
+import { DataExportController } from './data-export.controller.ts';
+import { DataExportRepository } from './data-export.repository.ts';
+import { DataExportService } from './data-export.service.ts';
 
-@Module({})
+@Module({
+  imports: [AccountsModule, ProfilesModule, VerificationModule, WalletModule],
+  controllers: [DataExportController],
+  providers: [DataExportRepository, DataExportService],
+})
 export class DataExportModule {}

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { RetentionService } from './retention.service.ts';
 
-@Module({})
+@Module({ providers: [RetentionService] })
 export class RetentionModule {}

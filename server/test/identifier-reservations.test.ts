@@ -1,0 +1,193 @@
+import { expect, test } from 'vitest';
+import { DAY_MS } from '../src/time/durations.ts';
+import {
+  changeIdentifier,
+  createEmailAddress,
+  deleteAccount,
+  reportProfile,
+  signInWithCode,
+} from './factories/account-deletion.ts';
+import {
+  createMember,
+  createModerator,
+  createUnregisteredAccount,
+  type TestMember,
+} from './factories/accounts.ts';
+import { postAccountAction, postDecision } from './factories/moderation.ts';
+import { useTestServer } from './support/test-server.ts';
+
+const server = useTestServer();
+
+async function canSignInAfter(dayCount: number, identifier: string) {
+  server.clock.advanceTime(dayCount * DAY_MS);
+  const response = await signInWithCode(server, identifier);
+  expect([undefined, 'identifier_reserved']).toContain(response.body.code);
+  return response.status === 200;
+}
+
+async function removeMember(member: TestMember) {
+  await postAccountAction(server, await createModerator(server), member, {
+    type: 'remove',
+    reason: 'harassment',
+  });
+}
+
+async function canSee(viewer: TestMember, member: TestMember) {
+  return (
+    (await server.request('GET', `/members/${member.id}`, { as: viewer }))
+      .status === 200
+  );
+}
+
+async function createReturnedBlockedMember() {
+  const blocker = await createMember(server);
+  const deletedMember = await createMember(server);
+  await server.request('PUT', `/blocks/${deletedMember.id}`, { as: blocker });
+  await deleteAccount(server, deletedMember);
+  server.clock.advanceTime(31 * DAY_MS);
+  const newMember = await createMember(server, {
+    identifier: deletedMember.identifier,
+  });
+  return { blocker, deletedMember, newMember };
+}
+
+test('a deleted member’s identifier registers again only after 30 days', async () => {
+  const member = await createMember(server);
+
+  await deleteAccount(server, member);
+
+  expect(await canSignInAfter(29, member.identifier)).toBe(false);
+  expect(await canSignInAfter(2, member.identifier)).toBe(true);
+});
+
+test('deleting a suspended account reserves its identifier until the suspension would have ended', async () => {
+  const member = await createMember(server);
+  await postAccountAction(server, await createModerator(server), member, {
+    type: 'suspend',
+    reason: 'spam',
+    day_count: 60,
+  });
+
+  await deleteAccount(server, member);
+
+  expect(await canSignInAfter(59, member.identifier)).toBe(false);
+  expect(await canSignInAfter(2, member.identifier)).toBe(true);
+});
+
+test('an open report reserves a deleted member’s identifier until it is dismissed', async () => {
+  const member = await createMember(server);
+  const report = await reportProfile(
+    server,
+    await createMember(server),
+    member,
+  );
+  await deleteAccount(server, member);
+  expect(await canSignInAfter(31, member.identifier)).toBe(false);
+
+  await postDecision(server, await createModerator(server), report, {
+    queue: 'reports',
+    verdict: { status: 'dismissed' },
+  });
+
+  expect(await canSignInAfter(0, member.identifier)).toBe(true);
+});
+
+test('a removed member who deletes the account can never register again', async () => {
+  const member = await createMember(server, { status: 'removed' });
+
+  await deleteAccount(server, member);
+
+  expect(await canSignInAfter(3650, member.identifier)).toBe(false);
+});
+
+test('a removal after the deletion also reserves the identifier permanently', async () => {
+  const member = await createMember(server);
+  await deleteAccount(server, member);
+
+  await removeMember(member);
+
+  expect(await canSignInAfter(3650, member.identifier)).toBe(false);
+});
+
+test('an abandoned sign-up reserves nothing', async () => {
+  const account = await createUnregisteredAccount(server);
+
+  await deleteAccount(server, account);
+
+  expect(await canSignInAfter(0, account.identifier)).toBe(true);
+});
+
+test('an identifier that was replaced long before the deletion is reserved for 30 days too', async () => {
+  const member = await createMember(server);
+  await changeIdentifier(server, member, createEmailAddress());
+  server.clock.advanceTime(40 * DAY_MS);
+
+  await deleteAccount(server, member);
+
+  expect(await canSignInAfter(29, member.identifier)).toBe(false);
+});
+
+test('a removal reserves the identifiers that the member replaced earlier', async () => {
+  const member = await createMember(server);
+  await changeIdentifier(server, member, createEmailAddress());
+
+  await removeMember(member);
+
+  expect(await canSignInAfter(3650, member.identifier)).toBe(false);
+});
+
+test('a reserved identifier cannot be added to another account', async () => {
+  const deletedMember = await createMember(server);
+  await deleteAccount(server, deletedMember);
+
+  const response = await changeIdentifier(
+    server,
+    await createMember(server),
+    deletedMember.identifier,
+  );
+
+  expect(response.body.code).toBe('identifier_reserved');
+});
+
+test('a block against a deleted member hides the new account in both directions', async () => {
+  const { blocker, newMember } = await createReturnedBlockedMember();
+
+  expect([
+    await canSee(blocker, newMember),
+    await canSee(newMember, blocker),
+  ]).toEqual([false, false]);
+});
+
+test('the blocked list does not reveal the new account', async () => {
+  const { blocker, deletedMember } = await createReturnedBlockedMember();
+
+  const response = await server.request('GET', '/blocks', { as: blocker });
+
+  expect(response.body.items).toMatchObject([{ member_id: deletedMember.id }]);
+});
+
+test('unblocking the deleted member also unblocks the new account', async () => {
+  const { blocker, deletedMember, newMember } =
+    await createReturnedBlockedMember();
+
+  await server.request('DELETE', `/blocks/${deletedMember.id}`, {
+    as: blocker,
+  });
+
+  expect(await canSee(blocker, newMember)).toBe(true);
+});
+
+test('a block follows a replaced identifier to the account that adds it', async () => {
+  const [blocker, member, secondAccount] = [
+    await createMember(server),
+    await createMember(server),
+    await createMember(server),
+  ];
+  await server.request('PUT', `/blocks/${member.id}`, { as: blocker });
+  await changeIdentifier(server, member, createEmailAddress());
+  server.clock.advanceTime(31 * DAY_MS);
+
+  await changeIdentifier(server, secondAccount, member.identifier);
+
+  expect(await canSee(secondAccount, blocker)).toBe(false);
+});
