@@ -1,5 +1,10 @@
 import { callApi, createMember } from './support/api';
-import { createFriends, openChat, sendText } from './support/chat';
+import {
+  createFriends,
+  openChat,
+  sendFromOtherDevice,
+  sendText,
+} from './support/chat';
 import { openTab, setSwitch } from './support/device';
 import { expect, test } from './support/fixtures';
 import { openMemberProfile } from './support/members';
@@ -25,6 +30,9 @@ test('acceptance 3: after an approved request both see a friend chat and can sen
     .click();
   await botanPage.getByRole('button', { name: 'Later' }).click();
   const akariRoom = await openChat(akariPage, 'Botan');
+  await akariPage
+    .getByRole('button', { name: 'Say hello', exact: true })
+    .click();
   const botanRoom = await openChat(botanPage, 'Akari');
 
   await sendText(akariRoom, 'Thanks for approving!');
@@ -159,5 +167,84 @@ test('an open chat becomes unavailable when the partner unfriends', async ({
 
   await expect(
     page.getByText('This chat is no longer available'),
+  ).toBeVisible();
+});
+
+test('scrolling loads older messages, and one tap returns to the newest', async ({
+  openApp,
+}) => {
+  const [akari, bunta] = await createFriends(
+    { nickname: 'Akari' },
+    { nickname: 'Bunta' },
+  );
+  await sendFromOtherDevice(
+    bunta,
+    Array.from({ length: 70 }, (_, index) => `Line ${index + 1}.`),
+  );
+  const page = await openApp(akari);
+  const room = await openChat(page, 'Bunta');
+  await room.getByText('Line 70.').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(room.getByText('Line 1.')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await room
+    .getByRole('button', { name: 'Jump to the newest message' })
+    .click();
+
+  await expect(room.getByText('Line 70.')).toBeInViewport();
+});
+
+test('a message sent from another device appears in the open chat', async ({
+  openApp,
+}) => {
+  const [akari] = await createFriends(
+    { nickname: 'Akari' },
+    { nickname: 'Bunta' },
+  );
+  const room = await openChat(await openApp(akari), 'Bunta');
+
+  await sendFromOtherDevice(akari, ['From my tablet']);
+
+  await expect(
+    room.getByRole('button', { name: 'You: From my tablet' }),
+  ).toBeVisible();
+});
+
+test('an unsent message can be deleted from its menu', async ({ openApp }) => {
+  const [akari] = await createFriends(
+    { nickname: 'Akari' },
+    { nickname: 'Bunta' },
+  );
+  const page = await openApp(akari);
+  const room = await openChat(page, 'Bunta');
+  await setSwitch(page, 'offline', true);
+  await sendText(room, 'Never mind');
+  await room.getByText('not sent').waitFor();
+
+  await room.getByRole('button', { name: 'You: Never mind' }).click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+
+  await expect(room.getByText('Never mind')).toHaveCount(0);
+});
+
+test('a chat that is muted from its menu is marked in the list', async ({
+  openApp,
+}) => {
+  const [akari] = await createFriends(
+    { nickname: 'Akari' },
+    { nickname: 'Bunta' },
+  );
+  const page = await openApp(akari);
+  const room = await openChat(page, 'Bunta');
+
+  await room.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Mute notifications' }).click();
+  await page.getByText('Notifications muted for this chat').waitFor();
+  await room.getByRole('button', { name: 'Back' }).click();
+
+  await expect(
+    page.getByRole('button', { name: /^Bunta, Friend, Muted/ }),
   ).toBeVisible();
 });

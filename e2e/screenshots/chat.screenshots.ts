@@ -66,6 +66,22 @@ for (const [nickname, name] of [
   });
 }
 
+test('sharing a face photo', async ({ openApp }) => {
+  const page = await openApp(await signIn('hana@example.com'));
+  const room = await openChat(page, 'Sayo');
+  await room.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Share face photo' }).click();
+  await page.getByRole('radio').first().click();
+  await captureScreen(page, 'chat-share-photo');
+  await page.getByRole('button', { name: 'Share in chat' }).click();
+  await room
+    .getByRole('button', { name: 'You: Face photo' })
+    .click({ trial: true });
+  await captureScreen(page, 'chat-shared-photo');
+  await room.getByRole('button', { name: 'Sayo: 箱根' }).click({ delay: 700 });
+  await captureScreen(page, 'chat-message-menu');
+});
+
 test('unverified chat', async ({ openApp }) => {
   const page = await openApp(await signIn('emi@example.com'));
   await (await openChat(page, 'Ren'))

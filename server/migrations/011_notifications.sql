@@ -1,7 +1,5 @@
 CREATE TABLE notifications (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  -- Creation order, which created_at alone does not give within a millisecond.
-  sequence bigint GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL REFERENCES users,
   kind text NOT NULL,
   actor_id uuid REFERENCES users,
@@ -10,7 +8,7 @@ CREATE TABLE notifications (
   created_at timestamptz(3) NOT NULL
 );
 
-CREATE INDEX notifications_user ON notifications (user_id, sequence);
+CREATE INDEX notifications_user ON notifications (user_id, created_at, id);
 CREATE INDEX notifications_unread ON notifications (user_id) WHERE NOT is_read;
 
 CREATE TABLE devices (

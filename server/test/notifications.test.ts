@@ -54,6 +54,7 @@ test('notifications page from newest to oldest', async () => {
     userId: member.id,
     kind: 'photo_approved',
   });
+  server.clock.advanceTime(1000);
   await createNotification(server, {
     userId: member.id,
     kind: 'text_approved',
@@ -107,6 +108,7 @@ test('marking as read leaves a newer notification unread', async () => {
     kind: 'photo_approved',
   });
   const [seenNotification] = (await listNotifications(member)).items;
+  server.clock.advanceTime(1000);
   await createNotification(server, {
     userId: member.id,
     kind: 'text_approved',

@@ -5,7 +5,12 @@ import { ConversationsService } from '../../src/chat/conversations.service.ts';
 import { MessagesService } from '../../src/chat/messages.service.ts';
 import type { StoredMessage } from '../../src/chat/present-message.ts';
 import { Database } from '../../src/database/database.ts';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/time/durations.ts';
+import {
+  addMilliseconds,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../../src/time/durations.ts';
 import type {
   DemoContext,
   DemoSeeder,
@@ -83,13 +88,11 @@ export async function createDemoMessage(
   senderId: string,
   content: MessageContent,
 ): Promise<StoredMessage> {
-  const outcome = await services
-    .get(MessagesService)
-    .storeMessage(senderId, {
-      ...content,
-      conversation_id: conversationId,
-      client_id: randomUUID(),
-    });
+  const outcome = await services.get(MessagesService).storeMessage(senderId, {
+    ...content,
+    conversation_id: conversationId,
+    client_id: randomUUID(),
+  });
   if (outcome.status === 'refused') {
     throw new Error(`The message was refused with reason ${outcome.reason}.`);
   }
@@ -151,4 +154,9 @@ export const seedChat: DemoSeeder = async context => {
   for (const chat of DEMO_CHATS) {
     await seedConversation(context, chat);
   }
+  await context.services
+    .get(Database)
+    .query('UPDATE notifications SET is_read = true WHERE created_at < $1', [
+      addMilliseconds(context.clock.getTime(), -DAY_MS),
+    ]);
 };

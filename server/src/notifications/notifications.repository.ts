@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.ts';
+import type { TimePosition } from '../http/pagination.ts';
 import type { NotificationKind } from './notification-kinds.ts';
 
 export interface NewNotification {
@@ -13,7 +14,6 @@ export interface NewNotification {
 
 export interface NotificationRow {
   id: string;
-  sequence: number;
   kind: NotificationKind;
   actor_id: string | null;
   target_id: string | null;
@@ -29,7 +29,7 @@ const VISIBLE_NOTIFICATIONS = `
   ) actor ON true
   WHERE user_id = $1 AND (actor_id IS NULL OR visible_actor_id IS NOT NULL)`;
 
-const COLUMNS = 'id, sequence, kind, actor_id, target_id, is_read, created_at';
+const COLUMNS = 'id, kind, actor_id, target_id, is_read, created_at';
 
 @Injectable()
 export class NotificationsRepository {
@@ -62,15 +62,15 @@ export class NotificationsRepository {
   listNotifications(
     queryable: Queryable,
     userId: string,
-    beforeSequence: number | undefined,
+    position: TimePosition | undefined,
     limit: number,
   ): Promise<NotificationRow[]> {
     return queryable.query(
       `SELECT ${COLUMNS} FROM ${VISIBLE_NOTIFICATIONS}
-         AND ($2::bigint IS NULL OR sequence < $2)
-       ORDER BY sequence DESC
-       LIMIT $3`,
-      [userId, beforeSequence, limit],
+         AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3))
+       ORDER BY created_at DESC, id DESC
+       LIMIT $4`,
+      [userId, position?.time, position?.id, limit],
     );
   }
 
@@ -90,7 +90,7 @@ export class NotificationsRepository {
     await queryable.query(
       `UPDATE notifications SET is_read = true
        WHERE user_id = $1 AND NOT is_read
-         AND sequence <= (SELECT sequence FROM notifications WHERE id = $2 AND user_id = $1)`,
+         AND created_at <= (SELECT created_at FROM notifications WHERE id = $2 AND user_id = $1)`,
       [userId, throughId],
     );
   }

@@ -1,10 +1,9 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { z } from 'zod';
 import { PreferencesService } from '../accounts/preferences.service.ts';
 import { Database, type Transaction } from '../database/database.ts';
 import {
   createPage,
-  decodeCursor,
+  decodeTimeCursor,
   type Page,
   type PageQuery,
 } from '../http/pagination.ts';
@@ -25,8 +24,6 @@ import {
 import { PushService } from './push.service.ts';
 
 const PUSH_QUEUE = 'notification-push';
-
-const positionSchema = z.object({ sequence: z.int() });
 
 interface NotificationKey {
   userId: string;
@@ -74,15 +71,16 @@ export class NotificationsService implements OnModuleInit {
     userId: string,
     { cursor, limit }: PageQuery,
   ): Promise<Page<Notification>> {
-    const position =
-      cursor === undefined ? undefined : decodeCursor(positionSchema, cursor);
     const rows = await this.notifications.listNotifications(
       this.database,
       userId,
-      position?.sequence,
+      decodeTimeCursor(cursor),
       limit + 1,
     );
-    const page = createPage(rows, limit, ({ sequence }) => ({ sequence }));
+    const page = createPage(rows, limit, row => ({
+      time: row.created_at,
+      id: row.id,
+    }));
     return {
       ...page,
       items: await this.buildNotifications(userId, page.items),

@@ -4,7 +4,6 @@ export default {
   notSent: 'not sent',
   list: {
     search: 'Search by nickname',
-    closeSearch: 'Close search',
     noMatchTitle: 'No chat with that name',
     noMatchMessage: 'Check the spelling, or try part of the nickname.',
     emptyTitle: 'Your first chat starts with a request',

@@ -6,7 +6,6 @@ export default {
   notSent: '未送信',
   list: {
     search: 'ニックネームで検索',
-    closeSearch: '検索を閉じる',
     noMatchTitle: '該当するトークがありません',
     noMatchMessage:
       '入力内容を確認するか、ニックネームの一部で検索してください。',
@@ -66,7 +65,7 @@ export default {
     showKeyboard: 'キーボードに戻る',
     pickMotion: 'モーションを選択',
     sendMotion: '「{{name}}」を送る',
-    verify: 'メッセージを送るには年齢確認が必要です',
+    verify: '年齢確認をしてメッセージを送る',
     verifyHint: '公的な本人確認書類があれば、1分ほどで提出できます。',
     verifyPendingHint: '書類を確認しています。完了したらお知らせします。',
     verifyRejectedHint: '書類を確認できませんでした。理由をご確認ください。',

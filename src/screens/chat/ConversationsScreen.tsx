@@ -1,8 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConversations } from '../../api/conversations';
+import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
@@ -36,9 +36,10 @@ export default function ConversationsScreen(): ReactElement {
       <ScreenHeader
         leading="none"
         trailing={
-          <IconButton
-            icon={X}
-            accessibilityLabel={t('chat.list.closeSearch')}
+          <Button
+            variant="text"
+            size="small"
+            label={t('common.cancel')}
             onPress={() => setSearchText(null)}
           />
         }

@@ -44,10 +44,11 @@ export default function ChatScene({
 }: Props): ReactElement {
   const { id, partner, stage } = conversation;
   const userId = useCurrentUser().id;
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [prefersCollapsed, setPrefersCollapsed] = useState<boolean>();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const isWindowTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const hasProposal = Boolean(useRelationship(partner.id).data?.proposal);
+  const isCollapsed = prefersCollapsed ?? (hasProposal && !isWindowTall);
   const pendingMotion = useOutboxEntries(id)
     .flatMap(({ event, status }) =>
       event.type === 'motion' && status === 'sending'
@@ -84,7 +85,7 @@ export default function ChatScene({
         onToggle={
           isPickerOpen || (isKeyboardVisible && !isWindowTall)
             ? undefined
-            : () => setIsCollapsed(!isCollapsed)
+            : () => setPrefersCollapsed(!isCollapsed)
         }
       />
     </View>

@@ -12,7 +12,7 @@ export default function UnavailableChat(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   return (
-    <Screen isScrollable header={<ScreenHeader />}>
+    <Screen isScrollable gutter="none" header={<ScreenHeader />}>
       <EmptyState
         icon={MessageCircleOff}
         motion="calm"
