@@ -110,7 +110,7 @@ export default function DrawMachine({ width, shakeKey }: Props): ReactElement {
         <Circle cx={60} cy={204} r={12.5} fill={MACHINE_COLORS.highlight} />
         <Path
           d="M48.3 208.3A12.5 12.5 0 0 1 71.7 199.7Z"
-          fill={MACHINE_COLORS.trim}
+          fill={CAPSULE_COLORS.pink}
         />
       </Svg>
       <Animated.View

@@ -22,6 +22,8 @@ const MOTIONS: Record<Rarity, string> = {
   super_rare: 'cheer',
 };
 const COMPACT_AVATAR_HEIGHT = 204;
+// The safe areas, header, item details and actions around the large avatar.
+const RESERVED_HEIGHT = 380;
 
 type Props = {
   drawnItem: DrawnItem;
@@ -39,6 +41,9 @@ export default function FeaturedResult({
   const { t } = useTranslation();
   const language = useLanguage();
   const windowHeight = useWindowDimensions().height;
+  const largeHeight = Math.round(
+    Math.min(Math.max(windowHeight - RESERVED_HEIGHT, 180), 420),
+  );
   const { gradient, border } = RARITY_PALETTES[item.rarity];
   const slotName = t(`avatar.tabs.${item.slot}`);
   return (
@@ -57,9 +62,7 @@ export default function FeaturedResult({
           item={item}
           data={data}
           upperCrop={isLarge ? 'knee_up' : 'waist_up'}
-          height={
-            isLarge ? Math.round(windowHeight * 0.46) : COMPACT_AVATAR_HEIGHT
-          }
+          height={isLarge ? largeHeight : COMPACT_AVATAR_HEIGHT}
           motion={MOTIONS[item.rarity]}
         />
         <TwinklingSparkle size={18} style={styles.leftSparkle} />

@@ -27,7 +27,13 @@ export default function RevealHeader({
           style={styles.control}
         />
       </View>
-      <AppText role="heading" variant="header" maxFontSizeMultiplier={1.2}>
+      <AppText
+        role="heading"
+        variant="header"
+        align="center"
+        style={styles.title}
+        maxFontSizeMultiplier={1.2}
+      >
         {t('shop.reveal.title', { count: itemCount })}
       </AppText>
       <View style={[styles.side, styles.trailing]}>
@@ -50,7 +56,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 6,
   },
-  side: { flex: 1 },
+  side: { minWidth: 88 },
+  title: { flex: 1 },
   trailing: { alignItems: 'flex-end' },
   control: { backgroundColor: TRANSLUCENT_WHITE },
 });
