@@ -30,6 +30,17 @@ export async function openQueue(
   await page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 }
 
+/** Skips the items of other tests, which share the queue. */
+export async function skipUntilOpen(
+  page: Page,
+  nickname: string,
+): Promise<void> {
+  const item = page.getByTestId('queue-item');
+  while (!(await item.innerText()).startsWith(nickname)) {
+    await page.getByRole('button', { name: 'Skip' }).click();
+  }
+}
+
 export async function openCase(
   page: Page,
   member: { identifier: string },

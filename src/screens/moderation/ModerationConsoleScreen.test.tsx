@@ -156,6 +156,18 @@ test('a decision that fails offline is sent by Retry', async () => {
   expect(server.getRequests(DECISION_ROUTE)).toHaveLength(1);
 });
 
+test('a queue whose next items cannot be loaded shows the error', async () => {
+  const items = [createItem('Leo')];
+  const { server } = await openQueue(/^Text/, items);
+  server.setError('PUT /moderation/claims', 429, 'rate_limited');
+  items.push(createItem('Aoi'));
+  await advanceTime(6000);
+
+  await pressButton('Approve');
+
+  expect(screen.getByText('We couldn’t load this')).toBeOnTheScreen();
+});
+
 test('the reason Other requires a message', async () => {
   await openQueue(/^Text/, [createItem('Leo')]);
   await pressButton('Reject with reason');

@@ -94,6 +94,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },
-  reporterBubble: { alignSelf: 'flex-end', backgroundColor: colors.divider },
+  reporterBubble: { alignSelf: 'flex-end', backgroundColor: colors.ownBubble },
   reportedBubble: { borderWidth: 1.5, borderColor: colors.primaryText },
 }));

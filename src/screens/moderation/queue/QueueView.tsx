@@ -10,6 +10,7 @@ import {
   useItemImage,
 } from '../../../api/moderationQueues';
 import EmptyState from '../../../components/EmptyState';
+import ErrorState from '../../../components/ErrorState';
 import ListGroup from '../../../components/ListGroup';
 import MemberPortrait from '../../../components/MemberPortrait';
 import QueryContent from '../../../components/QueryContent';
@@ -28,7 +29,7 @@ type Props = { queue: QueueName; itemCount: number };
 export default function QueueView({ queue, itemCount }: Props): ReactElement {
   const { t } = useTranslation();
   const cursor = useQueueCursor(queue, itemCount);
-  const { openItem, nextItems } = cursor;
+  const { query, openItem, nextItems } = cursor;
 
   function renderEmptyState(): ReactElement {
     if (itemCount === 0) {
@@ -39,6 +40,12 @@ export default function QueueView({ queue, itemCount }: Props): ReactElement {
           message={t('moderation.queue.emptyMessage')}
         />
       );
+    }
+    if (query.isFetching) {
+      return <QueueSkeleton />;
+    }
+    if (query.isError) {
+      return <ErrorState error={query.error} onRetry={query.refetch} />;
     }
     if (cursor.skippedCount > 0) {
       return (
@@ -62,7 +69,7 @@ export default function QueueView({ queue, itemCount }: Props): ReactElement {
   }
 
   return (
-    <QueryContent query={cursor.query} skeleton={<QueueSkeleton />}>
+    <QueryContent query={query} skeleton={<QueueSkeleton />}>
       {() =>
         openItem ? (
           <View style={styles.content}>
