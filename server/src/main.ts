@@ -2,6 +2,7 @@ import { Configuration } from './configuration/configuration.ts';
 import { runEntryPoint } from './configuration/startup-error.ts';
 import { createApplication } from './create-application.ts';
 import { createProductionAdapters } from './create-production-adapters.ts';
+import { handleUnhandledRejection } from './operations/handle-unhandled-rejection.ts';
 
 await runEntryPoint(async () => {
   const configuration = new Configuration(process.env);
@@ -9,6 +10,7 @@ await runEntryPoint(async () => {
     configuration,
     adapters: createProductionAdapters(configuration),
   });
+  process.on('unhandledRejection', handleUnhandledRejection);
   application.enableShutdownHooks();
   const { PORT, HOST } = configuration.settings;
   await application.listen(PORT, HOST);

@@ -24,7 +24,10 @@ import {
 // Other members' cached lists name a replaced appearance's hash for a while.
 const RETIRED_APPEARANCE_RETENTION_MS = 7 * DAY_MS;
 
-function getAvatarImageKey(avatarHash: string, variant: ImageVariant): string {
+export function getAvatarImageKey(
+  avatarHash: string,
+  variant: ImageVariant,
+): string {
   return `avatars/${avatarHash.slice(0, 2)}/${avatarHash}-${variant}.webp`;
 }
 

@@ -1,19 +1,24 @@
-import { Injectable } from '@nestjs/common';
-import pLimit from 'p-limit';
+import { Injectable, Logger } from '@nestjs/common';
 import sharp from 'sharp';
+import { queueImageWork } from '../images/queue-image-work.ts';
+import { describeError } from '../logging/describe-error.ts';
 import { FileStorage } from '../storage/file-storage.ts';
 import type { ImageSpecification } from './image-specifications.ts';
 
-// sharp shares libuv's four threads with file and DNS requests.
-const MAX_CONCURRENT_RENDERS = 2;
 const TRANSPARENT = '#00000000';
 
-function renderImage({ svg, trimmedSize }: ImageSpecification): Promise<Buffer> {
+function renderImage({
+  svg,
+  trimmedSize,
+}: ImageSpecification): Promise<Buffer> {
   const image = sharp(Buffer.from(svg));
   if (trimmedSize !== undefined) {
     image
       .trim({ background: TRANSPARENT, threshold: 40 })
-      .resize(trimmedSize, trimmedSize, { fit: 'contain', background: TRANSPARENT });
+      .resize(trimmedSize, trimmedSize, {
+        fit: 'contain',
+        background: TRANSPARENT,
+      });
   }
   return image.webp({ quality: 88, effort: 2 }).toBuffer();
 }
@@ -23,7 +28,7 @@ type SpecifyImage = () => ImageSpecification | Promise<ImageSpecification>;
 /** Renders each image once, and serves it from storage afterwards. */
 @Injectable()
 export class ImageCacheService {
-  private readonly limitConcurrency = pLimit(MAX_CONCURRENT_RENDERS);
+  private readonly logger = new Logger(ImageCacheService.name);
   private readonly pendingImages = new Map<string, Promise<Buffer>>();
 
   constructor(private readonly storage: FileStorage) {}
@@ -31,19 +36,29 @@ export class ImageCacheService {
   getImage(key: string, specifyImage: SpecifyImage): Promise<Buffer> {
     let image = this.pendingImages.get(key);
     if (!image) {
-      image = this.readOrRenderImage(key, specifyImage).finally(() => this.pendingImages.delete(key));
+      image = this.readOrRenderImage(key, specifyImage).finally(() =>
+        this.pendingImages.delete(key),
+      );
       this.pendingImages.set(key, image);
     }
     return image;
   }
 
-  private async readOrRenderImage(key: string, specifyImage: SpecifyImage): Promise<Buffer> {
+  private async readOrRenderImage(
+    key: string,
+    specifyImage: SpecifyImage,
+  ): Promise<Buffer> {
     const storedImage = await this.storage.readFile(key);
     if (storedImage) {
       return storedImage;
     }
-    const image = await this.limitConcurrency(async () => renderImage(await specifyImage()));
-    await this.storage.writeFile(key, image);
+    const image = await queueImageWork(async () =>
+      renderImage(await specifyImage()),
+    );
+    // The file is only a cache, so a full disk must not hide the avatar.
+    await this.storage
+      .writeFile(key, image)
+      .catch((error: unknown) => this.logger.error(describeError(error)));
     return image;
   }
 }

@@ -7,10 +7,11 @@ const CODE_BY_STATUS: Record<number, string> = {
   429: 'rate_limited',
 };
 
-// Network and disk errors, and the PostgreSQL classes 08 (connection),
-// 53 (insufficient resources) and 57 (shutdown, statement timeout).
+// The PostgreSQL classes 08 (connection), 53 (insufficient resources) and 57
+// (shutdown, statement timeout), and the codes of the AggregateError that Node
+// throws when every address of a host fails.
 const UNAVAILABLE_CODE_PATTERN =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOSPC|EDQUOT|(08|53|57)\w{3})$/;
+  /^(ECONNREFUSED|ETIMEDOUT|E(HOST|NET)UNREACH|(08|53|57)\w{3})$/;
 
 // pg reports these conditions without a code.
 const UNAVAILABLE_MESSAGE_PATTERN =
@@ -25,6 +26,8 @@ function getFrameworkStatus(error: Error): number {
 
 function isUnavailable(error: Error): boolean {
   return (
+    // A failed system call: the disk or the network, whatever its code.
+    'syscall' in error ||
     ('code' in error && UNAVAILABLE_CODE_PATTERN.test(String(error.code))) ||
     UNAVAILABLE_MESSAGE_PATTERN.test(error.message)
   );

@@ -7,6 +7,8 @@ import { sendError } from './api-error.filter.ts';
 export const API_PREFIX = 'api/v1';
 export const MAX_JSON_BODY_BYTES = 64 * 1024;
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+// To receive a whole request: time for the largest upload at 0.7 Mbit/s.
+const REQUEST_TIMEOUT_MS = 120_000;
 
 export function createHttpAdapter({ settings }: Configuration): FastifyAdapter {
   const adapter = new FastifyAdapter({
@@ -16,6 +18,7 @@ export function createHttpAdapter({ settings }: Configuration): FastifyAdapter {
       reply: FastifyReply,
     ) => sendError(reply, error),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     genReqId: () => randomUUID(),
     logger: {

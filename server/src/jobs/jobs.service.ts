@@ -91,8 +91,16 @@ export class JobsService implements OnApplicationBootstrap, OnModuleDestroy {
     if (worker.cron) {
       await this.boss.schedule(name, worker.cron, {}, { tz: 'Asia/Tokyo' });
     }
-    await this.boss.work<object>(name, WORK_OPTIONS, jobs =>
-      Promise.all(jobs.map(job => this.runJob(worker, job))),
+    const workerId: string = await this.boss.work<object>(
+      name,
+      WORK_OPTIONS,
+      async jobs => {
+        await Promise.all(jobs.map(job => this.runJob(worker, job)));
+        // Skips the polling delay, which would limit the queue to one batch per second.
+        if (jobs.length === WORK_OPTIONS.batchSize) {
+          this.boss.notifyWorker(workerId);
+        }
+      },
     );
   }
 

@@ -1,10 +1,11 @@
 import { type INestApplication, Logger } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Server, ServerOptions } from 'socket.io';
 import type { Configuration } from '../configuration/configuration.ts';
 import { describeError } from '../logging/describe-error.ts';
+import { createAdapterPool } from './create-adapter-pool.ts';
 
 export const MAX_SOCKET_PAYLOAD_BYTES = 64 * 1024;
 
@@ -15,11 +16,10 @@ export class SocketAdapter extends IoAdapter {
     super(application, { gracefulShutdown: true, maxWaitingMessages: 100 });
     // The PostgreSQL adapter costs a NOTIFY per event, so one process omits it.
     if (settings.IS_MULTI_PROCESS) {
-      this.adapterPool = new pg.Pool({
-        connectionString: settings.DATABASE_URL,
-        max: 4,
-      });
-      this.adapterPool.on('error', logAdapterError);
+      this.adapterPool = createAdapterPool(
+        settings.DATABASE_URL,
+        logAdapterError,
+      );
     }
   }
 

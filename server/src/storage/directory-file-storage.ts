@@ -1,9 +1,33 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import {
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { FileStorage } from './file-storage.ts';
 
 const KEY_PATTERN = /^[\w-]+(\/[\w-]+)*(\.\w+)*$/;
+
+export const TEMPORARY_DIRECTORY = 'tmp';
+
+/** Returns undefined when `operation` fails because its path does not exist. */
+async function ignoreMissingPath<Result>(
+  operation: Promise<Result>,
+): Promise<Result | undefined> {
+  try {
+    return await operation;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
+      return undefined;
+    }
+    throw error;
+  }
+}
 
 export class DirectoryFileStorage extends FileStorage {
   constructor(private readonly rootDirectory: string) {
@@ -12,7 +36,10 @@ export class DirectoryFileStorage extends FileStorage {
 
   async writeFile(key: string, content: Buffer): Promise<void> {
     const path = this.resolvePath(key);
-    const temporaryPath = `${path}.${randomUUID()}.tmp`;
+    const temporaryPath = this.resolvePath(
+      `${TEMPORARY_DIRECTORY}/${randomUUID()}`,
+    );
+    await mkdir(dirname(temporaryPath), { recursive: true, mode: 0o700 });
     await mkdir(dirname(path), { recursive: true, mode: 0o700 });
     try {
       await writeFile(temporaryPath, content, { mode: 0o600, flush: true });
@@ -24,18 +51,22 @@ export class DirectoryFileStorage extends FileStorage {
   }
 
   async readFile(key: string): Promise<Buffer | undefined> {
-    try {
-      return await readFile(this.resolvePath(key));
-    } catch (error) {
-      if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
-        return undefined;
-      }
-      throw error;
-    }
+    return ignoreMissingPath(readFile(this.resolvePath(key)));
   }
 
   async deleteFile(key: string): Promise<void> {
     await rm(this.resolvePath(key), { force: true });
+  }
+
+  async deleteIncompleteFiles(cutoffTime: Date): Promise<void> {
+    const directory = this.resolvePath(TEMPORARY_DIRECTORY);
+    for (const name of (await ignoreMissingPath(readdir(directory))) ?? []) {
+      const path = join(directory, name);
+      const status = await ignoreMissingPath(stat(path));
+      if (status && status.mtime < cutoffTime) {
+        await rm(path, { force: true });
+      }
+    }
   }
 
   private resolvePath(key: string): string {

@@ -6,4 +6,6 @@ export abstract class FileStorage {
   abstract readFile(key: string): Promise<Buffer | undefined>;
   /** Succeeds when no file has the key. */
   abstract deleteFile(key: string): Promise<void>;
+  /** Deletes the remains of writes that a crash interrupted before cutoffTime. */
+  abstract deleteIncompleteFiles(cutoffTime: Date): Promise<void>;
 }

@@ -7,6 +7,7 @@ import { ApiError, NotFoundError } from '../http/api-error.ts';
 import { createEncoder, decodeImage } from '../images/decode-image.ts';
 import { ImageFilesService } from '../images/image-files.service.ts';
 import { type MaskRectangle, paintMasks } from '../images/paint-masks.ts';
+import { queueImageWork } from '../images/queue-image-work.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { RateLimitService } from '../rate-limits/rate-limit.service.ts';
@@ -64,11 +65,11 @@ export class VerificationService implements OnModuleInit {
       ...SUBMISSION_RATE_LIMIT,
     });
     // The app's view capture can drop its overlay, so the masks are painted again.
-    const image = await createEncoder(
-      paintMasks(await decodeImage(file), masks),
-    )
-      .png()
-      .toBuffer();
+    const image = await queueImageWork(async () =>
+      createEncoder(paintMasks(await decodeImage(file), masks))
+        .png()
+        .toBuffer(),
+    );
     const id = randomUUID();
     const imagePath = `verifications/${id}.enc`;
     const encryptedImage = encryptImage(this.encryptionKey, imagePath, image);
