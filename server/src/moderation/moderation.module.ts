@@ -22,7 +22,6 @@ import { CasesService } from './cases/cases.service.ts';
 import { DecisionsController } from './decisions/decisions.controller.ts';
 import { DecisionsService } from './decisions/decisions.service.ts';
 import { ItemContentService } from './decisions/item-content.service.ts';
-import { PublishedContentRepository } from './decisions/published-content.repository.ts';
 import { ReportDecisionsService } from './decisions/report-decisions.service.ts';
 import { ReviewDecisionsService } from './decisions/review-decisions.service.ts';
 import { ModeratorsRepository } from './moderators/moderators.repository.ts';
@@ -66,7 +65,6 @@ import { WatchListService } from './watch-list/watch-list.service.ts';
     DecisionsService,
     ItemContentService,
     ModeratorsRepository,
-    PublishedContentRepository,
     QueuesRepository,
     QueuesService,
     ReportDecisionsService,

@@ -115,6 +115,15 @@ export class PhotosRepository {
     );
   }
 
+  /** Returns false unless the photo was approved. */
+  async reopenReview(queryable: Queryable, photoId: string): Promise<boolean> {
+    const rows = await queryable.query(
+      `UPDATE photos SET review = 'pending' WHERE id = $1 AND review = 'approved' RETURNING id`,
+      [photoId],
+    );
+    return rows.length > 0;
+  }
+
   deletePhoto(
     queryable: Queryable,
     userId: string,

@@ -153,6 +153,21 @@ export class PhotosService {
     return photo;
   }
 
+  /** Rejects an approved photo. Has no effect on a deleted or rejected one. */
+  async revokePhoto(
+    transaction: Transaction,
+    photoId: string,
+    moderatorId: string,
+  ): Promise<void> {
+    if (await this.repository.reopenReview(transaction, photoId)) {
+      await this.decidePhoto(transaction, {
+        photoId,
+        moderatorId,
+        decision: { review: 'rejected', reason: 'inappropriate' },
+      });
+    }
+  }
+
   private async insertPhoto(
     transaction: Transaction,
     photo: NewPhoto,

@@ -159,6 +159,30 @@ export class ProfilesService {
     return revision;
   }
 
+  /** Unpublishes the nickname, intro, job and education. The owner sees them as rejected. */
+  async revokeTexts(
+    transaction: Transaction,
+    userId: string,
+    moderatorId: string,
+  ): Promise<void> {
+    await lockProfile(transaction, userId);
+    await this.publishChanges(transaction, userId, {
+      intro: '',
+      detail: { job: '', education: '' },
+    });
+    const revisions = await this.revisions.reopenPublishedRevisions(
+      transaction,
+      userId,
+    );
+    for (const { id } of revisions) {
+      await this.decideTextRevision(transaction, {
+        revisionId: id,
+        moderatorId,
+        decision: { review: 'rejected', reason: 'inappropriate' },
+      });
+    }
+  }
+
   async deleteProfile(transaction: Transaction, userId: string): Promise<void> {
     await lockProfile(transaction, userId);
     await this.profiles.deleteProfile(transaction, userId);

@@ -70,6 +70,19 @@ export class TextRevisionsRepository {
     );
   }
 
+  /** Makes the revisions that others can see pending, and returns them. A pending nickname is one. */
+  reopenPublishedRevisions(
+    queryable: Queryable,
+    userId: string,
+  ): Promise<{ id: string }[]> {
+    return queryable.query(
+      `UPDATE text_revisions SET review = 'pending'
+       WHERE user_id = $1 AND (review = 'approved' OR (review = 'pending' AND field = 'nickname'))
+       RETURNING id`,
+      [userId],
+    );
+  }
+
   /** Returns undefined when the revision is not pending. */
   recordDecision(
     queryable: Queryable,

@@ -10,14 +10,10 @@ import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { AccountActionsService } from '../cases/account-actions.service.ts';
 import type { ReportVerdict } from './decisions.schemas.ts';
 import type { ItemContext } from './item-context.ts';
-import { PublishedContentRepository } from './published-content.repository.ts';
-
-const REJECTION = { review: 'rejected', reason: 'inappropriate' } as const;
 
 @Injectable()
 export class ReportDecisionsService {
   constructor(
-    private readonly publishedContent: PublishedContentRepository,
     private readonly accountActions: AccountActionsService,
     private readonly auditLog: AuditLogService,
     private readonly entries: EntriesService,
@@ -57,7 +53,7 @@ export class ReportDecisionsService {
     }
   }
 
-  private async hideContent(
+  private hideContent(
     transaction: Transaction,
     moderatorId: string,
     { target_kind, target_ref }: Report,
@@ -67,26 +63,9 @@ export class ReportDecisionsService {
       case 'reply':
         return this.entries.hideEntry(transaction, target_kind, target_ref);
       case 'photo':
-        if (await this.publishedContent.reopenPhoto(transaction, target_ref)) {
-          await this.photos.decidePhoto(transaction, {
-            photoId: target_ref,
-            moderatorId,
-            decision: REJECTION,
-          });
-        }
-        return;
+        return this.photos.revokePhoto(transaction, target_ref, moderatorId);
       case 'profile':
-        for (const { id } of await this.publishedContent.reopenProfileTexts(
-          transaction,
-          target_ref,
-        )) {
-          await this.profiles.decideTextRevision(transaction, {
-            revisionId: id,
-            moderatorId,
-            decision: REJECTION,
-          });
-        }
-        return;
+        return this.profiles.revokeTexts(transaction, target_ref, moderatorId);
       case 'message':
         throw new ValidationError({ 'verdict.hides_content': 'invalid' });
     }
