@@ -82,12 +82,32 @@ export function usePosts(board?: BoardId): UseInfiniteQueryResult<Post[]> {
   });
 }
 
+export function getCachedPost(
+  queryClient: QueryClient,
+  postId: string,
+): Post | undefined {
+  return queryClient.getQueryData<Post>([...POSTS_KEY, postId]);
+}
+
 export function usePost(postId: string): UseQueryResult<Post> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: [...POSTS_KEY, postId],
-    queryFn: () => api.get('/posts/{id}', { path: { id: postId } }),
+    async queryFn() {
+      try {
+        return await api.get('/posts/{id}', { path: { id: postId } });
+      } catch (error) {
+        if (hasErrorCode(error, 'not_found')) {
+          removeCachedItems<Post>(
+            queryClient,
+            POST_LISTS_KEY,
+            ({ id }) => id === postId,
+          );
+        }
+        throw error;
+      }
+    },
     initialData: () =>
       queryClient
         .getQueriesData<Pages<Post>>({ queryKey: POST_LISTS_KEY })

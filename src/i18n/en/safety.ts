@@ -17,7 +17,7 @@ export default {
       photo: 'Report {{nickname}}’s photo',
     },
     reason: 'Reason',
-    reasonHint: 'What’s wrong? They won’t learn who reported.',
+    reasonHint: 'What’s wrong? They won’t know it was you.',
     note: 'Anything to add? (optional)',
     notePlaceholder: 'Details help our staff act sooner.',
     evidence:

@@ -1,18 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useBoards } from '../../api/community';
-import Skeleton from '../../components/Skeleton';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import BoardCard from './BoardCard';
+import { BOARD_IDS } from './BoardCover';
 
-const CARD_WIDTH = 130;
-
-/** Renders nothing after a failed request: the "All boards" screen shows the error and Retry. */
-export default function BoardCarousel(): ReactElement | null {
-  const { data: boards, isError } = useBoards();
-  if (!boards && isError) {
-    return null;
-  }
+export default function BoardCarousel(): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -20,18 +12,9 @@ export default function BoardCarousel(): ReactElement | null {
       style={styles.carousel}
       contentContainerStyle={styles.content}
     >
-      {boards
-        ? boards.map(board => (
-            <BoardCard key={board.id} board={board} style={styles.card} />
-          ))
-        : [0, 1, 2].map(index => (
-            <Skeleton
-              key={index}
-              width={CARD_WIDTH}
-              height={125}
-              radius={radii.card}
-            />
-          ))}
+      {BOARD_IDS.map(board => (
+        <BoardCard key={board} board={board} style={styles.card} />
+      ))}
     </ScrollView>
   );
 }
@@ -43,5 +26,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  card: { width: CARD_WIDTH },
+  card: { width: 130 },
 });

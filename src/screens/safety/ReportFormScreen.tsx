@@ -10,7 +10,6 @@ import Notice from '../../components/Notice';
 import SectionHeader from '../../components/SectionHeader';
 import type { RootScreenProps } from '../../navigation/types';
 import { isBlank } from '../../utils/text';
-import BlockButtons from './BlockButtons';
 import BlockEffects from './BlockEffects';
 import ReportFields from './ReportFields';
 import { useReportForm } from './useReportForm';
@@ -125,10 +124,21 @@ export default function ReportFormScreen({
       footer: isBlocked ? (
         <Button label={t('common.done')} onPress={closeSheet} />
       ) : (
-        <BlockButtons
-          sheet={sheet}
-          cancelLabel={t('safety.report.skipBlock')}
-        />
+        <>
+          <FieldError message={sheet.blockError} />
+          <Button
+            label={t('safety.block.confirm')}
+            isPending={sheet.isBlocking}
+            onPress={sheet.blockMember}
+          />
+          {/* Takes the position of the submit button, so that a double tap blocks nobody. */}
+          <Button
+            label={t('safety.report.skipBlock')}
+            variant="neutral"
+            isDisabled={sheet.isBlocking}
+            onPress={closeSheet}
+          />
+        </>
       ),
     },
   };

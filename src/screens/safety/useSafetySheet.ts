@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockMember } from '../../api/blocks';
+import { getCachedPost } from '../../api/community';
 import { useToast } from '../../components/ToastProvider';
 import { translateError } from '../../i18n/translateError';
 import type { RootNavigation } from '../../navigation/types';
@@ -9,7 +11,7 @@ import type { RootNavigation } from '../../navigation/types';
 /** Routes about one member, which have nothing to show once that member is blocked. */
 const MEMBER_ROUTE_NAMES = ['MemberProfile', 'ChatRoom', 'StageCelebration'];
 
-export type SafetySheet = {
+type SafetySheet = {
   sheetProps: { isVisible: boolean; onClose: () => void; onHidden: () => void };
   blockMember: () => void;
   isBlocking: boolean;
@@ -27,6 +29,7 @@ export function useSafetySheet({
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const { showToast } = useToast();
+  const queryClient = useQueryClient();
   const block = useBlockMember();
   const [isVisible, setIsVisible] = useState(true);
 
@@ -36,16 +39,29 @@ export function useSafetySheet({
     }
   }
 
+  function isAboutMember({
+    name,
+    params,
+  }: {
+    name: string;
+    params?: object;
+  }): boolean {
+    if (params && 'postId' in params) {
+      return (
+        getCachedPost(queryClient, String(params.postId))?.author.id ===
+        memberId
+      );
+    }
+    return MEMBER_ROUTE_NAMES.includes(name);
+  }
+
   function leaveRoute(): void {
     if (!block.isSuccess) {
       navigation.goBack();
       return;
     }
     const routesBelow = navigation.getState().routes.slice(0, -1).reverse();
-    navigation.pop(
-      1 +
-        routesBelow.findIndex(({ name }) => !MEMBER_ROUTE_NAMES.includes(name)),
-    );
+    navigation.pop(1 + routesBelow.findIndex(route => !isAboutMember(route)));
     showToast(t('safety.block.done', { nickname }));
   }
 

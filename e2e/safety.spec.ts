@@ -1,0 +1,222 @@
+import type { Page } from '@playwright/test';
+import { callApi, createMember } from './support/api';
+import { createFriends, openChat, sendText } from './support/chat';
+import {
+  createPost,
+  decideQueueItems,
+  getPostCard,
+  listQueueItems,
+  pressButton,
+  selectReportReason,
+} from './support/community';
+import { openTab } from './support/device';
+import { expect, test } from './support/fixtures';
+import { HOBBY_PICTURE } from './support/images';
+import { uploadPicture } from './support/moderation';
+
+/** Attributes that no other test uses, so that two members rank first in each other's search. */
+async function getRareAttributes() {
+  const { tags } = await callApi<{ tags: { id: string; kind: string }[] }>(
+    null,
+    'GET /catalog',
+  );
+  const hobbies = tags.filter(tag => tag.kind === 'hobby');
+  return { prefecture: 'akita', tags: hobbies.slice(-5).map(tag => tag.id) };
+}
+
+async function expectMemberVisibility(
+  page: Page,
+  nickname: string,
+  visible: boolean,
+) {
+  for (const tab of ['Search', 'Chats', 'Community'] as const) {
+    await openTab(page, tab);
+    await expect(
+      page.getByRole('button', { name: new RegExp(nickname) }).first(),
+      `${nickname} in ${tab}`,
+    ).toBeVisible({ visible });
+  }
+}
+
+async function submitReport(page: Page) {
+  await selectReportReason(page, 'Harassment or threats');
+  await page
+    .getByRole('textbox', { name: /^Anything to add/ })
+    .fill('It keeps happening.');
+  await pressButton(page, 'Send report');
+  await page
+    .getByRole('heading', { name: 'Thank you for telling us' })
+    .waitFor();
+}
+
+test('acceptance 8: after a block, each member vanishes from the other’s search, chats and boards', async ({
+  openApp,
+}) => {
+  const attributes = await getRareAttributes();
+  const [blocker, target] = await createFriends(
+    { ...attributes, nickname: 'Akari' },
+    { ...attributes, nickname: 'Bunta' },
+  );
+  await createPost(blocker, 'Snow festival, anyone?');
+  await createPost(target, 'Lantern festival, anyone?');
+  const blockerPage = await openApp(blocker);
+  const targetPage = await openApp(target);
+  await expectMemberVisibility(blockerPage, 'Bunta', true);
+  await expectMemberVisibility(targetPage, 'Akari', true);
+
+  await pressButton(await openChat(blockerPage, 'Bunta'), 'More options');
+  await pressButton(blockerPage, 'Block');
+  await blockerPage.getByRole('heading', { name: 'Block Bunta?' }).waitFor();
+  await pressButton(blockerPage, 'Block');
+
+  await expect(blockerPage.getByText('Bunta is blocked')).toBeVisible();
+  await expectMemberVisibility(blockerPage, 'Bunta', false);
+  await expectMemberVisibility(targetPage, 'Akari', false);
+});
+
+test('a reported message reaches the moderators, and its sender can be blocked from the report', async ({
+  openApp,
+}) => {
+  const [reporter, sender] = await createFriends(
+    { nickname: 'Chie' },
+    { nickname: 'Daigo' },
+  );
+  await sendText(
+    await openChat(await openApp(sender), 'Chie'),
+    'Answer me now.',
+  );
+  const page = await openApp(reporter);
+  const room = await openChat(page, 'Daigo');
+
+  await room
+    .getByRole('button', { name: 'Daigo: Answer me now.' })
+    .click({ delay: 700 });
+  await pressButton(page, 'Report this message');
+  await submitReport(page);
+  await pressButton(page, 'Block');
+
+  await expect(page.getByText('Daigo is blocked')).toBeVisible();
+  await expect(room).toBeHidden();
+  expect(await listQueueItems(sender, 'reports')).toMatchObject([
+    {
+      content: {
+        target_kind: 'message',
+        reason: 'harassment',
+        text: 'It keeps happening.',
+      },
+    },
+  ]);
+});
+
+test('reporting from the chat menu without blocking keeps the chat open', async ({
+  openApp,
+}) => {
+  const [reporter, partner] = await createFriends({}, { nickname: 'Eita' });
+  const page = await openApp(reporter);
+  const room = await openChat(page, 'Eita');
+
+  await pressButton(room, 'More options');
+  await pressButton(page, 'Report');
+  await submitReport(page);
+  await pressButton(page, 'Not now');
+
+  await sendText(room, 'Still here.');
+  await expect(room.getByText('Still here.')).toBeVisible();
+  expect(await listQueueItems(partner, 'reports')).toMatchObject([
+    { content: { target_kind: 'profile' } },
+  ]);
+});
+
+test('a photo is reported from the viewer of a profile that a post opened', async ({
+  openApp,
+}) => {
+  const owner = await createMember({ nickname: 'Fumi' });
+  await createPost(owner, 'My new pictures are up.');
+  const page = await openApp(await createMember());
+  await uploadPicture(
+    await page.context().newPage(),
+    owner,
+    'POST /me/photos',
+    HOBBY_PICTURE,
+    { kind: 'sub' },
+  );
+  await decideQueueItems(owner, 'photos', { review: 'approved' });
+  await openTab(page, 'Community');
+  await pressButton(page, 'View Fumi’s profile');
+
+  await pressButton(page, 'Sub photo 1');
+  await pressButton(page, 'Report this photo');
+  await submitReport(page);
+
+  expect(await listQueueItems(owner, 'reports')).toMatchObject([
+    { content: { target_kind: 'photo' } },
+  ]);
+});
+
+test('a member blocked from their profile returns to the boards after an unblock', async ({
+  openApp,
+}) => {
+  await createPost(await createMember({ nickname: 'Goro' }), 'Ferry or plane?');
+  const page = await openApp(await createMember());
+  await openTab(page, 'Community');
+  await pressButton(page, 'View Goro’s profile');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Block');
+  await page.getByRole('heading', { name: 'Block Goro?' }).waitFor();
+  await pressButton(page, 'Block');
+  await expect(
+    page.getByRole('heading', { name: 'Latest posts' }),
+  ).toBeVisible();
+  await expect(getPostCard(page, 'Ferry or plane?')).toBeHidden();
+
+  await openTab(page, 'Me');
+  await pressButton(page, /^Blocked members/);
+  await pressButton(page, 'Unblock Goro');
+  await pressButton(page, 'Unblock');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Community');
+
+  await expect(getPostCard(page, 'Ferry or plane?')).toBeVisible();
+});
+
+test('a member who blocked first can still be reported from the ended chat', async ({
+  openApp,
+}) => {
+  const [reporter, partner] = await createFriends({}, { nickname: 'Hayato' });
+  const page = await openApp(reporter);
+  await (await openChat(page, 'Hayato')).waitFor();
+  await callApi(partner, `PUT /blocks/${reporter.id}`);
+
+  await pressButton(page, 'Report or block');
+  await pressButton(page, 'Report Hayato');
+  await submitReport(page);
+  await pressButton(page, 'Block');
+
+  await expect(
+    page.getByRole('button', { name: 'Hayato is blocked' }),
+  ).toBeDisabled();
+  expect(await listQueueItems(partner, 'reports')).toHaveLength(1);
+});
+
+test('reporting an open post and blocking its author returns to the boards', async ({
+  openApp,
+}) => {
+  const author = await createMember({ nickname: 'Isamu' });
+  await createPost(author, 'Only fools take the bus.');
+  const page = await openApp(await createMember());
+  await openTab(page, 'Community');
+  await pressButton(page, 'Only fools take the bus.');
+
+  await pressButton(page.getByTestId('post-detail'), 'Report or block Isamu');
+  await pressButton(page, 'Report this post');
+  await submitReport(page);
+  await pressButton(page, 'Block');
+
+  await expect(
+    page.getByRole('heading', { name: 'Latest posts' }),
+  ).toBeVisible();
+  await expect(page.getByText('Only fools take the bus.')).toHaveCount(0);
+  expect(await listQueueItems(author, 'reports')).toMatchObject([
+    { content: { target_kind: 'post' } },
+  ]);
+});

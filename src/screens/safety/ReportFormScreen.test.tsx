@@ -1,0 +1,140 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  createLastPage,
+  createPost,
+  createReply,
+} from '../../../dev/testing/createCommunityData';
+import { createMemberCard } from '../../../dev/testing/createMemberData';
+import { FakeServer } from '../../../dev/testing/FakeServer';
+import { renderApp } from '../../../dev/testing/render';
+import type { KeyValueStorage } from '../../device/adapters';
+import { navigationRef } from '../../navigation/navigationRef';
+
+const TARGET = {
+  targetKind: 'post',
+  targetRef: 'post',
+  memberId: 'ren',
+  nickname: 'Ren',
+} as const;
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function startApp() {
+  const server = new FakeServer();
+  server.setResponse('POST /reports', undefined);
+  const environment = await renderApp({ server });
+  await screen.findByRole('button', { name: 'Filters' });
+  return environment;
+}
+
+async function fillReport(note: string, isBlocked = false) {
+  act(() => navigationRef.navigate('ReportForm', { ...TARGET, isBlocked }));
+  fireEvent.press(
+    await screen.findByRole('radio', { name: 'Harassment or threats' }),
+  );
+  await pressButton('Continue');
+  fireEvent.changeText(screen.getByLabelText(/^Anything to add/), note);
+}
+
+async function readAllValues(storage: KeyValueStorage) {
+  const keys = await storage.listKeys();
+  return (await Promise.all(keys.map(key => storage.getItem(key)))).join();
+}
+
+test('a report sends its target, reason and note, then offers a block', async () => {
+  const { server } = await startApp();
+  await fillReport(' Insults in every reply. ');
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Block Ren as well?')).toBeOnTheScreen();
+  expect(server.getRequests('POST /reports')).toMatchObject([
+    {
+      body: {
+        target_kind: 'post',
+        target_ref: 'post',
+        reason: 'harassment',
+        note: 'Insults in every reply.',
+      },
+    },
+  ]);
+});
+
+test('a report about a blocked member offers no block', async () => {
+  await startApp();
+  await fillReport('', true);
+
+  await pressButton('Send report');
+
+  await screen.findByText('Thank you for telling us');
+  expect(screen.queryByRole('button', { name: 'Block' })).toBeNull();
+});
+
+test('a failed report keeps its note', async () => {
+  const { setOnline } = await startApp();
+  await fillReport('Insults.');
+  await setOnline(false);
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText(/^We can’t reach Yuito/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Insults.')).toBeOnTheScreen();
+});
+
+test('a note above 1,000 code points is refused without a request', async () => {
+  const { server } = await startApp();
+  await fillReport('a'.repeat(1001));
+
+  await pressButton('Send report');
+
+  expect(screen.getByText(/too long/)).toBeOnTheScreen();
+  expect(server.getRequests('POST /reports')).toEqual([]);
+});
+
+test('closing the sheet with a note asks before discarding it', async () => {
+  await startApp();
+  await fillReport('Insults.');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByDisplayValue('Insults.')).toBeOnTheScreen();
+});
+
+test('a block removes the member from memory and storage although every refetch fails', async () => {
+  const { server, adapters } = await startApp();
+  const ren = createMemberCard();
+  const otherPost = createPost({
+    id: 'other',
+    author: createReply().author,
+    body: 'Any tips?',
+    recent_repliers: [ren],
+  });
+  server.setResponse('GET /posts', createLastPage(createPost(), otherPost));
+  server.setResponse('GET /posts/other', otherPost);
+  server.setResponse(
+    'GET /posts/other/replies',
+    createLastPage(createReply({ author: ren })),
+  );
+  server.setResponse('PUT /blocks/ren', () => {
+    server.isReachable = false;
+  });
+  act(() => navigationRef.navigate('Tabs', { screen: 'Community' }));
+  await pressButton('Any tips?');
+  await screen.findByText('Curry, again.');
+  expect(await readAllValues(adapters.keyValueStorage)).toContain('"Ren"');
+  await fillReport('');
+  await pressButton('Send report');
+
+  await pressButton('Block');
+
+  await waitFor(async () =>
+    expect(await readAllValues(adapters.keyValueStorage)).not.toContain(
+      '"Ren"',
+    ),
+  );
+  expect(screen.queryByText('Ren', { includeHiddenElements: true })).toBeNull();
+});
