@@ -1,13 +1,17 @@
 const AT_SIGN_SPELLINGS =
-  /[([{<【「]? ?(?:アットマーク|あっとまーく|アット|あっと|@) ?[)\]}>】」]|アットマーク|あっとまーく|アット|あっと|[([{<] ?at ?[)\]}>]|\bat ?mark\b/g;
+  /[([{<【「]? ?(?:アットマーク|あっとまーく|アット|あっと|@) ?[)\]}>】」]|アットマーク|あっとまーく|アット|あっと|[([{<] ?at ?[)\]}>]|(?<=[a-z\d])(?:\(a\)|_at_)(?=[a-z])|\bat ?mark\b/g;
 const DOT_SPELLINGS =
   / ?[([{<【「] ?(?:\.|dot|ドット|どっと) ?[)\]}>】」] ?| ?(?:ドット|どっと|\bdot\b) ?/g;
 /** Punctuation or spaces count as a dot only before an unambiguous suffix. */
 const DOT_BEFORE_SUFFIX =
-  /(?<=[a-z\d]) ?[.。・、] ?(?=(?:com|net(?! [a-z])|org|jp|(?:co|ne|or|ac)[ .。・、]{1,3}jp)\b)/g;
+  /(?<=[a-z\d]) ?[.。・、] ?(?=(?:com|net(?! [a-z]|[ァ-ー一-龠])|org|jp|(?:co|ne|or|ac)[ .。・、]{1,3}jp)\b)/g;
 const SPACED_LETTERS = /(?<![a-z\d])(?:[a-z\d@.] ){5,}/g;
 const PHONETIC_LABELS: ReadonlyArray<[RegExp, string]> = [
   [/ジーメール|じーめーる|gメール/g, 'gmail'],
+  [/(?<=@ ?)アイクラウド/g, 'icloud'],
+  [/(?<=@ ?)ヤフー/g, 'yahoo'],
+  [/(?<=@ ?)(?:ドコモ|どこも)/g, 'docomo'],
+  [/(?<=@ ?)ソフトバンク/g, 'softbank'],
   [/(?<=\.)(?:コム|こむ)/g, 'com'],
   [/(?<=\.)(?:ジェーピー|ジェイピー)/g, 'jp'],
   [/(?<=\.)ネット/g, 'net'],
@@ -15,18 +19,21 @@ const PHONETIC_LABELS: ReadonlyArray<[RegExp, string]> = [
 
 const LABELS = '(?:[a-z\\d-]{1,63}\\.){1,4}';
 const TOP_LEVEL_DOMAIN =
-  '(?:com|net|org|info|biz|edu|jp|io|me|co|ly|ee|gg|gl|cc|tv|app|dev|xyz|site|link|shop|blog|online|tokyo)\\b';
+  '(?:com|net|org|info|biz|edu|jp|io|me|co|ly|ee|gg|gl|cc|tv|app|dev|xyz|site|link|shop|blog|online|tokyo)(?!\\w|-op)';
 const MAIL_ONLY_PROVIDER = '(?:gmail|icloud|hotmail|ezweb|ymail|protonmail)';
 const MAIL_PROVIDER = `(?:${MAIL_ONLY_PROVIDER}|yahoo|outlook|docomo|(?:i\\.)?softbank|au)`;
 
 const EMAIL_PATTERNS = [
   `[a-z\\d_]@${LABELS}[a-z]{2}`,
   `[a-z\\d_] ?@ ?${LABELS}${TOP_LEVEL_DOMAIN}`,
-  `[a-z\\d_]@${MAIL_PROVIDER}\\b`,
-  `[a-z\\d_] ?@ ?${MAIL_ONLY_PROVIDER}\\b`,
+  `[a-z\\d_]@[a-z\\d-]{1,63}, ?(?:com|jp)\\b`,
+  // A plain word before a company's name can be a job, as in "engineer@yahoo".
+  `[\\d._][a-z]{0,30}@${MAIL_PROVIDER}\\b`,
+  `[a-z\\d_](?: ?@ ?| at )${MAIL_ONLY_PROVIDER}\\b`,
+  `[a-z\\d_] ?\\p{S}{1,3} ?${MAIL_PROVIDER}\\.[a-z]{2}`,
   `[a-z\\d_] at ${MAIL_PROVIDER}\\.[a-z]{2}`,
   `[a-z\\d_] ?[☆★●○◎■□◆◇#*] ?${LABELS}${TOP_LEVEL_DOMAIN}`,
-].map(pattern => new RegExp(pattern));
+].map(pattern => new RegExp(pattern, 'u'));
 /** "at" alone is too common; it means "@" when the dot is spelled out too. */
 const SPELLED_EMAIL_ADDRESS = new RegExp(
   `[a-z\\d_] at (?:[a-z\\d-]{1,63} dot ){1,4}${TOP_LEVEL_DOMAIN}`,
@@ -36,7 +43,8 @@ const URL_PATTERNS = [
   /(?:tps?|xxps?) ?: ?\/ ?\//,
   /\bwww\.[a-z\d-]{1,63}\.[a-z]/,
   new RegExp(`[a-z\\d]{2}(?<!\\b(?:asp|vb))\\.${TOP_LEVEL_DOMAIN}`),
-  /[a-z]\.[a-z]{2,6}\/[a-z\d@~]/,
+  // Any suffix counts before a path, except in "Vue.js/React" and "Dr.Stone/Naruto".
+  /[a-z](?<!\b(?:mrs?|ms|dr|st|mt))\.(?!js\/)[a-z]{2,6}\/[a-z\d@~]/,
 ];
 
 function normalizeAddresses(text: string): string {

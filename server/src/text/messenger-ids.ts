@@ -2,7 +2,8 @@ const FILLER = '[ ._・*/-]?';
 const CENSOR_MARK = '[〇○◯●*×]';
 
 const LATIN_SERVICE_NAMES = [
-  `l${FILLER}(?:[i1!]|${CENSOR_MARK})${FILLER}(?:n|${CENSOR_MARK})${FILLER}e`,
+  // U+0456 and U+0435 are the Cyrillic homoglyphs of i and e.
+  `l${FILLER}(?:[il1!\u0456]|${CENSOR_MARK})${FILLER}(?:n|${CENSOR_MARK})${FILLER}[e\u0435]`,
   'insta(?:gram)?',
   'ig',
   'kakao(?: ?talk)?',
@@ -21,13 +22,17 @@ const LATIN_SERVICE_NAMES = [
   'messenger',
   'threads',
   'bereal',
+  'bluesky',
+  'viber',
+  'zoom',
+  'qq',
   'gmail',
   'green app',
 ].join('|');
 
 const JAPANESE_SERVICE_NAMES = [
   // The lookarounds exclude オンライン, アイライン and ラインナップ.
-  `(?<![ァ-ー])ラ${FILLER}(?:イ|${CENSOR_MARK})${FILLER}ン(?![ァ-ー])`,
+  `(?<![ァ-ー])ラ${FILLER}(?:イ|${CENSOR_MARK})${FILLER}[ンソ](?![ァ-ー])`,
   'らいん',
   '(?:緑|みどり|ミドリ)色?の(?:アプリ|やつ|sns)',
   'インスタ(?!ント|レーション)(?:グラム)?',
@@ -35,8 +40,10 @@ const JAPANESE_SERVICE_NAMES = [
   'カカオ(?:トーク)?',
   'カトク',
   'ツイッター',
+  'ついったー',
+  'スレッズ',
   'エックス',
-  'ディスコード',
+  'ディスコ(?:ード)?',
   'ウィーチャット',
   '微信',
   'ワッツアップ',
@@ -48,21 +55,40 @@ const JAPANESE_SERVICE_NAMES = [
 ].join('|');
 
 const SERVICE = `(?:(?<![a-z\\d])(?:${LATIN_SERVICE_NAMES})(?![a-z\\d])|${JAPANESE_SERVICE_NAMES})`;
-/** A word that a digit, an underscore or a dot sets apart from prose. */
-const HANDLE = '(?<![a-z\\d])[a-z]{2,30}(?:\\d{2}|[._][a-z\\d]|\\d[a-z\\d])';
+const ID_LABEL = '(?:(?:\\b|line|kakao|insta)i ?d(?![a-z])|アイディー|あいでぃー|アカウント名?|ユーザー名)';
+/** What stands between a label and its value. */
+const LABEL_SEPARATOR = ' ?(?:[:=→⇒@「『【(\\[]|は) ?@?';
+/** A word that a digit, an underscore or a dot sets apart from prose. Idol groups such as AKB48 are excluded. */
+const HANDLE =
+  '(?<![a-z\\d])(?![a-z]{3}48\\b|no\\.\\d)(?:[a-z]{2,30}(?:\\d{2}|[._][a-z\\d]|\\d[a-z\\d])|\\d{2,8}[a-z]{4})';
+const JOB_WORD =
+  '(?:dancing|drawing|manage|worker|engineer|market|design|operator|supervisor)';
+/** Words after which an at sign means "at". */
+const LOCATION_WORD =
+  '(?:home|work|office|school|gym|cafe|cosme|zepp|tokyo|osaka|kyoto|nagoya|fukuoka|sapporo|yokohama|kobe)(?!\\w|\\.\\w)';
+/** Follows an invitation that the author declines, as in LINE交換はしません. */
+const REFUSAL = '(?:は|しません|しない|できません|お断り|ng|と言|とい|って)';
 
 const MESSENGER_ID_PATTERNS = [
+  // A service with an id.
   `${SERVICE}.{0,24}${HANDLE}`,
   `${HANDLE}.{0,24}${SERVICE}`,
-  `${SERVICE} ?(?:[:=→⇒]|は) ?@?[a-z][a-z\\d._]{3}`,
-  `(?:${JAPANESE_SERVICE_NAMES}) ?[a-z]{5}`,
+  `${SERVICE}(?: me| live)?${LABEL_SEPARATOR}(?:[a-z][a-z\\d._]{3}|[ぁ-ー]{2,8}\\d{2,4}(?![\\d一-龠]))`,
+  `${SERVICE} (?:[a-z]{3,30}\\d|\\d{6})`,
+  `(?:${JAPANESE_SERVICE_NAMES})[ 、]?[a-z]{5}`,
+  `\\bmy ${SERVICE} (?:name |handle )?is [a-z]{4,30}(?! ?[a-z])`,
   // A service and one word, outside any English sentence.
-  `(?<![a-z] )${SERVICE} (?!dancing|drawing|manager|worker)[a-z]{5,30}(?! ?[a-z])`,
-  `${SERVICE} ?[のでを]? ?(?:id\\b|アイディー|交換|追加|検索|qr)`,
-  `\\b(?:add|dm|follow|find|message|text) me on ${SERVICE}`,
-  '(?:\\b|line)id ?(?:[:=→⇒]|は) ?@?[a-z\\d._-]{4}',
-  `\\bid.{0,4}${HANDLE}`,
-  '(?:^|[ :はも→(])@[a-z\\d._]{3}',
+  `(?<![a-z] )${SERVICE} (?!${JOB_WORD})[a-z][a-z-]{4,30}(?! ?[a-z])`,
+  // An invitation to a service.
+  `${SERVICE} ?[のでを]? ?(?:id\\b|アイディー|交換|追加|検索|qr)(?!${REFUSAL})`,
+  `${SERVICE} ?[にでを]?(?:教えて|送って|ください|しよ|しましょ|しませんか|してね|して下さい|してください)(?!${REFUSAL})`,
+  `(?:連絡|dm|メッセージ)は${SERVICE}`,
+  `\\b(?:add|dm|follow|find|message|text|hit) me (?:up )?on ${SERVICE}`,
+  // An id without a service.
+  `${ID_LABEL}(?:${LABEL_SEPARATOR}| is )[a-z\\d._-]{4}`,
+  `${ID_LABEL}.{0,4}${HANDLE}`,
+  `${ID_LABEL} [a-z]{5,30}(?! ?[a-z])`,
+  `(?:^|[a-z :はもねよ、。!→(])@(?!${LOCATION_WORD})[a-z\\d._]{3}`,
   `@${HANDLE}`,
   '[a-z\\d_]{2}#\\d{4}\\b',
 ].map(pattern => new RegExp(pattern));

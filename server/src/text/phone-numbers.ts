@@ -17,10 +17,12 @@ const DIGIT_SPELLINGS = [
   /[九❾➈➒]|キュウ?|きゅう?|\bnine\b/g,
 ];
 const ZERO_HOMOGLYPHS = /(?<![a-z])[o○◯]{1,4}(?![a-z])/g;
+const HOMOGLYPHS_BESIDE_DIGIT =
+  /(?<![a-z])(?:[oil]{1,4}(?=\d)|(?<=\d)[oil]{1,4}(?![a-z]))/g;
 const SEPARATOR_WORDS =
   /ハイフン|はいふん|\bdash\b|\bhyphen\b|[のノとー]|(?<=\d)一(?=\d{3})/g;
 const DATE_OR_TIME =
-  /(?<!\d)(?:(?:19|20)\d\d[-/.][01]?\d[-/.][0-3]?\d|[0-2]?\d:[0-5]\d)(?!\d)/g;
+  /(?<!\d)(?:(?:19|20)\d\d(?:[-/.][01]?\d[-/.][0-3]?\d|(?=年))|[0-2]?\d:[0-5]\d)(?!\d)/g;
 /** Digit groups with no letter and only a few symbols between them. */
 const DIGIT_SEQUENCE = /\+? ?\d+(?:[^\p{L}\d+]{1,6}\d+)*/gu;
 
@@ -30,11 +32,17 @@ const LANDLINE_NUMBER = /^0[1-9]\d{8}$/;
 /** Other groupings of ten digits are more often lists of scores or dates. */
 const LANDLINE_GROUPING = /^(?:\d+|\d+-\d+|\d+-\d+-\d{4}|\d(?:-\d)+)$/;
 const MOBILE_NUMBER_WITHOUT_TRUNK_PREFIX = /^[7-9]0-\d{4}-\d{4}$/;
+/** Groups of 3, 4 and 4 digits with words between them, unless they are a price, a postal code or years. */
+const MOBILE_NUMBER_WITH_WORDS =
+  /(?<!\d[,.]?|〒 ?)0[5789]0\D{1,16}\d{4}(?![年円])\D{1,16}\d{4}(?![\d年円])/u;
+const NORTH_AMERICAN_NUMBER =
+  /(?<![\d-])(?:\([2-9]\d\d\) ?|[2-9]\d\d-)[2-9]\d\d-\d{4}(?![\d円-])/;
 
 function normalizeDigits(text: string): string {
   const separatedText = text
     .replace(DATE_OR_TIME, 'date')
     .replace(SEPARATOR_WORDS, '-')
+    .replace(HOMOGLYPHS_BESIDE_DIGIT, homoglyphs => homoglyphs.replaceAll('o', '0').replace(/[il]/g, '1'))
     .replace(ZERO_HOMOGLYPHS, homoglyphs => '0'.repeat(homoglyphs.length));
   // A spelled digit becomes its own group, so that the particle に (also "2")
   // cannot extend the number before it.
@@ -75,5 +83,5 @@ function hasPhoneNumberInSequence(sequence: string): boolean {
 /** `text` must be NFKC-normalized and lowercase, with single spaces. */
 export function containsPhoneNumber(text: string): boolean {
   const sequences = normalizeDigits(text).match(DIGIT_SEQUENCE) ?? [];
-  return sequences.some(hasPhoneNumberInSequence);
+  return MOBILE_NUMBER_WITH_WORDS.test(text) || NORTH_AMERICAN_NUMBER.test(text) || sequences.some(hasPhoneNumberInSequence);
 }
