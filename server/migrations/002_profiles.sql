@@ -4,6 +4,8 @@ CREATE TABLE profiles (
   intro text NOT NULL DEFAULT '' CHECK (char_length(intro) <= 500),
   tags text[] NOT NULL CHECK (cardinality(tags) BETWEEN 3 AND 15),
   detail jsonb NOT NULL DEFAULT '{}',
+  -- Normalized in case, width and spacing. Choosing one of them again needs an approval before it shows.
+  rejected_nicknames text[] NOT NULL DEFAULT '{}',
   updated_at timestamptz(3) NOT NULL
 );
 

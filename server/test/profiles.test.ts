@@ -20,6 +20,10 @@ async function approveText(member: TestMember, field: TextField) {
   await decideRevision(server, await getRevisionId(server, member, field));
 }
 
+async function rejectNickname(member: TestMember) {
+  await decideRevision(server, await getRevisionId(server, member, 'nickname'), { review: 'rejected', reason: 'real_name' });
+}
+
 async function viewProfile(
   member: TestMember,
   stage?: 'friend' | 'special' | 'couple',
@@ -189,14 +193,32 @@ describe('nickname review', () => {
 
   it('replaces a rejected nickname with a neutral one', async () => {
     const member = await createMember(server);
-    await decideRevision(
-      server,
-      await getRevisionId(server, member, 'nickname'),
-      { review: 'rejected', reason: 'real_name' },
-    );
+    await rejectNickname(member);
     expect((await getOwnProfile(member)).published.nickname).toMatch(
       /^member-\w{4}$/,
     );
+  });
+
+  it.each(['Yamada', 'ＹＡＭＡＤＡ', 'Yama da'])('withholds %j when the member returns to the rejected Yamada', async nickname => {
+    const member = await createMember(server, { nickname: 'Yamada' });
+    await rejectNickname(member);
+    await updateProfile(member, { nickname: 'Mio' });
+    const { body } = await updateProfile(member, { nickname });
+    expect(body).toMatchObject({
+      published: { nickname: 'Mio' },
+      reviews: [{ field: 'nickname', review: 'pending' }],
+    });
+  });
+
+  it('publishes a once rejected nickname at once after it was approved', async () => {
+    const member = await createMember(server, { nickname: 'Yamada' });
+    await rejectNickname(member);
+    await updateProfile(member, { nickname: 'Mio' });
+    await updateProfile(member, { nickname: 'Yamada' });
+    await approveText(member, 'nickname');
+    await updateProfile(member, { nickname: 'Mio' });
+    const { body } = await updateProfile(member, { nickname: 'Yamada' });
+    expect(body.published.nickname).toBe('Yamada');
   });
 });
 

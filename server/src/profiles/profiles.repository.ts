@@ -17,6 +17,10 @@ const EMPTY_DETAIL: ProfileDetail = {
   smoking: null,
 };
 
+function normalizeNickname(nickname: string): string {
+  return nickname.normalize('NFKC').toLowerCase().replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, '');
+}
+
 @Injectable()
 export class ProfilesRepository {
   async insertProfile(
@@ -72,6 +76,32 @@ export class ProfilesRepository {
          updated_at = $5
        WHERE user_id = $1`,
       [userId, intro, tags, detail, time],
+    );
+  }
+
+  async isNicknameRejected(
+    queryable: Queryable,
+    userId: string,
+    nickname: string,
+  ): Promise<boolean> {
+    const rows = await queryable.query(
+      'SELECT FROM profiles WHERE user_id = $1 AND $2 = ANY (rejected_nicknames)',
+      [userId, normalizeNickname(nickname)],
+    );
+    return rows.length > 0;
+  }
+
+  async setNicknameRejected(
+    queryable: Queryable,
+    userId: string,
+    nickname: string,
+    isRejected: boolean,
+  ): Promise<void> {
+    await queryable.query(
+      `UPDATE profiles
+       SET rejected_nicknames = array_remove(rejected_nicknames, $2) || CASE WHEN $3 THEN ARRAY[$2] END
+       WHERE user_id = $1`,
+      [userId, normalizeNickname(nickname), isRejected],
     );
   }
 

@@ -140,6 +140,9 @@ export class ProfilesService {
 
     const { user_id: userId, field } = revision;
     const isApproved = revision.review === 'approved';
+    if (field === 'nickname') {
+ await this.profiles.setNicknameRejected(transaction, userId, revision.text, !isApproved);
+    }
     if (isApproved || field === 'nickname') {
       const text = isApproved ? revision.text : createNeutralNickname(userId);
       await this.publishChanges(
@@ -236,7 +239,8 @@ export class ProfilesService {
           this.clock.getTime(),
         );
       }
-      if (plan.isPublishedAtOnce) {
+      const wasRejected = field === 'nickname' && (await this.profiles.isNicknameRejected(transaction, userId, text));
+      if (plan.isPublishedAtOnce && !wasRejected) {
         publishableChanges = replaceText(publishableChanges, field, text);
       }
     }
