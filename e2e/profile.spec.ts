@@ -8,6 +8,7 @@ import {
   getBounds,
   HOBBY_PICTURE,
   ID_PICTURE,
+  pinchOut,
 } from './support/images';
 
 function getButton(page: Page, name: string | RegExp) {
@@ -89,6 +90,23 @@ test('a phone number is refused at its field and stays in the input', async ({
   await expect(job).toBeFocused();
 });
 
+test('saving a flagged nickname says that it waits for approval', async ({
+  openApp,
+}) => {
+  const page = await openMenuRow(
+    openApp,
+    await createMember(),
+    /^Edit profile/,
+  );
+
+  await page.getByRole('textbox', { name: 'Nickname' }).fill('@example_01');
+  await getButton(page, 'Save').click();
+
+  await expect(
+    page.getByText(/^Saved. Others see your new text/),
+  ).toBeVisible();
+});
+
 test('leaving the editor with changes asks first', async ({ openApp }) => {
   const page = await openMenuRow(
     openApp,
@@ -130,6 +148,30 @@ test('a failed upload is retried, and the photo can then be deleted', async ({
   await expect(photo).toBeHidden();
 });
 
+test('leaving with a failed upload asks first', async ({ openApp }) => {
+  const page = await openMenuRow(openApp, await createMember(), /^Photos/);
+  await getButton(page, 'Add a sub photo').click();
+  await setSwitch(page, 'offline', true);
+  await chooseFromLibrary(page, HOBBY_PICTURE);
+  await page.getByText('Your photo wasn’t uploaded').waitFor();
+
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByText('Leave without this photo?')).toBeVisible();
+});
+
+test('going back from the confirmation keeps the boxes', async ({
+  openApp,
+}) => {
+  const page = await openMaskingTool(openApp);
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Submit for review').waitFor();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Box 1')).toBeVisible();
+});
+
 test('a box is moved, resized and restored by undo', async ({ openApp }) => {
   const page = await openMaskingTool(openApp);
   const box = getButton(page, 'Box 1');
@@ -164,6 +206,29 @@ test('the masked ID is flattened, confirmed and submitted', async ({
   await getButton(page, 'Submit for review').click();
   await getButton(page, 'Done').click();
   await expect(getButton(page, /^Age verification/)).toContainText('In review');
+});
+
+test('a pinch in the viewer zooms around the fingers', async ({ openApp }) => {
+  const page = await openMenuRow(openApp, await createMember(), /^Photos/);
+  await getButton(page, 'Add a sub photo').click();
+  await chooseFromLibrary(page, HOBBY_PICTURE);
+  await getButton(page, 'Sub photo 1, In review').click();
+  const photo = page
+    .getByRole('dialog')
+    .getByRole('img', { name: 'Sub photo' });
+  const { width } = await getBounds(photo);
+  const focalPoint = { x: 120, y: 400 };
+
+  await pinchOut(page, focalPoint);
+
+  await expect
+    .poll(async () => (await getBounds(photo)).width)
+    .toBeGreaterThan(width * 1.5);
+  const zoomed = await getBounds(photo);
+  expect((focalPoint.x - zoomed.x) / zoomed.width).toBeCloseTo(
+    focalPoint.x / width,
+    1,
+  );
 });
 
 test('a swipe in the viewer shows the next photo', async ({ openApp }) => {

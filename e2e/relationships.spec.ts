@@ -1,16 +1,11 @@
 import type { Page } from '@playwright/test';
 import { drawFacePicture } from '../server/dev/demo/sample-images/face-picture';
-import {
-  callApi,
-  createMember,
-  createModerator,
-  type TestMember,
-} from './support/api';
-import { createFriends } from './support/chat';
+import { callApi, createMember, type TestMember } from './support/api';
+import { createFriends, openChat } from './support/chat';
 import { openTab } from './support/device';
 import { expect, test } from './support/fixtures';
-import { openMemberProfile } from './support/members';
-import { uploadPicture } from './support/moderation';
+import { advanceStage, openMemberProfile } from './support/members';
+import { decideItem, uploadPicture } from './support/moderation';
 
 // Tests share the database. A pair with tags of its own heads each other's search results.
 
@@ -27,33 +22,7 @@ async function addPrivateProfile(page: Page, member: TestMember) {
     drawFacePicture(0, false),
     { kind: 'face' },
   );
-  const moderator = await createModerator();
-  const { items } = await callApi<{ items: { id: string; queue: string }[] }>(
-    moderator,
-    `GET /moderation/members/${member.id}/queue-items`,
-  );
-  const photoItem = items.find(item => item.queue === 'photos');
-  await callApi(
-    moderator,
-    `POST /moderation/queue-items/${photoItem?.id}/decision`,
-    { queue: 'photos', verdict: { review: 'approved' } },
-  );
-}
-
-async function becomeSpecialFriends(
-  proposer: TestMember,
-  recipient: TestMember,
-) {
-  const { proposal } = await callApi<{ proposal: { id: string } }>(
-    proposer,
-    `POST /relationships/${recipient.id}/propose`,
-    { stage: 'special' },
-  );
-  await callApi(
-    recipient,
-    `POST /relationships/${proposer.id}/accept-proposal`,
-    { proposal_id: proposal.id },
-  );
+  await decideItem(member, 'photos', { review: 'approved' });
 }
 
 test('acceptance 5: face photos and details appear only after both accept special friends', async ({
@@ -74,6 +43,9 @@ test('acceptance 5: face photos and details appear only after both accept specia
   await expect(
     viewerPage.getByText('Waiting for Nagi’s answer.'),
   ).toBeVisible();
+  await expect(viewerPage.getByTestId('stage-proposal')).toContainText(
+    /Nagi.*1.*0/,
+  );
   await expect(
     viewerPage.getByText(/unlock once you’re special friends/),
   ).toBeVisible();
@@ -99,7 +71,7 @@ test('stepping back hides the details on the other phone at once', async ({
     { nickname: 'Oto', tags },
   );
   await callApi(friend, 'PATCH /me/profile', { detail: { height: 183 } });
-  await becomeSpecialFriends(viewer, friend);
+  await advanceStage(viewer, friend, 'special');
   const viewerPage = await openApp(viewer);
   const friendPage = await openApp(friend);
   await openMemberProfile(viewerPage, 'Oto');
@@ -111,6 +83,55 @@ test('stepping back hides the details on the other phone at once', async ({
   await getButton(friendPage, 'Step back').click();
 
   await expect(viewerPage.getByText('183 cm')).toBeHidden();
+});
+
+test('a step back removes an open face photo even when its request fails', async ({
+  openApp,
+}) => {
+  const [owner, viewer] = await createFriends(
+    { nickname: 'Kao' },
+    { nickname: 'Miru' },
+  );
+  await advanceStage(owner, viewer, 'special');
+  const ownerPage = await openApp(owner);
+  const viewerPage = await openApp(viewer);
+  await addPrivateProfile(ownerPage, owner);
+  await openChat(ownerPage, 'Miru');
+  await getButton(ownerPage, 'More options').click();
+  await getButton(ownerPage, 'Share face photo').click();
+  await getButton(ownerPage, 'Share in chat').click();
+  const room = await openChat(viewerPage, 'Kao');
+  await room.getByRole('img', { name: /Face photo/ }).click();
+  const photo = viewerPage
+    .getByRole('dialog')
+    .getByRole('img', { name: 'Face photo' });
+  await expect(photo).toBeVisible();
+  await viewerPage.route(/\/photos\//, route => route.abort());
+
+  await callApi(owner, `POST /relationships/${viewer.id}/step-back`, {
+    from_stage: 'special',
+  });
+
+  await expect(photo).toBeHidden();
+});
+
+test('the celebration closes when the other member steps back', async ({
+  openApp,
+}) => {
+  const [partner, member] = await createFriends({ nickname: 'Iwai' }, {});
+  await callApi(partner, `POST /relationships/${member.id}/propose`, {
+    stage: 'special',
+  });
+  const page = await openApp(member);
+  await openChat(page, 'Iwai');
+  await getButton(page, 'Accept').click();
+  await page.getByText('Second knot tied').waitFor();
+
+  await callApi(partner, `POST /relationships/${member.id}/step-back`, {
+    from_stage: 'special',
+  });
+
+  await expect(page.getByText('Second knot tied')).toBeHidden();
 });
 
 test('a request arrives live, and approving it opens the chat', async ({

@@ -8,6 +8,7 @@ import {
   HOBBY_PICTURE,
   ID_PICTURE,
 } from '../support/images';
+import { decideItem, uploadPicture } from '../support/moderation';
 import {
   captureLoadingAndError,
   captureOffline,
@@ -147,4 +148,42 @@ test('approved age verification', async ({ openApp }) => {
   await openMenuRow(page, /^Age verification/);
   await page.getByRole('button', { name: 'Go to chats' }).waitFor();
   await captureScreen(page, 'verification-approved');
+});
+
+test('rejected content', async ({ openApp }) => {
+  const member = await createMember({
+    nickname: '山田花子',
+    is_verified: false,
+  });
+  const page = await openApp(member);
+  const rejection = {
+    review: 'rejected',
+    note: 'Please try once more.',
+  } as const;
+  await decideItem(member, 'texts', { ...rejection, reason: 'real_name' });
+  await uploadPicture(page, member, 'POST /me/photos', HOBBY_PICTURE, {
+    kind: 'face',
+  });
+  await decideItem(member, 'photos', {
+    ...rejection,
+    reason: 'face_not_visible',
+  });
+  await uploadPicture(page, member, 'POST /me/verification', ID_PICTURE);
+  await decideItem(member, 'verifications', {
+    ...rejection,
+    reason: 'unreadable',
+  });
+
+  await openTab(page, 'Me');
+  await page.getByText('Not approved', { exact: true }).waitFor();
+  await captureVariants(page, 'me-rejected');
+  await pressButton(page, /^Edit profile/);
+  await captureVariants(page, 'profile-editor-rejected');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Photos/);
+  await page.getByText(/Please try once more/).scrollIntoViewIfNeeded();
+  await captureVariants(page, 'photos-rejected');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Age verification/);
+  await captureVariants(page, 'verification-rejected');
 });

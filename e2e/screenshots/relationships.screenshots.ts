@@ -1,8 +1,8 @@
 import { callApi, createMember, signIn } from '../support/api';
-import { createFriends } from '../support/chat';
+import { createFriends, openChat } from '../support/chat';
 import { openTab } from '../support/device';
 import { test } from '../support/fixtures';
-import { openMemberProfile } from '../support/members';
+import { advanceStage, openMemberProfile } from '../support/members';
 import {
   captureLoadingAndError,
   captureOffline,
@@ -93,4 +93,48 @@ test('the celebration of a new friendship', async ({ openApp }) => {
   await page.getByText('You and Rio are now').waitFor();
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await captureScreen(page, 'stage-celebration-friend');
+});
+
+test('a couple proposal and its celebration', async ({ openApp }) => {
+  const [proposer, recipient] = await createFriends(
+    { nickname: 'はなみずきとさくらもち子' },
+    { gender: 'male' },
+  );
+  await advanceStage(proposer, recipient, 'special');
+  await callApi(proposer, `POST /relationships/${recipient.id}/propose`, {
+    stage: 'couple',
+  });
+  const page = await openApp(recipient);
+  await openChat(page, proposer.nickname);
+  await page.getByTestId('stage-proposal').waitFor();
+  await captureVariants(page, 'couple-proposal');
+  await page.getByRole('button', { name: 'Accept' }).click();
+  await page.getByText('Third knot tied').waitFor();
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await captureVariants(page, 'couple-celebration');
+
+  await page.getByRole('button', { name: 'Back to chat' }).click();
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Share face photo' }).click();
+  await page.getByText(/no approved face photo/).waitFor();
+  await captureScreen(page, 'face-photo-picker-empty');
+});
+
+test('a proposal that waits for its answer', async ({ openApp }) => {
+  const page = await openApp(await signIn('sota@example.com'));
+  await openChat(page, 'Hana');
+  await page.getByTestId('stage-proposal').waitFor();
+  await captureVariants(page, 'stage-proposal-own');
+});
+
+test('sharing a face photo', async ({ openApp }) => {
+  const page = await openApp(await signIn('yuki@example.com'));
+  await openChat(page, 'Hana');
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Share face photo' }).click();
+  await page.getByRole('radio').first().waitFor();
+  await captureVariants(page, 'face-photo-picker');
+  await page.getByRole('button', { name: 'Share in chat' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'face-photo-shared');
 });

@@ -47,6 +47,27 @@ export async function dragBy(
   await mouse.up();
 }
 
+/** Moves two fingers apart from the point (x, y). */
+export async function pinchOut(
+  page: Page,
+  { x, y }: { x: number; y: number },
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  for (let distance = 20; distance <= 100; distance += 5) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: distance === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { id: 0, x, y: y - distance },
+        { id: 1, x, y: y + distance },
+      ],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+}
+
 export function getBounds(target: Locator): Promise<DOMRect> {
   return target.evaluate(element => element.getBoundingClientRect().toJSON());
 }

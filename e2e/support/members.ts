@@ -20,3 +20,20 @@ export async function createFriendship(
   await callApi(requester, `POST /relationships/${recipient.id}/request`);
   await callApi(recipient, `POST /relationships/${requester.id}/approve`);
 }
+
+export async function advanceStage(
+  proposer: TestAccount,
+  recipient: TestAccount,
+  stage: 'special' | 'couple',
+): Promise<void> {
+  const { proposal } = await callApi<{ proposal: { id: string } }>(
+    proposer,
+    `POST /relationships/${recipient.id}/propose`,
+    { stage },
+  );
+  await callApi(
+    recipient,
+    `POST /relationships/${proposer.id}/accept-proposal`,
+    { proposal_id: proposal.id },
+  );
+}

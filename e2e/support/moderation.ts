@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { callApi, type TestAccount } from './api';
+import { callApi, createModerator, type TestAccount } from './api';
 import { renderPicture } from './images';
 
 // The console sends a decision 10 seconds after it is made.
@@ -21,6 +21,24 @@ export async function uploadPicture(
     'picture.png',
   );
   return callApi(member, route, form);
+}
+
+/** Decides the member's first item in `queue` through the API. */
+export async function decideItem(
+  member: TestAccount,
+  queue: 'verifications' | 'photos' | 'texts',
+  verdict: { review: 'approved' | 'rejected'; reason?: string; note?: string },
+): Promise<void> {
+  const moderator = await createModerator();
+  const { items } = await callApi<{ items: { id: string; queue: string }[] }>(
+    moderator,
+    `GET /moderation/members/${member.id}/queue-items`,
+  );
+  const itemId = items.find(item => item.queue === queue)?.id;
+  await callApi(moderator, `POST /moderation/queue-items/${itemId}/decision`, {
+    queue,
+    verdict,
+  });
 }
 
 export async function openQueue(

@@ -26,6 +26,7 @@ export type PhotoUpload = {
 export const MAX_PHOTO_COUNTS: Record<PhotoKind, number> = { sub: 4, face: 3 };
 
 export const PHOTO_IMAGES_KEY = ['photoImages'] as const;
+export const FACE_IMAGES_KEY = [...PHOTO_IMAGES_KEY, 'face'] as const;
 // Under the account's key, so that `account.updated` refetches it after a review.
 const OWN_PHOTOS_KEY = [...CURRENT_USER_KEY, 'photos'] as const;
 
@@ -49,7 +50,7 @@ export function usePhotoImage(
 ): UseQueryResult<string | null> {
   const api = useApiClient();
   return useQuery({
-    queryKey: [...PHOTO_IMAGES_KEY, id, size],
+    queryKey: [...PHOTO_IMAGES_KEY, kind, id, size],
     queryFn: ({ signal }) =>
       api
         .getDataUri('/photos/{id}', { path: { id }, query: { size }, signal })

@@ -14,6 +14,7 @@ import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import StageIndicator from '../StageIndicator';
 import { useToast } from '../ToastProvider';
+import FacePhotoCounts from './FacePhotoCounts';
 
 type Props = { memberId: string; nickname: string; proposal: StageProposal };
 
@@ -49,15 +50,11 @@ export default function IncomingProposal({
         <AppText variant="secondary" color="textSecondary" align="center">
           {t(`${textKey}.message`)}
         </AppText>
-        {proposal.stage === 'special' && (
-          <AppText variant="secondary" font="medium" align="center">
-            {t('relationships.proposal.photoCounts', {
-              nickname,
-              partnerCount: proposal.partner_face_photo_count,
-              ownCount: proposal.own_face_photo_count,
-            })}
-          </AppText>
-        )}
+        <FacePhotoCounts
+          nickname={nickname}
+          proposal={proposal}
+          align="center"
+        />
       </View>
       <StageIndicator
         stage={proposal.stage === 'special' ? 'friend' : 'special'}

@@ -6,6 +6,7 @@ import { createThemedStyles, useTheme } from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import GradientBackground from '../GradientBackground';
+import FacePhotoCounts from './FacePhotoCounts';
 import IncomingProposal from './IncomingProposal';
 import { useActionConfirmation } from './useActionConfirmation';
 import { useStageCelebration } from './useStageCelebration';
@@ -43,6 +44,7 @@ export default function StageProposalCard({
                 <AppText variant="secondary" color="textSecondary">
                   {t('relationships.proposal.waiting', { nickname })}
                 </AppText>
+                <FacePhotoCounts nickname={nickname} proposal={proposal} />
               </View>
               <Button
                 label={t('relationships.proposal.withdraw')}

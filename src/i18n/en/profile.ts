@@ -119,6 +119,9 @@ export default {
       'Our staff check every photo before other members see it. Location data is removed.',
     uploading: 'Uploading photo',
     uploaded: 'Photo sent for review',
+    discardTitle: 'Leave without this photo?',
+    discardMessage:
+      'It hasn’t been uploaded yet, and may be lost if you leave now.',
     uploadFailed: 'Your photo wasn’t uploaded',
     rejectedTitle: '{{photo}} wasn’t approved',
     delete: 'Delete {{photo}}',

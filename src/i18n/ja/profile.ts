@@ -105,6 +105,9 @@ export default {
       '写真はすべて、公開前にスタッフが確認します。位置情報は削除されます。',
     uploading: '写真をアップロード中',
     uploaded: '写真を審査に提出しました',
+    discardTitle: 'この写真を破棄しますか？',
+    discardMessage:
+      'アップロードが完了していません。このまま戻ると、写真が保存されないことがあります。',
     uploadFailed: 'アップロードできませんでした',
     rejectedTitle: '{{photo}}は承認されませんでした',
     delete: '{{photo}}を削除',

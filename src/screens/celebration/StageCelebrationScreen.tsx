@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMemberProfile } from '../../api/members';
-import { useRelationship } from '../../api/relationships';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
 import GradientBackground from '../../components/GradientBackground';
 import Screen from '../../components/Screen';
 import StageIndicator from '../../components/StageIndicator';
 import { useAdapters } from '../../context/AdaptersContext';
+import { useSocketEvent } from '../../hooks/useSocketEvent';
 import { useLanguage } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { createThemedStyles, useTheme } from '../../theme';
+import CelebrationActions from './CelebrationActions';
 import CelebrationScene, { DRAW_DURATION_MS } from './CelebrationScene';
 import Confetti from './Confetti';
 import StageBenefits from './StageBenefits';
@@ -28,35 +28,20 @@ export default function StageCelebrationScreen({
   const { haptics } = useAdapters();
   const paddingTop = useSafeAreaInsets().top + spacing.xl;
   const nickname = useMemberProfile(memberId).data?.nickname;
-  const conversationId = useRelationship(memberId).data?.conversation_id;
   // The serif typeface has no Japanese glyphs, and its fallback is too thin for a headline.
   const headlineFont = useLanguage() === 'ja' ? 'semibold' : 'serif';
-  const isOverChat = navigation.getState().routes.at(-2)?.name === 'ChatRoom';
 
   useEffect(() => haptics.triggerHaptic('notificationSuccess'), [haptics]);
 
-  const mainAction =
-    stage === 'special' ? (
-      <Button
-        label={t('relationships.celebration.seeProfile', {
-          nickname: nickname ?? '',
-        })}
-        onPress={() => navigation.popTo('MemberProfile', { memberId })}
-      />
-    ) : (
-      <Button
-        label={t(
-          stage === 'friend'
-            ? 'relationships.celebration.sayHello'
-            : 'relationships.profile.message',
-          { nickname: nickname ?? '' },
-        )}
-        isDisabled={!conversationId}
-        onPress={() =>
-          conversationId && navigation.popTo('ChatRoom', { conversationId })
-        }
-      />
-    );
+  useSocketEvent('relationship.updated', event => {
+    if (
+      event.member_id === memberId &&
+      event.stage !== stage &&
+      navigation.isFocused()
+    ) {
+      navigation.goBack();
+    }
+  });
 
   return (
     <Screen
@@ -66,19 +51,11 @@ export default function StageCelebrationScreen({
       hasOfflineBanner={false}
       contentStyle={styles.content}
       footer={
-        <>
-          {mainAction}
-          <Button
-            label={t(
-              isOverChat
-                ? 'relationships.celebration.backToChat'
-                : 'relationships.celebration.later',
-            )}
-            variant="text"
-            size="small"
-            onPress={navigation.goBack}
-          />
-        </>
+        <CelebrationActions
+          memberId={memberId}
+          nickname={nickname ?? ''}
+          stage={stage}
+        />
       }
     >
       <View style={[styles.hero, { paddingTop }]}>

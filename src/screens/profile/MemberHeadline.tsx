@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../api/account';
 import { useCatalogNames } from '../../api/catalog';
 import AppText from '../../components/AppText';
+import { spacing } from '../../theme';
 import { countCodePoints } from '../../utils/text';
 
 const MAX_DISPLAY_LENGTH = 6;
@@ -21,13 +22,19 @@ export default function MemberHeadline(): ReactElement {
   ];
   return (
     <View>
-      <AppText role="heading" variant={variant} maxFontSizeMultiplier={1.3}>
-        {`${nickname}  `}
-        <AppText variant={variant} font="regular">
+      <View accessible role="heading" style={styles.heading}>
+        <AppText variant={variant} maxFontSizeMultiplier={1.3}>
+          {nickname}
+        </AppText>
+        <AppText variant={variant} font="regular" maxFontSizeMultiplier={1.3}>
           {t('common.age', { age })}
         </AppText>
-      </AppText>
+      </View>
       <AppText>{attributes.filter(Boolean).join('  ·  ')}</AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

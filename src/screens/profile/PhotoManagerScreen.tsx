@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOwnPhotos } from '../../api/photos';
+import DiscardChangesDialog from '../../components/DiscardChangesDialog';
 import Notice from '../../components/Notice';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
@@ -10,10 +11,13 @@ import ScreenHeader from '../../components/ScreenHeader';
 import Skeleton from '../../components/Skeleton';
 import { radii, spacing } from '../../theme';
 import PhotoSection from './photos/PhotoSection';
+import { usePhotoUpload } from './photos/usePhotoUpload';
 
 export default function PhotoManagerScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useOwnPhotos();
+  const subUpload = usePhotoUpload('sub');
+  const faceUpload = usePhotoUpload('face');
   return (
     <Screen
       isScrollable
@@ -37,10 +41,12 @@ export default function PhotoManagerScreen(): ReactElement {
           <>
             <PhotoSection
               kind="sub"
+              upload={subUpload}
               photos={photos.filter(({ kind }) => kind === 'sub')}
             />
             <PhotoSection
               kind="face"
+              upload={faceUpload}
               photos={photos.filter(({ kind }) => kind === 'face')}
             />
             <Notice
@@ -50,6 +56,11 @@ export default function PhotoManagerScreen(): ReactElement {
           </>
         )}
       </QueryContent>
+      <DiscardChangesDialog
+        hasChanges={subUpload.image !== null || faceUpload.image !== null}
+        title={t('profile.photos.discardTitle')}
+        message={t('profile.photos.discardMessage')}
+      />
     </Screen>
   );
 }

@@ -60,10 +60,12 @@ export default function ProfileEditor({
   function saveProfile(values: ProfileFormValues): void {
     update.mutate(createChanges(values), {
       onError: showFieldErrors,
-      onSuccess({ reviews }) {
+      onSuccess({ nickname, published, reviews }) {
         const isTextWithheld = reviews.some(
           ({ field, review }) =>
-            field !== 'nickname' && review === 'pending' && dirtyFields[field],
+            review === 'pending' &&
+            dirtyFields[field] &&
+            (field !== 'nickname' || nickname !== published.nickname),
         );
         showToast(
           t(

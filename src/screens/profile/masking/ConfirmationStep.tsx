@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
@@ -43,16 +44,17 @@ export default function ConfirmationStep({
     );
   }
 
-  function editUnlessUploading(): void {
+  // The header's button, Android's back button and the iOS swipe all return to the boxes.
+  usePreventRemove(true, () => {
     if (!submission.isPending) {
       onEdit();
     }
-  }
+  });
 
   return (
     <Screen
       isScrollable
-      header={<StepHeader step={3} onBack={editUnlessUploading} />}
+      header={<StepHeader step={3} />}
       contentStyle={styles.content}
       footer={
         <>

@@ -30,24 +30,26 @@ export default function MaskingFlow({
   );
   const [flattenedImage, setFlattenedImage] = useTemporaryImage();
   useCaptureProtection();
+
+  if (flattenedImage) {
+    return (
+      <ConfirmationStep
+        flattenedImage={flattenedImage}
+        masks={state.masks}
+        onEdit={() => setFlattenedImage(null)}
+        onSubmitted={onSubmitted}
+      />
+    );
+  }
   return (
     <>
-      {flattenedImage ? (
-        <ConfirmationStep
-          flattenedImage={flattenedImage}
-          masks={state.masks}
-          onEdit={() => setFlattenedImage(null)}
-          onSubmitted={onSubmitted}
-        />
-      ) : (
-        <MaskingStep
-          image={image}
-          state={state}
-          dispatch={dispatch}
-          onReplaceImage={onReplaceImage}
-          onFlatten={setFlattenedImage}
-        />
-      )}
+      <MaskingStep
+        image={image}
+        state={state}
+        dispatch={dispatch}
+        onReplaceImage={onReplaceImage}
+        onFlatten={setFlattenedImage}
+      />
       <DiscardChangesDialog
         hasChanges
         title={t('verification.masking.discardTitle')}

@@ -33,7 +33,7 @@ import { useImagePicker } from '../useImagePicker';
 import DeletePhotoDialog from './DeletePhotoDialog';
 import EmptyTile from './EmptyTile';
 import UploadTile from './UploadTile';
-import { usePhotoUpload } from './usePhotoUpload';
+import type { PhotoUploadState } from './usePhotoUpload';
 
 const COLUMN_COUNTS = { sub: 2, face: 3 };
 const AUDIENCE_PILLS = {
@@ -41,11 +41,14 @@ const AUDIENCE_PILLS = {
   face: { icon: Lock, tone: 'primary' },
 } as const;
 
-type Props = { kind: PhotoKind; photos: OwnPhoto[] };
+type Props = { kind: PhotoKind; photos: OwnPhoto[]; upload: PhotoUploadState };
 
-export default function PhotoSection({ kind, photos }: Props): ReactElement {
+export default function PhotoSection({
+  kind,
+  photos,
+  upload,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const upload = usePhotoUpload(kind);
   const picker = useImagePicker(
     t(`profile.photos.add.${kind}`),
     upload.startUpload,

@@ -5,14 +5,13 @@ import ScreenHeader from '../../../components/ScreenHeader';
 
 const STEP_COUNT = 3;
 
-type Props = { step: number; onBack?: () => void };
+type Props = { step: number };
 
-export default function StepHeader({ step, onBack }: Props): ReactElement {
+export default function StepHeader({ step }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenHeader
       title={t('verification.title')}
-      onBack={onBack}
       trailing={
         <AppText variant="secondary" color="textSecondary">
           {t('profile.countOfTotal', { value: step, total: STEP_COUNT })}
