@@ -1,18 +1,27 @@
 import { Controller, Get, Param, Res, StreamableFile } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import type { Part } from '../../../avatar/part.ts';
 import { AvatarArtService } from '../avatar-art/avatar-art.service.ts';
 import { partSchema } from '../avatar-art/part.schemas.ts';
 import { Access } from '../http/access.decorator.ts';
 import { NotFoundError } from '../http/api-error.ts';
-import { Responds } from '../http/responds.decorator.ts';
+import { Responds, RespondsWithImage } from '../http/responds.decorator.ts';
 import { AvatarImagesService } from './avatar-images.service.ts';
-import { avatarCatalogSchema, avatarImageParamsSchema, itemImageParamsSchema, optionImageParamsSchema, partParamsSchema, type AvatarCatalogResponse, type AvatarImageParams, type ItemImageParams, type OptionImageParams, type PartParams } from './avatars.schemas.ts';
+import {
+  avatarCatalogSchema,
+  avatarImageParamsSchema,
+  itemImageParamsSchema,
+  optionImageParamsSchema,
+  partParamsSchema,
+  type AvatarCatalogResponse,
+  type AvatarImageParams,
+  type ItemImageParams,
+  type OptionImageParams,
+  type PartParams,
+} from './avatars.schemas.ts';
 
 const IMMUTABLE = 'public, max-age=31536000, immutable';
 const IMAGE_TYPE = 'image/webp';
-const IMAGE_RESPONSE = { content: { [IMAGE_TYPE]: { schema: { type: 'string', format: 'binary' } } } };
 
 function createImageFile(image: Buffer): StreamableFile {
   return new StreamableFile(image, { type: IMAGE_TYPE });
@@ -34,7 +43,7 @@ export class AvatarAssetsController {
   }
 
   @Get('avatar-images/:avatar_hash/:variant')
-  @ApiOkResponse(IMAGE_RESPONSE)
+  @RespondsWithImage(IMAGE_TYPE)
   async getAvatarImage(
     @Param({ schema: avatarImageParamsSchema }) params: AvatarImageParams,
     @Res({ passthrough: true }) reply: FastifyReply,
@@ -47,7 +56,8 @@ export class AvatarAssetsController {
   @Get('avatar-art/:version/:frame/parts/:kind/:slug')
   @Responds(200, partSchema)
   getPart(
-    @Param({ schema: partParamsSchema }) { version, frame, kind, slug }: PartParams,
+    @Param({ schema: partParamsSchema })
+    { version, frame, kind, slug }: PartParams,
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Part {
     const part = this.artService.art.parts[frame][`${kind}/${slug}`];
@@ -59,7 +69,7 @@ export class AvatarAssetsController {
   }
 
   @Get('avatar-art/:version/:frame/items/:item_id')
-  @ApiOkResponse(IMAGE_RESPONSE)
+  @RespondsWithImage(IMAGE_TYPE)
   async getItemImage(
     @Param({ schema: itemImageParamsSchema }) params: ItemImageParams,
     @Res({ passthrough: true }) reply: FastifyReply,
@@ -70,7 +80,7 @@ export class AvatarAssetsController {
   }
 
   @Get('avatar-art/:version/:frame/options/:kind/:slug')
-  @ApiOkResponse(IMAGE_RESPONSE)
+  @RespondsWithImage(IMAGE_TYPE)
   async getOptionImage(
     @Param({ schema: optionImageParamsSchema }) params: OptionImageParams,
     @Res({ passthrough: true }) reply: FastifyReply,
@@ -81,7 +91,13 @@ export class AvatarAssetsController {
   }
 
   // An app with an outdated catalog gets the current art, but must not cache it.
-  private setArtCacheControl(reply: FastifyReply, requestedVersion: string): void {
-    reply.header('cache-control', requestedVersion === this.artService.version ? IMMUTABLE : 'no-store');
+  private setArtCacheControl(
+    reply: FastifyReply,
+    requestedVersion: string,
+  ): void {
+    reply.header(
+      'cache-control',
+      requestedVersion === this.artService.version ? IMMUTABLE : 'no-store',
+    );
   }
 }

@@ -10,3 +10,12 @@ export function Responds(status: number, schema?: z.ZodType): MethodDecorator {
     SerializeOptions({ schema }),
   );
 }
+
+/** Declares a 200 response whose body is an image of one of the media types. */
+export function RespondsWithImage(...mediaTypes: string[]): MethodDecorator {
+  const schema = { type: 'string', format: 'binary' };
+  return ApiResponse({
+    status: 200,
+    content: Object.fromEntries(mediaTypes.map(type => [type, { schema }])),
+  });
+}

@@ -8,7 +8,6 @@ import {
   Req,
   StreamableFile,
 } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
 import {
   Access,
@@ -16,7 +15,7 @@ import {
   CurrentUser,
 } from '../http/access.decorator.ts';
 import { idSchema } from '../http/common.schemas.ts';
-import { Responds } from '../http/responds.decorator.ts';
+import { Responds, RespondsWithImage } from '../http/responds.decorator.ts';
 import {
   AcceptsImageUpload,
   readImageUpload,
@@ -68,8 +67,7 @@ export class PhotosController {
 
   @Get('photos/:id')
   @Access('member')
-  @ApiProduces('image/jpeg')
-  @Responds(200)
+  @RespondsWithImage('image/jpeg')
   async readPhoto(
     @CurrentUser() user: AuthenticatedUser,
     @Param('id', { schema: idSchema }) photoId: string,
