@@ -58,7 +58,8 @@ function findValidationReason(
  * state in memory. A token's `sub` claim names the member; no signature is checked.
  */
 export class InMemoryChatServer {
-  readonly refusedTokens = new Set<string>();
+  /** The error code with which the handshake of a token fails. */
+  readonly handshakeErrors = new Map<string, string>();
   readonly unverifiedIds = new Set<string>();
   getSendFault: () => SendFault | undefined = () => undefined;
 
@@ -71,16 +72,10 @@ export class InMemoryChatServer {
 
   constructor() {
     this.io.use((socket, next) => {
-      const token: string = socket.handshake.auth.token;
-      if (this.refusedTokens.has(token)) {
-        next(
-          Object.assign(new Error('unauthenticated'), {
-            data: { code: 'unauthenticated' },
-          }),
-        );
-      } else {
-        next();
-      }
+      const code = this.handshakeErrors.get(socket.handshake.auth.token);
+      next(
+        code ? Object.assign(new Error(code), { data: { code } }) : undefined,
+      );
     });
     this.io.on('connection', socket => {
       const userId = jwtDecode<{ sub: string }>(

@@ -94,12 +94,25 @@ test('it does not connect in the background, and does on returning to the foregr
 test('it renews a token that the server refuses', async () => {
   const { connection, tokens, refreshTokens, waitForStatus } =
     await createClient();
-  server.refusedTokens.add(tokens.access_token);
+  server.handshakeErrors.set(tokens.access_token, 'unauthenticated');
 
   connection.setDeviceState(ACTIVE_DEVICE);
   await waitForStatus('connected');
 
   expect(refreshTokens).toHaveBeenCalledTimes(1);
+});
+
+test('it keeps its token when the handshake fails because the server is unavailable', async () => {
+  const { connection, tokens, refreshTokens, waitForStatus } =
+    await createClient();
+  server.handshakeErrors.set(tokens.access_token, 'service_unavailable');
+  connection.setDeviceState(ACTIVE_DEVICE);
+  await waitForStatus('waiting');
+
+  server.handshakeErrors.clear();
+  await waitForStatus('connected');
+
+  expect(refreshTokens).not.toHaveBeenCalled();
 });
 
 test('a lost token-refresh response neither signs the member out nor empties the outbox', async () => {
@@ -110,7 +123,7 @@ test('a lost token-refresh response neither signs the member out nor empties the
     body: 'Written offline',
   });
   await waitUntil(() => outbox.entries.getValue()[0]?.status === 'not_sent');
-  server.refusedTokens.add(tokens.access_token);
+  server.handshakeErrors.set(tokens.access_token, 'unauthenticated');
   refreshTokens.mockRejectedValueOnce(
     new ApiError(0, 'network_error', 'Network Error'),
   );

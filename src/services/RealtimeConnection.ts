@@ -23,6 +23,15 @@ type Dependencies = {
   onRefusal: () => void;
 };
 
+const SERVER_FAILURE_CODES = ['service_unavailable', 'internal_error'];
+
+/** `data` is the server's API error; a transport error has none. */
+function isHandshakeRefusal({
+  data,
+}: Error & { data?: { code: string } }): boolean {
+  return data !== undefined && !SERVER_FAILURE_CODES.includes(data.code);
+}
+
 /** The only owner of the socket. It reconnects for as long as the app is online and in the foreground. */
 export class RealtimeConnection {
   readonly status = new ObservableValue<ConnectionStatus>('offline');
@@ -46,7 +55,7 @@ export class RealtimeConnection {
       this.status.setValue('connected');
     });
     this.socket.on('connect_error', error =>
-      this.handleFailure('data' in error),
+      this.handleFailure(isHandshakeRefusal(error)),
     );
     this.socket.on('disconnect', reason =>
       this.handleFailure(reason === 'io server disconnect'),

@@ -10,13 +10,6 @@ export function useIsConnected(): boolean {
   );
 }
 
-export function useDraft(conversationId: string): string {
-  const { drafts } = useRealtime();
-  return useSyncExternalStore(drafts.texts.subscribe, () =>
-    drafts.getDraft(conversationId),
-  );
-}
-
 /** Oldest first. */
 export function useOutboxEntries(conversationId: string): OutboxEntry[] {
   const { entries } = useRealtime().outbox;

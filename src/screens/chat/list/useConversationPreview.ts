@@ -5,13 +5,14 @@ import Laugh from 'lucide-react-native/icons/laugh';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { useMotionName } from '../../../api/avatars';
+import { useDraft } from '../../../hooks/useDraft';
 import type { Conversation } from '../../../services/conversationUpdates';
 import {
   type DisplayContent,
   getDisplayContent,
 } from '../../../services/messageHistory';
 import { isBlank } from '../../../utils/text';
-import { useDraft, useOutboxEntries } from '../useChatState';
+import { useOutboxEntries } from '../useChatState';
 
 type Preview = {
   text: string;

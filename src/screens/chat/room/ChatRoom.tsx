@@ -6,6 +6,7 @@ import { useCurrentUser } from '../../../api/account';
 import { useMessageHistory } from '../../../api/messages';
 import Screen from '../../../components/Screen';
 import { useToast } from '../../../components/ToastProvider';
+import VerificationPrompt from '../../../components/VerificationPrompt';
 import { useRealtime } from '../../../context/RealtimeContext';
 import type { Conversation } from '../../../services/conversationUpdates';
 import type { MessageContent } from '../../../services/socketEvents';
@@ -16,7 +17,6 @@ import MessageList from './MessageList';
 import MotionComposer from './MotionComposer';
 import TextComposer from './TextComposer';
 import { useReadMarks } from './useReadMarks';
-import VerificationPrompt from './VerificationPrompt';
 
 type ComposerState =
   | { mode: 'text'; hasAutoFocus: boolean }
@@ -48,7 +48,12 @@ export default function ChatRoom({ conversation }: Props): ReactElement {
 
   function renderComposer(): ReactElement {
     if (verification !== 'approved') {
-      return <VerificationPrompt verification={verification} />;
+      return (
+        <VerificationPrompt
+          title={t('chat.composer.verify')}
+          verification={verification}
+        />
+      );
     }
     if (composer.mode === 'motion') {
       return (

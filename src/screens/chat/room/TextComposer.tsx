@@ -5,11 +5,11 @@ import { TextInput, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import FieldError from '../../../components/FieldError';
 import { useRealtime } from '../../../context/RealtimeContext';
+import { useDraft } from '../../../hooks/useDraft';
 import type { Conversation } from '../../../services/conversationUpdates';
 import { createThemedStyles, useTheme } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import { countCodePoints, isBlank } from '../../../utils/text';
-import { useDraft } from '../useChatState';
 import ComposerRow from './ComposerRow';
 import { useTypingEmitter } from './useTyping';
 
