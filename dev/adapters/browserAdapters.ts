@@ -45,6 +45,7 @@ export const browserAdapters: Adapters = {
       console.info('A phone opens its settings here.'),
     getLanguageCodes: () =>
       navigator.languages.map(tag => new Intl.Locale(tag).language),
+    getDeviceName: () => 'Browser preview',
   },
   temporaryFiles: browserTemporaryFiles,
   tokenStorage: createTokenStorage(browserStorage),

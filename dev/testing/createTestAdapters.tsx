@@ -63,6 +63,7 @@ export function createTestAdapters(httpTransport: AxiosAdapter): Adapters {
     systemSettings: {
       openAppSettings: jest.fn(async () => {}),
       getLanguageCodes: () => ['en'],
+      getDeviceName: () => 'Test phone',
     },
     temporaryFiles: {
       deleteFile: jest.fn(async () => {}),

@@ -1,8 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useAdapters } from '../context/AdaptersContext';
 import { useApiClient, useSession } from '../context/ServicesContext';
 import { useLanguage } from '../i18n';
 
-type CodeSubmission = { identifier: string; code: string };
+export type CodeSubmission = { identifier: string; code: string };
 
 /** Sends a sign-in code to the identifier that is passed to `mutate`. */
 export function useRequestSignInCode(): UseMutationResult<
@@ -22,11 +23,16 @@ export function useRequestSignInCode(): UseMutationResult<
 export function useSignIn(): UseMutationResult<void, Error, CodeSubmission> {
   const api = useApiClient();
   const session = useSession();
+  const { systemSettings } = useAdapters();
   const language = useLanguage();
   return useMutation({
     async mutationFn(submission) {
       const tokens = await api.post('/auth/tokens', {
-        body: { ...submission, language },
+        body: {
+          ...submission,
+          language,
+          device_name: systemSettings.getDeviceName(),
+        },
       });
       await session.signIn(tokens);
     },

@@ -91,6 +91,8 @@ export interface SystemSettings {
   openAppSettings(): Promise<void>;
   /** ISO 639 codes in the user's order of preference. */
   getLanguageCodes(): string[];
+  /** The model, such as `iPhone` or `Pixel 8`; never the name that its owner gave it. */
+  getDeviceName(): string;
 }
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';

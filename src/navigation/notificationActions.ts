@@ -38,7 +38,7 @@ export function findNotificationAction(
     case 'warning':
       return () => navigationRef.navigate('Warnings');
     case 'support_answered':
-      return () => navigationRef.navigate('SupportRequest');
+      return () => navigationRef.navigate('SupportRequest', { tab: 'history' });
     default:
       return undefined;
   }

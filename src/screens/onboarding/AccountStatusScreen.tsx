@@ -71,7 +71,9 @@ export default function AccountStatusScreen({
           </AppText>
           <Button
             label={t('onboarding.status.appeal')}
-            onPress={() => navigation.navigate('SupportRequest')}
+            onPress={() =>
+              navigation.navigate('SupportRequest', { topic: 'appeal' })
+            }
           />
         </>
       }

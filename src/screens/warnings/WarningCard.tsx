@@ -61,7 +61,9 @@ export default function WarningCard({ warning }: Props): ReactElement {
             label={t('moderation.warnings.appeal')}
             variant="text"
             size="small"
-            onPress={() => navigation.navigate('SupportRequest')}
+            onPress={() =>
+              navigation.navigate('SupportRequest', { topic: 'appeal' })
+            }
           />
         </>
       )}

@@ -1,0 +1,45 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useApiClient } from '../context/ServicesContext';
+import type { Schemas } from './types';
+
+export type SupportRequest = Schemas['SupportRequest'];
+export type SupportTopic = Schemas['SupportTopic'];
+
+const SUPPORT_REQUESTS_KEY = ['supportRequests'] as const;
+
+export function useSupportRequests(): UseInfiniteQueryResult<SupportRequest[]> {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    queryKey: SUPPORT_REQUESTS_KEY,
+    queryFn: ({ pageParam }) =>
+      api.get('/me/support-requests', {
+        query: { cursor: pageParam || undefined },
+      }),
+    initialPageParam: '',
+    getNextPageParam: page => page.next_cursor,
+    select: ({ pages }) => pages.flatMap(page => page.items),
+    // The list opens from the notification of a new answer.
+    staleTime: 0,
+    meta: { persist: true },
+  });
+}
+
+export function useSendSupportRequest(): UseMutationResult<
+  SupportRequest,
+  Error,
+  Schemas['NewSupportRequest']
+> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: body => api.post('/me/support-requests', { body }),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: SUPPORT_REQUESTS_KEY }),
+  });
+}

@@ -1,0 +1,154 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createCurrentUser } from '../../../dev/testing/createCurrentUser';
+import { createPreferences } from '../../../dev/testing/createPreferences';
+import { FakeServer } from '../../../dev/testing/FakeServer';
+import { renderApp } from '../../../dev/testing/render';
+import { navigationRef } from '../../navigation/navigationRef';
+
+function createServer() {
+  const server = new FakeServer();
+  server.setResponse('GET /me/preferences', createPreferences());
+  server.setResponse('PATCH /me/preferences', ({ body }) =>
+    createPreferences(body as object),
+  );
+  server.setResponse('POST /auth/codes', {});
+  return server;
+}
+
+async function openPreferences(server = createServer()) {
+  const environment = await renderApp({ server });
+  await screen.findByLabelText('Search');
+  await act(async () => navigationRef.navigate('Preferences'));
+  return environment;
+}
+
+async function pressText(text: string) {
+  fireEvent.press(await screen.findByText(text));
+}
+
+async function submitAddress(address: string) {
+  await pressText('E-mail address');
+  fireEvent.changeText(await screen.findByLabelText('E-mail address'), address);
+  await pressText('Send my code');
+}
+
+test('a switch sends only its own preference', async () => {
+  const { server } = await openPreferences();
+
+  fireEvent(
+    await screen.findByLabelText('Pause my profile'),
+    'valueChange',
+    true,
+  );
+
+  await waitFor(() =>
+    expect(
+      server.getRequests('PATCH /me/preferences').map(({ body }) => body),
+    ).toEqual([{ is_paused: true }]),
+  );
+});
+
+test('a switch that cannot be saved turns back and says why', async () => {
+  const { setOnline } = await openPreferences();
+  const pauseSwitch = await screen.findByLabelText('Pause my profile');
+  await setOnline(false);
+
+  fireEvent(pauseSwitch, 'valueChange', true);
+
+  expect(await screen.findByText(/can’t reach Yuito/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Pause my profile')).toHaveProp('value', false);
+});
+
+test('a new language applies at once and reaches the server', async () => {
+  const { server } = await openPreferences();
+
+  await pressText('Language');
+  await pressText('日本語');
+
+  expect(await screen.findByText('ログイン情報')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(server.getRequests('PATCH /me/preferences')).toMatchObject([
+      { body: { language: 'ja' } },
+    ]),
+  );
+});
+
+test('sign-out works when the preferences fail to load', async () => {
+  const server = createServer();
+  server.setError('GET /me/preferences', 400, 'unknown');
+  await openPreferences(server);
+
+  await pressText('Sign out');
+  fireEvent.press((await screen.findAllByText('Sign out')).at(-1)!);
+
+  expect(await screen.findByText('Send my code')).toBeOnTheScreen();
+});
+
+test('the export opens in the share sheet as a dated JSON file', async () => {
+  const data = {
+    exported_at: new Date('2027-01-10T12:00').toISOString(),
+    messages: [],
+  };
+  const { server, adapters } = await openPreferences();
+  server.setResponse('GET /me/export', data);
+
+  await pressText('Export my data');
+
+  await waitFor(() =>
+    expect(adapters.sharing.shareFile).toHaveBeenCalledWith({
+      fileName: 'yuito-2027-01-10.json',
+      mimeType: 'application/json',
+      content: JSON.stringify(data, null, 2),
+    }),
+  );
+});
+
+test('a confirmed address replaces the old one in the settings', async () => {
+  const { server } = await openPreferences();
+  server.setResponse(
+    'PUT /me/identifier',
+    createCurrentUser({ email: 'new@example.com' }),
+  );
+
+  await submitAddress(' New@Example.com ');
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+
+  expect(
+    await screen.findByText('Your e-mail address is saved'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('new@example.com')).toBeOnTheScreen();
+  expect(server.getRequests('PUT /me/identifier')).toMatchObject([
+    { body: { identifier: 'new@example.com', code: '123456' } },
+  ]);
+});
+
+test('the current address is refused without sending a code', async () => {
+  const { server } = await openPreferences();
+
+  await submitAddress('aoi@example.com');
+
+  expect(
+    await screen.findByText('You already sign in with this.'),
+  ).toBeOnTheScreen();
+  expect(server.getRequests('POST /auth/codes')).toEqual([]);
+});
+
+test('an address of another account is explained', async () => {
+  const { server } = await openPreferences();
+  server.setError('PUT /me/identifier', 409, 'identifier_in_use');
+
+  await submitAddress('other@example.com');
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+
+  expect(await screen.findByText(/^Another Yuito account/)).toBeOnTheScreen();
+});
+
+test('a help question opens its answer', async () => {
+  await openPreferences();
+  await pressText('Help and safety');
+  expect(screen.queryByText(/^Only your special friends/)).toBeNull();
+
+  await pressText('Who can see my face?');
+
+  expect(screen.getByText(/^Only your special friends/)).toBeOnTheScreen();
+});
