@@ -44,6 +44,9 @@ $$;
 
 CREATE FUNCTION visible_replies(viewer_id uuid) RETURNS SETOF replies
 LANGUAGE sql STABLE AS $$
-  SELECT replies.* FROM replies JOIN visible_members(viewer_id) visible ON visible.id = author
+  SELECT replies.* FROM replies
+  -- LIMIT keeps this a lookup per row. As a plain join, the planner checks the
+  -- author of every reply to a post before it takes the latest ones.
+  CROSS JOIN LATERAL (SELECT FROM visible_members(viewer_id) WHERE id = author LIMIT 1) visible
   WHERE (review = 'approved' AND NOT hidden) OR author = viewer_id
 $$;

@@ -1,8 +1,8 @@
 -- Everything that waits for a moderator. Each branch reads a partial index.
 CREATE VIEW queue_items (queue, kind, id, member_id, is_urgent, queued_at, content) AS
   SELECT 'verifications', 'verification', verifications.id, user_id, false, queued_at,
-    jsonb_build_object('birth_date', birth_date)
-  FROM verifications JOIN users ON users.id = user_id
+    (SELECT jsonb_build_object('birth_date', birth_date) FROM users WHERE users.id = user_id)
+  FROM verifications
   WHERE verifications.status = 'pending'
 UNION ALL
   SELECT 'photos', 'photo', id, user_id, false, created_at, jsonb_build_object('photo_kind', kind)

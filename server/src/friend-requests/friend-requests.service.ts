@@ -9,9 +9,6 @@ import type {
   FriendRequestQuery,
 } from './friend-requests.schemas.ts';
 
-// A badge shows "99+" from this count on.
-const MAX_BADGE_COUNT = 100;
-
 /** Lists pending requests. RelationshipsService sends and answers them. */
 @Injectable()
 export class FriendRequestsService {

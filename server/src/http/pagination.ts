@@ -4,6 +4,8 @@ import { idSchema } from './common.schemas.ts';
 
 export const MAX_PAGE_SIZE = 50;
 export const DEFAULT_PAGE_SIZE = 20;
+/** A badge shows "99+" from this count on, so counting stops here. */
+export const MAX_BADGE_COUNT = 100;
 
 export const cursorSchema = z.string().max(4096);
 

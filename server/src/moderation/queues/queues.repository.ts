@@ -24,11 +24,13 @@ const QUEUE_ORDER = 'is_urgent DESC, queued_at, id';
 export class QueuesRepository {
   listStatuses(queryable: Queryable): Promise<QueueStatus[]> {
     return queryable.query(
-      `SELECT queue, count(id) AS item_count, count(id) FILTER (WHERE is_urgent) AS urgent_count,
-              min(queued_at) AS oldest_queued_at
-       FROM unnest($1::text[]) WITH ORDINALITY AS queues (queue, position)
-       LEFT JOIN queue_items USING (queue)
-       GROUP BY queue, position
+      `SELECT queue, counts.*
+       FROM unnest($1::text[]) WITH ORDINALITY AS queues (queue, position),
+         LATERAL (
+           SELECT count(*) AS item_count, count(*) FILTER (WHERE is_urgent) AS urgent_count,
+             min(queued_at) AS oldest_queued_at
+           FROM queue_items WHERE queue_items.queue = queues.queue
+         ) counts
        ORDER BY position`,
       [QUEUE_NAMES],
     );
