@@ -95,6 +95,7 @@ test('unpublished, deleted and unavailable posts', async ({ openApp }) => {
   const page = await openApp(author);
   await openTab(page, 'Community');
   await page.getByText('Waiting for review').waitFor();
+  await captureScreen(page, 'community-held');
   await page.getByText('Hidden by our staff').scrollIntoViewIfNeeded();
   await captureVariants(page, 'community-unpublished');
   await pressButton(page, 'Delete your post');

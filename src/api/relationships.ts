@@ -13,10 +13,11 @@ import { isTransientError } from './ApiError';
 import { FRIEND_REQUESTS_KEY, REQUEST_COUNTS_KEY } from './friendRequests';
 import {
   MEMBER_CARDS_KEY,
-  transformCardLists,
+  type MemberCard,
   updateCachedCards,
 } from './memberCards';
 import { dropPrivateProfile, getMemberKey } from './members';
+import { removeCachedItems } from './pages';
 import type { Schemas } from './types';
 
 export type Relationship = Schemas['Relationship'];
@@ -75,8 +76,10 @@ export function useApplyStageChange(): (
 
   return (memberId, stage) => {
     updateCachedCards(queryClient, memberId, { stage });
-    transformCardLists(queryClient, FRIEND_REQUESTS_KEY, cards =>
-      cards.filter(card => card.stage === 'requested'),
+    removeCachedItems<MemberCard>(
+      queryClient,
+      FRIEND_REQUESTS_KEY,
+      card => card.stage !== 'requested',
     );
     if (!sharesPrivateProfile(stage)) {
       dropPrivateProfile(queryClient, memberId);
