@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { drawFacePicture } from '../server/dev/demo/sample-images/face-picture';
 import { callApi, createMember, createModerator } from './support/api';
+import { selectReportReason } from './support/community';
 import { openTab, pickDate } from './support/device';
 import { expect, type OpenApp, test } from './support/fixtures';
 import { ID_PICTURE } from './support/images';
@@ -112,24 +113,26 @@ test('acceptance 11: a report on a post appears in the moderator’s queue as op
   openApp,
 }) => {
   const author = await createMember({ nickname: 'Seller' });
-  const post = await callApi<{ id: string }>(author, 'POST /posts', {
+  await callApi(author, 'POST /posts', {
     board: 'cooking',
     body: 'Join my pan-selling team.',
   });
+  const reporterPage = await openApp(await createMember());
+  await openTab(reporterPage, 'Community');
 
-  await callApi(await createMember(), 'POST /reports', {
-    target_kind: 'post',
-    target_ref: post.id,
-    reason: 'suspected_minor',
-    note: 'Mentions homework.',
-  });
+  await getButton(reporterPage, 'Report or block Seller').click();
+  await getButton(reporterPage, 'Report this post').click();
+  await selectReportReason(reporterPage, 'Scam, selling or recruiting');
+  await reporterPage.getByRole('textbox').fill('A pyramid scheme.');
+  await getButton(reporterPage, 'Send report').click();
+  await reporterPage.getByText('Thank you for telling us').waitFor();
 
   const page = await openApp(await createModerator());
   await openQueue(page, 'Reports');
   const item = page.getByTestId('queue-item');
   await skipUntilOpen(page, 'Seller');
   await expect(item).toContainText('Join my pan-selling team.');
-  await expect(item).toContainText('Mentions homework.');
+  await expect(item).toContainText('A pyramid scheme.');
   await expect(item).toContainText('1 open report');
 });
 

@@ -6,14 +6,13 @@ import {
   Post,
   StreamableFile,
 } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
 import {
   Access,
   type AuthenticatedUser,
   CurrentUser,
 } from '../../http/access.decorator.ts';
 import { idSchema } from '../../http/common.schemas.ts';
-import { Responds } from '../../http/responds.decorator.ts';
+import { Responds, RespondsWithImage } from '../../http/responds.decorator.ts';
 import {
   type ReportSnapshot,
   reportSnapshotSchema,
@@ -41,8 +40,7 @@ export class DecisionsController {
   }
 
   @Get('queue-items/:id/image')
-  @ApiProduces('image/jpeg', 'image/png')
-  @Responds(200)
+  @RespondsWithImage('image/jpeg', 'image/png')
   async readImage(
     @CurrentUser() user: AuthenticatedUser,
     @Param('id', { schema: idSchema }) itemId: string,
