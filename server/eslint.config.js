@@ -9,7 +9,14 @@ const MODULE_LAYERS = [
   ['auth', 'notifications', 'wallet', 'inventory'],
   ['avatars', 'profiles', 'photos', 'verification', 'relationships'],
   ['blocks', 'chat', 'community', 'search', 'shop', 'registration'],
-  ['reports', 'support', 'favorites', 'friend-requests', 'member-profiles'],
+  [
+    'reports',
+    'support',
+    'warnings',
+    'favorites',
+    'friend-requests',
+    'member-profiles',
+  ],
   ['moderation', 'account-deletion', 'data-export'],
   ['public-pages', 'retention', 'operations'],
 ];

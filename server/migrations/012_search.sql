@@ -35,8 +35,8 @@ CREATE TABLE search_postings (
   autovacuum_vacuum_insert_scale_factor = 0.005
 );
 
-CREATE INDEX search_postings_segments ON search_postings (list_number, purpose, prefecture, birth_date)
-  INCLUDE (member_number, gender, is_verified, tag_mask);
+CREATE INDEX search_postings_segments ON search_postings (list_number, purpose, prefecture, gender, birth_date)
+  INCLUDE (member_number, is_verified, tag_mask);
 
 -- What search_postings must hold. A bulk import can insert from it directly.
 CREATE VIEW expected_search_postings AS

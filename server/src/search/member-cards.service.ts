@@ -24,13 +24,11 @@ export class MemberCardsService {
     memberIds: string[],
     frozenViewer?: ScoringInputs,
   ): Promise<MemberCard[]> {
-    const viewer = frozenViewer ?? (await this.getScoringInputs(viewerId));
-    const summaries = await this.members.getSummaries(viewerId, memberIds);
-    const rows = await this.repository.listCardDetails(
-      this.database,
-      viewerId,
-      memberIds,
-    );
+    const [viewer, summaries, rows] = await Promise.all([
+      frozenViewer ?? this.getScoringInputs(viewerId),
+      this.members.getSummaries(viewerId, memberIds),
+      this.repository.listCardDetails(this.database, viewerId, memberIds),
+    ]);
     return rows.flatMap(({ tags, ...details }) => {
       const summary = summaries.get(details.id);
       return summary

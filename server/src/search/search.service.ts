@@ -6,6 +6,7 @@ import {
   createPage,
   decodeCursor,
   DEFAULT_PAGE_SIZE,
+  type Page,
 } from '../http/pagination.ts';
 import { Clock } from '../time/clock.ts';
 import { getJapanDate, MINIMUM_AGE } from '../time/japan-calendar.ts';
@@ -21,6 +22,7 @@ import { type PostingFilter, SearchRepository } from './search.repository.ts';
 import {
   MAX_FILTER_AGE,
   MAX_RESULT_COUNT,
+  type MemberCard,
   type SearchBody,
   type SearchCount,
   type SearchFilters,
@@ -68,22 +70,10 @@ export class SearchService {
       ...position,
       lastRank,
     }));
-    const memberIds = await this.repository.listMemberIds(
-      this.database,
-      page.items.map(rank => rank.memberNumber),
-    );
-    const items = await this.cards.listCards(
-      viewerId,
-      memberIds,
-      position.viewer,
-    );
-    if (!isFirstPage) {
-      return { ...page, items };
-    }
-    const totalCount =
-      page.next_cursor === null
-        ? items.length
-        : await this.countMatches(search);
+    const [items, totalCount] = await Promise.all([
+      this.loadCards(viewerId, page.items, position.viewer),
+      isFirstPage ? this.countResults(search, page) : undefined,
+    ]);
     return { ...page, items, total_count: totalCount };
   }
 
@@ -101,9 +91,12 @@ export class SearchService {
     { filters, viewer }: Position,
   ): Promise<PreparedSearch> {
     const requiredTagIds = filters.tags ?? [];
-    const tags = await this.repository.listTags(this.database, [
-      ...viewer.tags,
-      ...requiredTagIds,
+    const [tags, hiddenMemberNumbers] = await Promise.all([
+      this.repository.listTags(this.database, [
+        ...viewer.tags,
+        ...requiredTagIds,
+      ]),
+      this.repository.listHiddenMemberNumbers(this.database, viewerId),
     ]);
     const requiredTags = tags.filter(({ tag }) => requiredTagIds.includes(tag));
     return {
@@ -126,10 +119,7 @@ export class SearchService {
         genders: filters.genders ?? [],
         isVerifiedOnly: filters.is_verified_only ?? false,
         requiredTagNumbers: requiredTags.map(tag => tag.tagNumber),
-        hiddenMemberNumbers: await this.repository.listHiddenMemberNumbers(
-          this.database,
-          viewerId,
-        ),
+        hiddenMemberNumbers,
       },
     };
   }
@@ -147,6 +137,27 @@ export class SearchService {
         limit,
       }),
     );
+  }
+
+  private async loadCards(
+    viewerId: string,
+    ranks: Rank[],
+    viewer: ScoringInputs,
+  ): Promise<MemberCard[]> {
+    const memberIds = await this.repository.listMemberIds(
+      this.database,
+      ranks.map(rank => rank.memberNumber),
+    );
+    return this.cards.listCards(viewerId, memberIds, viewer);
+  }
+
+  private async countResults(
+    search: PreparedSearch,
+    firstPage: Page<Rank>,
+  ): Promise<number> {
+    return firstPage.next_cursor === null
+      ? firstPage.items.length
+      : await this.countMatches(search);
   }
 
   private countMatches({
