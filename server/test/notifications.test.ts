@@ -146,3 +146,13 @@ test.each([
     expect(await event).toMatchObject({ kind, is_silent: isSilent });
   },
 );
+
+test('the unread count stops at 100', async () => {
+  const member = await createMember(server);
+  await server.database.query(
+    `INSERT INTO notifications (user_id, kind, created_at) SELECT $1, 'warning', now() FROM generate_series(1, 101)`,
+    [member.id],
+  );
+
+  expect(await countUnread(member)).toBe(100);
+});

@@ -68,8 +68,8 @@ export const ACCOUNT_REQUESTS: RequestFactories = {
       detail: { height: 160, job: 'Baker' },
     },
   }),
-  'PUT /me/device': async ({ api, member }) => ({
-    as: await api.openSession(member),
+  'PUT /me/device': async ({ api }) => ({
+    as: await api.createMember(),
     body: { token: randomUUID(), platform: 'ios' },
   }),
   'POST /me/verification': async ({ api }) => ({

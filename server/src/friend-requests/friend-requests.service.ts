@@ -1,6 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
-import { createPage, decodeTimeCursor } from '../http/pagination.ts';
+import {
+  createPage,
+  decodeTimeCursor,
+  MAX_BADGE_COUNT,
+} from '../http/pagination.ts';
 import { MemberCardsService } from '../search/member-cards.service.ts';
 import { FriendRequestsRepository } from './friend-requests.repository.ts';
 import type {

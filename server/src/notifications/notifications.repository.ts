@@ -74,10 +74,14 @@ export class NotificationsRepository {
     );
   }
 
-  async countUnread(queryable: Queryable, userId: string): Promise<number> {
+  async countUnread(
+    queryable: Queryable,
+    userId: string,
+    maxCount: number,
+  ): Promise<number> {
     const { count } = await queryable.getRow<{ count: number }>(
-      `SELECT count(*) FROM ${VISIBLE_NOTIFICATIONS} AND NOT is_read`,
-      [userId],
+      `SELECT count(*) FROM (SELECT FROM ${VISIBLE_NOTIFICATIONS} AND NOT is_read LIMIT $2) AS unread`,
+      [userId, maxCount],
     );
     return count;
   }

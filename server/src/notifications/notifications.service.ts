@@ -4,6 +4,7 @@ import { Database, type Transaction } from '../database/database.ts';
 import {
   createPage,
   decodeTimeCursor,
+  MAX_BADGE_COUNT,
   type Page,
   type PageQuery,
 } from '../http/pagination.ts';
@@ -88,7 +89,11 @@ export class NotificationsService implements OnModuleInit {
   }
 
   countUnread(userId: string): Promise<number> {
-    return this.notifications.countUnread(this.database, userId);
+    return this.notifications.countUnread(
+      this.database,
+      userId,
+      MAX_BADGE_COUNT,
+    );
   }
 
   async markRead(userId: string, throughId: string): Promise<void> {
