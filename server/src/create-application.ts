@@ -38,7 +38,6 @@ export async function createApplication(
     {
       logger: new ConsoleLogger({ json: true, logLevels }),
       abortOnError: false,
-      return503OnClosing: true,
     },
   );
   await application.register(helmet, {

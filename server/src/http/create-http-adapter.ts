@@ -19,6 +19,8 @@ export function createHttpAdapter({ settings }: Configuration): FastifyAdapter {
     ) => sendError(reply, error),
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // The database pool closes last, so a request during shutdown can still be served.
+    return503OnClosing: false,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     genReqId: () => randomUUID(),
     logger: {
