@@ -4,7 +4,7 @@ import { Configuration } from '../configuration/configuration.ts';
 import { describeError } from '../logging/describe-error.ts';
 import { Queryable } from './queryable.ts';
 
-export const CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 15_000;
 
 const types = new pg.TypeOverrides();

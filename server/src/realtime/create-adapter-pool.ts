@@ -1,7 +1,7 @@
 import pg from 'pg';
-import { CONNECTION_TIMEOUT_MS } from '../database/database.ts';
 
 export const ADAPTER_POOL_SIZE = 4;
+const CONNECTION_TIMEOUT_MS = 5000;
 
 /**
  * The adapter keeps one connection for LISTEN, and takes another when that one
