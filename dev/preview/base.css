@@ -33,3 +33,8 @@ body,
   display: flex;
   flex-direction: column;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on; phones keep it. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

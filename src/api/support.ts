@@ -11,7 +11,7 @@ import type { Schemas } from './types';
 export type SupportRequest = Schemas['SupportRequest'];
 export type SupportTopic = Schemas['SupportTopic'];
 
-const SUPPORT_REQUESTS_KEY = ['supportRequests'] as const;
+export const SUPPORT_REQUESTS_KEY = ['supportRequests'] as const;
 
 export function useSupportRequests(): UseInfiniteQueryResult<SupportRequest[]> {
   const api = useApiClient();

@@ -51,7 +51,13 @@ test('a failed deletion shows the cause and stays signed in', async () => {
 
 test('unused paid points are warned about', async () => {
   const server = new FakeServer();
-  server.setResponse('GET /me/wallet', { paid_points: 1200 });
+  server.setResponse('GET /me/wallet', {
+    paid_points: 1200,
+    free_points: 40,
+    points: 1240,
+    recycle_tokens: 0,
+    daily_bonus: { points: 25, is_available: false },
+  });
   await renderApp({ server });
   await screen.findByLabelText('Search');
 
