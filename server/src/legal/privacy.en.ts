@@ -12,7 +12,7 @@ export const PRIVACY_EN: LegalText = {
         'What you add: your avatar, profile, photos, requests, messages, posts, replies, favorites, blocks, reports and support requests.',
         'Age verification: the image of your document, with the parts that you covered painted out, and the result.',
         'Purchases: app store receipts and the history of your points, draws and items. We never receive your card details.',
-        'Technical data: your sign-in sessions, language, notification token, and your IP address, which we use to limit abuse.',
+        'Technical data: your sign-in sessions with their device names, language, notification token, and your IP address, which we use to limit abuse.',
       ],
     },
     {
@@ -20,6 +20,7 @@ export const PRIVACY_EN: LegalText = {
       paragraphs: [
         'We use this data to sign you in, show you to other members, calculate match scores, deliver messages and notifications, provide purchases and answer your questions.',
         'We also use it to confirm your age, review content, investigate reports, prevent fraud and meet our legal duties.',
+        'Automatic checks look for signs of abuse, such as many requests in a short time, contact details in public text, or the same message sent to many members. They flag the account for our staff without showing them your messages.',
       ],
     },
     {
@@ -33,7 +34,7 @@ export const PRIVACY_EN: LegalText = {
     {
       heading: 'What our staff see',
       paragraphs: [
-        'Moderators see your account record and what they have to review: profile text, photos, ID images and reported content. Every viewing of an ID image is logged.',
+        'Moderators see your account record and what they have to review: profile text, photos, ID images, posts and replies held for review, support requests and reported content. Every viewing of an ID image or a reported message is logged.',
         'Moderators cannot browse chats. They see messages only when a member of the chat attaches them to a report.',
       ],
     },
@@ -42,8 +43,9 @@ export const PRIVACY_EN: LegalText = {
       paragraphs: [
         'An ID image is deleted when it is approved or rejected, or after 72 hours without a decision. It is never included in backups.',
         'When a relationship ends, its chat disappears for both members. The last 50 messages are kept hidden for 30 days, so that either member can still report them.',
-        'When you delete your account, your profile, posts, replies and devices are erased at once, and your messages and photo files within 30 days.',
-        'After deletion we keep reports, purchase records, and a one-way fingerprint of your phone number or e-mail address. The fingerprint keeps blocks in force and stops removed members from returning.',
+        'When you delete your account, your profile, photos, posts, replies and devices are erased at once. The last 50 messages of each chat, and your nickname in other members’ lists of ended connections and blocks, are erased after 30 days.',
+        'After deletion we keep reports with their copies of the reported text, messages or photo, records of warnings and other staff decisions, the result of your age verification, your consents and settings, the dates of past relationships, points and purchase records, and a one-way fingerprint of your phone number or e-mail address. The fingerprint keeps blocks in force and stops removed members from returning.',
+        'Erased data can remain in our backups for up to 30 more days.',
       ],
     },
     {
@@ -63,7 +65,7 @@ export const PRIVACY_EN: LegalText = {
     {
       heading: 'Your choices and rights',
       paragraphs: [
-        'In the app you can edit or pause your profile, choose your notifications, export your data and delete your account.',
+        'In the app you can edit or pause your profile, choose your notifications, export your data and delete your account. The export lists your photos without the image files.',
         'Under Japan’s Act on the Protection of Personal Information, you may ask us to disclose, correct, stop using or erase your data. Write to the address below, which also takes complaints. We will confirm that the request comes from you.',
       ],
     },

@@ -49,7 +49,7 @@ export const TERMS_EN: LegalText = {
       heading: 'Your content',
       paragraphs: [
         'You keep the rights to what you write and upload. You allow us to store, resize, review and show it as far as running Yuito requires. We do not use it in advertising without asking you.',
-        'Our staff review profile text and photos before others see them, and may reject or hide content that breaks these terms. The avatar art and the app belong to us.',
+        'Our staff review profile text and photos before others see them, except nicknames, which may be reviewed after they appear. We may reject or hide content that breaks these terms. The avatar art and the app belong to us.',
       ],
     },
     {
