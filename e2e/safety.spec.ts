@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { callApi, createMember } from './support/api';
+import { callApi, createMember, createModerator } from './support/api';
 import { createFriends, openChat, sendText } from './support/chat';
 import {
   createPost,
@@ -12,7 +12,7 @@ import {
 import { openTab } from './support/device';
 import { expect, test } from './support/fixtures';
 import { HOBBY_PICTURE } from './support/images';
-import { uploadPicture } from './support/moderation';
+import { openMemberItem, uploadPicture } from './support/moderation';
 
 /** Attributes that no other test uses, so that two members rank first in each other's search. */
 async function getRareAttributes() {
@@ -125,6 +125,58 @@ test('reporting from the chat menu without blocking keeps the chat open', async 
   expect(await listQueueItems(partner, 'reports')).toMatchObject([
     { content: { target_kind: 'profile' } },
   ]);
+});
+
+test('a report from the chat menu shows the moderator the last messages', async ({
+  openApp,
+}) => {
+  const [reporter, sender] = await createFriends(
+    { nickname: 'Jun' },
+    { nickname: 'Kenta' },
+  );
+  await sendText(
+    await openChat(await openApp(sender), 'Jun'),
+    'Send me money.',
+  );
+  const page = await openApp(reporter);
+  const room = await openChat(page, 'Kenta');
+  await room.getByText('Send me money.').waitFor();
+
+  await pressButton(room, 'More options');
+  await pressButton(page, 'Report');
+  await submitReport(page);
+
+  const moderatorPage = await openApp(await createModerator());
+  await openMemberItem(moderatorPage, sender, 'Harassment');
+  await expect(moderatorPage.getByText('Send me money.').last()).toBeVisible();
+});
+
+test('a reported reply that a moderator hides leaves the thread', async ({
+  openApp,
+}) => {
+  const reporter = await createMember();
+  const replier = await createMember({ nickname: 'Manabu' });
+  const post = await createPost(reporter, 'Is the coast road open?');
+  await callApi(replier, `POST /posts/${post.id}/replies`, {
+    body: 'Read a map, fool.',
+  });
+  const page = await openApp(reporter);
+  await openTab(page, 'Community');
+  await pressButton(page, 'Is the coast road open?');
+  await pressButton(page.getByTestId('reply-row'), 'Report or block Manabu');
+  await pressButton(page, 'Report this reply');
+  await submitReport(page);
+  await pressButton(page, 'Not now');
+
+  await decideQueueItems(replier, 'reports', {
+    status: 'actioned',
+    hides_content: true,
+  });
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Is the coast road open?');
+  await expect(page.getByTestId('post-detail')).toBeVisible();
+  await expect(page.getByTestId('reply-row')).toHaveCount(0);
 });
 
 test('a photo is reported from the viewer of a profile that a post opened', async ({

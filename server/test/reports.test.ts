@@ -14,6 +14,7 @@ function submitReport(
   reporter: TestMember,
   targetKind: string,
   target: { id: string },
+  options = {},
 ) {
   return server.request('POST', '/reports', {
     as: reporter,
@@ -21,6 +22,7 @@ function submitReport(
       target_kind: targetKind,
       target_ref: target.id,
       reason: 'harassment',
+      ...options,
     },
   });
 }
@@ -77,6 +79,17 @@ test('a report of a friend’s profile holds no messages', async () => {
   await submitReport(recipient, 'profile', sender);
 
   expect((await getReport(recipient)).snapshot.messages).toEqual([]);
+});
+
+test('a report of a friend’s profile with includes_messages holds the last messages', async () => {
+  const { sender, recipient, conversationId } = await createChat(server);
+  await createMessage(server, conversationId, sender, 'Rude text');
+
+  await submitReport(recipient, 'profile', sender, { includes_messages: true });
+
+  expect((await getReport(recipient)).snapshot.messages).toMatchObject([
+    { body: 'Rude text' },
+  ]);
 });
 
 test('a report of a friend who blocked first holds the last messages', async () => {

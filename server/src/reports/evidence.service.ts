@@ -33,11 +33,11 @@ export class EvidenceService {
 
   collectEvidence(
     reporterId: string,
-    { target_kind, target_ref }: NewReport,
+    { target_kind, target_ref, includes_messages = false }: NewReport,
   ): Promise<Evidence> {
     switch (target_kind) {
       case 'profile':
-        return this.collectProfile(reporterId, target_ref);
+        return this.collectProfile(reporterId, target_ref, includes_messages);
       case 'message':
         return this.collectMessage(reporterId, target_ref);
       case 'photo':
@@ -51,19 +51,21 @@ export class EvidenceService {
   private async collectProfile(
     reporterId: string,
     memberId: string,
+    includesMessages: boolean,
   ): Promise<Evidence> {
     const member = await this.blocks.getKnownMember(reporterId, memberId);
     const { text } = await this.repository.getProfileTexts(
       this.database,
       memberId,
     );
-    const messages = member.is_ended_connection
-      ? await this.messageEvidence.listFinalMessages(
-          this.database,
-          reporterId,
-          memberId,
-        )
-      : [];
+    const messages =
+      includesMessages || member.is_ended_connection
+        ? await this.messageEvidence.listFinalMessages(
+            this.database,
+            reporterId,
+            memberId,
+          )
+        : [];
     return {
       targetUserId: memberId,
       knownNickname: member.nickname,

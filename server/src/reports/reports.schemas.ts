@@ -26,6 +26,12 @@ export const newReportSchema = z
       'The id of the member, message, post, reply or photo.',
     ),
     reason: reportReasonSchema,
+    includes_messages: z
+      .boolean()
+      .optional()
+      .describe(
+        'For a profile, attaches the last 50 messages of the pair. An ended connection always does.',
+      ),
     note: createTextSchema({ minLength: 0, maxLength: 1000 }).optional(),
   })
   .meta({ id: 'NewReport' });

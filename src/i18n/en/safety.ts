@@ -24,6 +24,7 @@ export default {
       'Only our staff see your report, with a copy of what you’re reporting. If you’re in danger, call 110.',
     messageEvidence:
       'Only our staff see your report, with this message and up to 20 before it. If you’re in danger, call 110.',
+    includeMessages: 'Include our last 50 messages',
     submit: 'Send report',
     discardTitle: 'Discard this report?',
     discardMessage: 'It hasn’t been sent, and your note will be lost.',

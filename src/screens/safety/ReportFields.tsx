@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportReason, ReportTargetKind } from '../../api/reports';
 import AppText from '../../components/AppText';
+import Checkbox from '../../components/Checkbox';
 import Notice from '../../components/Notice';
 import RadioList from '../../components/RadioList';
 import TextField from '../../components/TextField';
@@ -56,6 +57,13 @@ export default function ReportFields({
         onChangeText={form.changeNote}
         characterLimit={MAX_NOTE_LENGTH}
       />
+      {form.canIncludeMessages && (
+        <Checkbox
+          label={t('safety.report.includeMessages')}
+          isChecked={form.includesMessages}
+          onChange={form.setIncludesMessages}
+        />
+      )}
       <Notice
         icon={Lock}
         title={form.reason ? t(`safety.reasons.${form.reason}`) : undefined}

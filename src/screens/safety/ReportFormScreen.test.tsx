@@ -30,8 +30,8 @@ async function startApp() {
   return environment;
 }
 
-async function fillReport(note: string, isBlocked = false) {
-  act(() => navigationRef.navigate('ReportForm', { ...TARGET, isBlocked }));
+async function fillReport(note: string, params = {}) {
+  act(() => navigationRef.navigate('ReportForm', { ...TARGET, ...params }));
   fireEvent.press(
     await screen.findByRole('radio', { name: 'Harassment or threats' }),
   );
@@ -65,12 +65,28 @@ test('a report sends its target, reason and note, then offers a block', async ()
 
 test('a report about a blocked member offers no block', async () => {
   await startApp();
-  await fillReport('', true);
+  await fillReport('', { isBlocked: true });
 
   await pressButton('Send report');
 
   await screen.findByText('Thank you for telling us');
   expect(screen.queryByRole('button', { name: 'Block' })).toBeNull();
+});
+
+test('a report of a friend omits the messages when the checkbox is cleared', async () => {
+  const { server } = await startApp();
+  server.setResponse('GET /relationships/ren', {
+    stage: 'friend',
+    friends_since: '2026-01-10T09:00:00.000Z',
+  });
+  await fillReport('', { targetKind: 'profile', targetRef: 'ren' });
+
+  fireEvent.press(await screen.findByText('Include our last 50 messages'));
+  await pressButton('Send report');
+
+  expect(server.getRequests('POST /reports')).toMatchObject([
+    { body: { includes_messages: false } },
+  ]);
 });
 
 test('a failed report keeps its note', async () => {

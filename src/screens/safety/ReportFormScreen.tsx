@@ -28,9 +28,15 @@ export default function ReportFormScreen({
   route,
 }: RootScreenProps<'ReportForm'>): ReactElement {
   const { t } = useTranslation();
-  const { targetKind, targetRef, nickname, isBlocked = false } = route.params;
+  const {
+    targetKind,
+    targetRef,
+    memberId,
+    nickname,
+    isBlocked = false,
+  } = route.params;
   const sheet = useSafetySheet(route.params);
-  const form = useReportForm(targetKind, targetRef);
+  const form = useReportForm(targetKind, targetRef, memberId);
   const [step, setStep] = useState<Step>('reason');
   const closeSheet = sheet.sheetProps.onClose;
   const formTitle = t(`safety.report.titles.${targetKind}`, { nickname });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ApiError } from '../../api/ApiError';
+import { useRelationship } from '../../api/relationships';
 import {
   type ReportReason,
   type ReportTargetKind,
@@ -13,9 +14,13 @@ export const MAX_NOTE_LENGTH = 1000;
 export type ReportForm = {
   reason: ReportReason | null;
   note: string;
+  /** Only a report of a current friend's profile offers the choice. */
+  canIncludeMessages: boolean;
+  includesMessages: boolean;
   error: string | null;
   isPending: boolean;
   setReason: (reason: ReportReason) => void;
+  setIncludesMessages: (includesMessages: boolean) => void;
   changeNote: (note: string) => void;
   submitReport: (onSuccess: () => void) => void;
 };
@@ -23,11 +28,16 @@ export type ReportForm = {
 export function useReportForm(
   targetKind: ReportTargetKind,
   targetRef: string,
+  memberId: string,
 ): ReportForm {
   const filing = useFileReport();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [note, setNote] = useState('');
+  const [includesMessages, setIncludesMessages] = useState(true);
   const [error, setError] = useState<unknown>(null);
+  const relationship = useRelationship(memberId);
+  const canIncludeMessages =
+    targetKind === 'profile' && Boolean(relationship.data?.friends_since);
 
   function submitReport(onSuccess: () => void): void {
     if (countCodePoints(note.trim()) > MAX_NOTE_LENGTH) {
@@ -40,6 +50,7 @@ export function useReportForm(
           target_ref: targetRef,
           reason,
           note: note.trim(),
+          includes_messages: canIncludeMessages && includesMessages,
         },
         {
           onSuccess,
@@ -56,9 +67,12 @@ export function useReportForm(
   return {
     reason,
     note,
+    canIncludeMessages,
+    includesMessages,
     error: error === null ? null : translateError(error, 'safety'),
     isPending: filing.isPending,
     setReason,
+    setIncludesMessages,
     changeNote(newNote) {
       setNote(newNote);
       setError(null);
