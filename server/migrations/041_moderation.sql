@@ -50,6 +50,8 @@ CREATE TABLE audit_log (
   reason text,
   note text,
   suspended_until timestamptz(3),
+  -- Chosen by the app, so that a retried account action is applied once.
+  client_id text,
   created_at timestamptz(3) NOT NULL
 );
 

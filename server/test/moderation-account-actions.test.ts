@@ -209,6 +209,28 @@ test('a repeated removal is logged once', async () => {
   ]);
 });
 
+test.each([
+  [WARNING, ['first', 'first'], 1],
+  [WARNING, ['first', 'second'], 2],
+  [SUSPENSION, ['first', 'first'], 1],
+])(
+  '%j with the client ids %j is applied %i times',
+  async (action, clientIds, expectedCount) => {
+    const member = await createMember(server);
+    const moderator = await createModerator(server);
+
+    await Promise.all(
+      clientIds.map(client_id =>
+        postAccountAction(server, moderator, member, { ...action, client_id }),
+      ),
+    );
+
+    expect(await listHistory(server, moderator, member)).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
 test('a moderator cannot act on a moderator or an unknown id', async () => {
   const moderator = await createModerator(server);
 

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../http/common.schemas.ts';
+import {
+  clientIdSchema,
+  idSchema,
+  timestampSchema,
+} from '../http/common.schemas.ts';
 import { createPageSchema, pageQuerySchema } from '../http/pagination.ts';
 import { memberSummarySchema } from '../members/members.schemas.ts';
 import { textRejectionReasonSchema } from '../profiles/profiles.schemas.ts';
@@ -69,9 +73,7 @@ export const postQuerySchema = pageQuerySchema.extend({
   board: boardIdSchema.optional(),
 });
 
-const clientIdSchema = z
-  .string()
-  .regex(/^[\w.:-]{1,64}$/)
+const entryClientIdSchema = clientIdSchema
   .optional()
   .describe('A repeated value returns the first result.');
 
@@ -79,14 +81,14 @@ export const newPostSchema = z
   .object({
     board: boardIdSchema,
     body: createPublicTextSchema({ maxLength: 2000 }),
-    client_id: clientIdSchema,
+    client_id: entryClientIdSchema,
   })
   .meta({ id: 'NewPost' });
 
 export const newReplySchema = z
   .object({
     body: createPublicTextSchema({ maxLength: 1000 }),
-    client_id: clientIdSchema,
+    client_id: entryClientIdSchema,
   })
   .meta({ id: 'NewReply' });
 

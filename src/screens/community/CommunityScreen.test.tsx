@@ -161,6 +161,21 @@ test('a retry reuses the client_id until the text changes', async () => {
   expect(editedId).not.toBe(firstId);
 });
 
+test('resending a restored draft reuses the client_id', async () => {
+  const server = await openCommunity();
+  server.setError('POST /posts/post/replies', 503, 'service_unavailable');
+  await pressButton('Reply to Ren');
+  await submitReply('Udon.');
+  await screen.findByText(/^Yuito is unavailable/);
+  act(() => navigationRef.goBack());
+
+  await pressButton('Reply to Ren');
+  await pressButton('Send reply');
+
+  const [firstId, retryId] = listClientIds(server);
+  expect(retryId).toBe(firstId);
+});
+
 test('a double tap sends one reply and clears the input', async () => {
   const server = await openCommunity();
   server.setResponse(

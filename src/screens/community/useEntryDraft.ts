@@ -23,8 +23,17 @@ export function useEntryDraft(draftKey: string, maxLength: number): EntryDraft {
   const { drafts } = useRealtime();
   const text = useDraft(draftKey);
   const [error, setError] = useState<unknown>(null);
-  const lastRequest = useRef<EntryRequest | null>(null);
   const isSubmitting = useRef(false);
+
+  // The last submission is stored with the draft. Resending its text, also after a
+  // restart, reuses its `client_id`, so a lost response creates no duplicate.
+  const submittedBodyKey = `${draftKey}:submittedBody`;
+  const clientIdKey = `${draftKey}:clientId`;
+
+  function clearSubmission(): void {
+    drafts.setDraft(submittedBodyKey, '');
+    drafts.setDraft(clientIdKey, '');
+  }
 
   async function submitDraft(
     sendEntry: (request: EntryRequest) => Promise<void>,
@@ -37,15 +46,15 @@ export function useEntryDraft(draftKey: string, maxLength: number): EntryDraft {
       setError('too_long');
       return;
     }
-    // Retrying the same text reuses its `client_id`, so a lost response creates no duplicate.
-    if (lastRequest.current?.body !== body) {
-      lastRequest.current = { body, client_id: createClientId() };
+    if (drafts.getDraft(submittedBodyKey) !== body) {
+      drafts.setDraft(submittedBodyKey, body);
+      drafts.setDraft(clientIdKey, createClientId());
     }
     isSubmitting.current = true;
     setError(null);
     try {
-      await sendEntry(lastRequest.current);
-      lastRequest.current = null;
+      await sendEntry({ body, client_id: drafts.getDraft(clientIdKey) });
+      clearSubmission();
       // Text that was typed during the request stays.
       drafts.setDraft(
         draftKey,
@@ -65,6 +74,9 @@ export function useEntryDraft(draftKey: string, maxLength: number): EntryDraft {
     error: error === null ? null : translateError(error, 'community'),
     changeText(newText) {
       drafts.setDraft(draftKey, newText);
+      if (newText === '') {
+        clearSubmission();
+      }
       setError(null);
     },
     submitDraft,

@@ -7,6 +7,8 @@ import { UNDO_DELAY_MS } from '../../services/UndoQueue';
 
 const TIME = '2026-01-10T09:00:00.000Z';
 const DECISION_ROUTE = 'POST /moderation/queue-items/leo/decision';
+const ACTION_ROUTE = 'POST /moderation/members/member-leo/actions';
+const MESSAGE = 'Please remove the link.';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -88,6 +90,12 @@ async function openQueue(
   await screen.findByTestId('queue-item');
   await advanceTime(1000);
   return environment;
+}
+
+async function submitExplanation(reason: string, submitLabel: string) {
+  fireEvent.press(screen.getByText(reason));
+  fireEvent.changeText(screen.getByLabelText('Message to the member'), MESSAGE);
+  await pressButton(submitLabel);
 }
 
 function getOpenItem() {
@@ -178,6 +186,43 @@ test('the reason Other requires a message', async () => {
   expect(
     screen.getByText('Tell the member what the reason is.'),
   ).toBeOnTheScreen();
+});
+
+test('undoing a rejection keeps its message', async () => {
+  await openQueue(/^Text/, [createItem('Leo')]);
+  await pressButton('Reject with reason');
+  await submitExplanation('Other', 'Reject');
+
+  await pressButton('Undo');
+  await pressButton('Reject with reason');
+
+  expect(screen.getByDisplayValue(MESSAGE)).toBeOnTheScreen();
+});
+
+test('retrying a warning repeats its client_id', async () => {
+  const { server } = await openQueue(/^Text/, [createItem('Leo')]);
+  server.setError(ACTION_ROUTE, 503, 'service_unavailable');
+  await pressButton('Warn');
+  await submitExplanation('Spam or advertising', 'Send warning');
+  await advanceTime(UNDO_DELAY_MS);
+
+  await pressButton('Retry');
+
+  const [first, retry] = server.getRequests(ACTION_ROUTE);
+  expect(first?.body).toHaveProperty('client_id');
+  expect(retry?.body).toEqual(first?.body);
+});
+
+test('the next sanction starts without the message of a sent warning', async () => {
+  const { server } = await openQueue(/^Text/, [createItem('Leo')]);
+  server.setResponse(ACTION_ROUTE, undefined);
+  await pressButton('Warn');
+  await submitExplanation('Spam or advertising', 'Send warning');
+  await advanceTime(UNDO_DELAY_MS);
+
+  await pressButton('Suspend');
+
+  expect(screen.getByLabelText('Message to the member')).toHaveDisplayValue('');
 });
 
 test('undoing an answer keeps its text', async () => {

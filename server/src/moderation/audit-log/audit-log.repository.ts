@@ -8,6 +8,8 @@ export interface AuditContext {
   moderatorId: string | null;
   memberId: string;
   itemId?: string;
+  /** The request's `client_id`, which identifies its retries. */
+  clientId?: string;
 }
 
 export interface AuditDetails {
@@ -25,8 +27,8 @@ export class AuditLogRepository {
     time: Date,
   ): Promise<void> {
     await queryable.query(
-      `INSERT INTO audit_log (action, moderator_id, member_id, item_id, reason, note, suspended_until, created_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
+      `INSERT INTO audit_log (action, moderator_id, member_id, item_id, reason, note, suspended_until, client_id, created_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
       [
         entry.action,
         entry.moderatorId,
@@ -35,9 +37,22 @@ export class AuditLogRepository {
         entry.reason,
         entry.note,
         entry.suspendedUntil,
+        entry.clientId,
         time,
       ],
     );
+  }
+
+  async hasEntry(
+    queryable: Queryable,
+    memberId: string,
+    clientId: string,
+  ): Promise<boolean> {
+    const rows = await queryable.query(
+      'SELECT FROM audit_log WHERE member_id = $1 AND client_id = $2 LIMIT 1',
+      [memberId, clientId],
+    );
+    return rows.length > 0;
   }
 
   listEntries(

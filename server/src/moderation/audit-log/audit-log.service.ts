@@ -33,6 +33,17 @@ export class AuditLogService {
     );
   }
 
+  /** Whether an earlier request with the context's `clientId` has been recorded. */
+  async hasEntry(
+    transaction: Transaction,
+    { memberId, clientId }: AuditContext,
+  ): Promise<boolean> {
+    return (
+      clientId !== undefined &&
+      this.repository.hasEntry(transaction, memberId, clientId)
+    );
+  }
+
   async listEntries({
     cursor,
     limit,

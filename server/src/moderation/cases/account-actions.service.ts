@@ -56,7 +56,11 @@ export class AccountActionsService implements OnModuleInit {
 
   performAction(context: AuditContext, action: AccountAction): Promise<void> {
     return this.database.runTransaction(transaction =>
-      this.applyAction(transaction, context, action),
+      this.applyAction(
+        transaction,
+        { ...context, clientId: action.client_id },
+        action,
+      ),
     );
   }
 
@@ -73,7 +77,10 @@ export class AccountActionsService implements OnModuleInit {
     if (!member) {
       throw new NotFoundError();
     }
-    if (isAlreadyApplied(action, member.status)) {
+    if (
+      isAlreadyApplied(action, member.status) ||
+      (await this.auditLog.hasEntry(transaction, context))
+    ) {
       return;
     }
     if (!ALLOWED_STATUSES[action.type].includes(member.status)) {

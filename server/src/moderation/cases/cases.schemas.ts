@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { accountStatusSchema } from '../../accounts/accounts.schemas.ts';
-import { idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import {
+  clientIdSchema,
+  idSchema,
+  timestampSchema,
+} from '../../http/common.schemas.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import {
   reportReasonSchema,
@@ -77,21 +81,26 @@ export const caseNoteSchema = z
   .object({ note: noteSchema })
   .meta({ id: 'CaseNote' });
 
-const explanationShape = {
+const actionSchema = z.object({
+  client_id: clientIdSchema
+    .optional()
+    .describe('An action that repeats a client_id has no effect.'),
+});
+
+const sanctionSchema = actionSchema.extend({
   reason: violationSchema,
   note: noteSchema.optional().describe('The member reads it.'),
-};
+});
 
 export const accountActionSchema = z
   .discriminatedUnion('type', [
-    z.object({ type: z.literal('warn'), ...explanationShape }),
-    z.object({
+    sanctionSchema.extend({ type: z.literal('warn') }),
+    sanctionSchema.extend({
       type: z.literal('suspend'),
       day_count: z.int().min(1).max(365),
-      ...explanationShape,
     }),
-    z.object({ type: z.literal('remove'), ...explanationShape }),
-    z.object({ type: z.literal('reinstate') }),
+    sanctionSchema.extend({ type: z.literal('remove') }),
+    actionSchema.extend({ type: z.literal('reinstate') }),
   ])
   .meta({ id: 'AccountAction' });
 

@@ -15,6 +15,7 @@ import Chip from '../../../components/Chip';
 import ChipGroup from '../../../components/ChipGroup';
 import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../theme';
+import { createClientId } from '../../../utils/clientId';
 import { getMemberName } from '../members/getMemberName';
 import { useCommands, useUndoEntries } from './CommandsProvider';
 import ExplanationSheet, { type Explanation } from './ExplanationSheet';
@@ -51,6 +52,8 @@ const DEFAULT_DAY_COUNT = 7;
 
 type Props = {
   member: CaseSummary;
+  /** The queue item that `onSanction` decides. */
+  itemId?: string;
   /** Receives a warning, suspension or removal, which is otherwise sent on its own. */
   onSanction?: (action: AccountAction) => void;
   /** Further fields of the sheet. */
@@ -59,6 +62,7 @@ type Props = {
 
 export default function AccountActions({
   member,
+  itemId,
   onSanction,
   children,
 }: Props): ReactElement {
@@ -73,7 +77,10 @@ export default function AccountActions({
   const removal = useRemovalConfirmation(name, t('moderation.removal.message'));
 
   function scheduleAction(action: AccountAction): void {
-    undoQueue.scheduleCommand({ member, action });
+    undoQueue.scheduleCommand({
+      member,
+      action: { ...action, client_id: createClientId() },
+    });
   }
 
   const sheet = useModalResult<Explanation<Violation>>(explanation => {
@@ -119,6 +126,7 @@ export default function AccountActions({
       </ButtonRow>
       <ExplanationSheet
         {...sheet.modalProps}
+        draftKey={itemId ?? member.id}
         title={t(`moderation.actions.sheetTitles.${type}`, { name })}
         submitLabel={t(`moderation.actions.submitLabels.${type}`)}
         reasons={VIOLATIONS.map(value => ({

@@ -19,10 +19,13 @@ import { useApiClient } from '../../../context/ServicesContext';
 import { useRequiredContext } from '../../../context/useRequiredContext';
 import { type UndoEntry, UndoQueue } from '../../../services/UndoQueue';
 
+/** The form input of a command, which an undo, a skip or a change of queue must not lose. */
+type CommandDraft = { reason?: string; text: string };
+
 type Commands = {
   undoQueue: UndoQueue<ModeratorCommand>;
-  /** Support answers by item id, which an undo or a change of queue must not lose. */
-  answerDrafts: Map<string, string>;
+  /** By item id, or by member id for an account action. A draft lasts until its command is sent. */
+  drafts: Map<string, CommandDraft>;
 };
 
 const CommandsContext = createContext<Commands | null>(null);
@@ -37,14 +40,18 @@ export default function CommandsProvider({
   const queryClient = useQueryClient();
   const { showErrorToast } = useToast();
 
-  const commands = useMemo<Commands>(
-    () => ({
-      answerDrafts: new Map(),
+  const commands = useMemo<Commands>(() => {
+    const drafts = new Map<string, CommandDraft>();
+    return {
+      drafts,
       undoQueue: new UndoQueue({
         async sendCommand(command) {
           await sendCommand(api, command);
           if ('itemId' in command) {
+            drafts.delete(command.itemId);
             removeCachedItem(queryClient, command.itemId);
+          } else {
+            drafts.delete(command.member.id);
           }
           await refetchModerationQueries(queryClient);
         },
@@ -53,9 +60,8 @@ export default function CommandsProvider({
           refetchModerationQueries(queryClient);
         },
       }),
-    }),
-    [api, queryClient, showErrorToast],
-  );
+    };
+  }, [api, queryClient, showErrorToast]);
 
   useEffect(() => {
     // Timers do not run in the background, where the system can also end the app.

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,7 @@ import SectionHeader from '../../../components/SectionHeader';
 import TextField from '../../../components/TextField';
 import { translateError } from '../../../i18n/translateError';
 import { spacing } from '../../../theme';
+import { useCommands } from './CommandsProvider';
 import { explanationSchema, MAX_NOTE_LENGTH } from './formSchemas';
 
 export type Explanation<Reason> = { reason: Reason; note?: string };
@@ -20,6 +21,8 @@ type Props<Reason> = {
   isVisible: boolean;
   onClose: () => void;
   onHidden: () => void;
+  /** The key of the input in the console's drafts. */
+  draftKey: string;
   title: string;
   submitLabel: string;
   /** The label of each preset reason, in display order. */
@@ -31,6 +34,7 @@ type Props<Reason> = {
 
 /** Asks for a preset reason and a message, both of which the member reads. Closing keeps the input. */
 export default function ExplanationSheet<Reason extends string>({
+  draftKey,
   submitLabel,
   reasons,
   onSubmit,
@@ -38,7 +42,9 @@ export default function ExplanationSheet<Reason extends string>({
   ...sheetProps
 }: Props<Reason>): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { drafts } = useCommands();
+  const { isVisible } = sheetProps;
+  const { control, getValues, handleSubmit, reset } = useForm({
     resolver: yupResolver(explanationSchema),
     defaultValues: { reason: '', note: '' },
   });
@@ -46,6 +52,24 @@ export default function ExplanationSheet<Reason extends string>({
   const note = useController({ control, name: 'note' });
   const reasonError = reason.fieldState.error?.message;
   const noteError = note.fieldState.error?.message;
+
+  useEffect(() => {
+    if (isVisible) {
+      const draft = drafts.get(draftKey);
+      reset({ reason: draft?.reason ?? '', note: draft?.text ?? '' });
+    }
+  }, [drafts, draftKey, isVisible, reset]);
+
+  function changeField(
+    { field }: typeof reason | typeof note,
+    value: string,
+  ): void {
+    field.onChange(value);
+    drafts.set(draftKey, {
+      reason: getValues('reason'),
+      text: getValues('note'),
+    });
+  }
 
   const submitForm = handleSubmit(values =>
     onSubmit({
@@ -68,7 +92,7 @@ export default function ExplanationSheet<Reason extends string>({
               key={value}
               label={label}
               isSelected={value === reason.field.value}
-              onPress={() => reason.field.onChange(value)}
+              onPress={() => changeField(reason, value)}
             />
           ))}
         </ChipGroup>
@@ -80,7 +104,7 @@ export default function ExplanationSheet<Reason extends string>({
         label={t('moderation.form.message')}
         hint={t('moderation.form.messageHint')}
         value={note.field.value}
-        onChangeText={note.field.onChange}
+        onChangeText={text => changeField(note, text)}
         error={noteError && translateError(noteError, 'moderation')}
         characterLimit={MAX_NOTE_LENGTH}
         multiline

@@ -41,6 +41,7 @@ export default function PhotoReview({
       </TextPanel>
       <MemberFlags member={item.member} />
       <ReviewButtons
+        itemId={item.id}
         reasons={REASONS[kind]}
         canApprove={image.isSuccess}
         onVerdict={verdict => onDecide({ queue: 'photos', verdict })}

@@ -73,6 +73,7 @@ export default function ReportReview({
       <CardDivider />
       <AccountActions
         member={item.member}
+        itemId={item.id}
         onSanction={action => takeAction(hidesWithSanction, action)}
       >
         {canHide && (

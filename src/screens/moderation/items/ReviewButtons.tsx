@@ -22,12 +22,14 @@ export type Verdict<Reason> =
   | ({ review: 'rejected' } & Explanation<Reason>);
 
 type Props<Reason> = {
+  itemId: string;
   reasons: readonly Reason[];
   canApprove?: boolean;
   onVerdict: (verdict: Verdict<Reason>) => void;
 };
 
 export default function ReviewButtons<Reason extends RejectionReason>({
+  itemId,
   reasons,
   canApprove = true,
   onVerdict,
@@ -62,6 +64,7 @@ export default function ReviewButtons<Reason extends RejectionReason>({
       </ButtonRow>
       <ExplanationSheet
         {...sheet.modalProps}
+        draftKey={itemId}
         title={t('moderation.review.rejectWithReason')}
         submitLabel={t('moderation.review.reject')}
         reasons={reasons.map(value => ({ value, label: getLabel(value) }))}

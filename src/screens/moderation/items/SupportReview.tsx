@@ -21,18 +21,18 @@ export default function SupportReview({
   onDecide,
 }: ItemReviewProps<'support_request'>): ReactElement {
   const { t } = useTranslation();
-  const { answerDrafts } = useCommands();
+  const { drafts } = useCommands();
   const [reinstatesMember, setReinstatesMember] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(answerSchema),
-    defaultValues: { answer: answerDrafts.get(item.id) ?? '' },
+    defaultValues: { answer: drafts.get(item.id)?.text ?? '' },
   });
   const { field, fieldState } = useController({ control, name: 'answer' });
   const error = fieldState.error?.message;
 
   function changeAnswer(text: string): void {
     field.onChange(text);
-    answerDrafts.set(item.id, text);
+    drafts.set(item.id, { text });
   }
 
   const submitAnswer = handleSubmit(({ answer }) =>

@@ -30,6 +30,7 @@ export default function TextReview({
       )}
       <MemberFlags member={item.member} />
       <ReviewButtons
+        itemId={item.id}
         reasons={REASONS}
         onVerdict={verdict => onDecide({ queue: 'texts', verdict })}
       />

@@ -122,6 +122,7 @@ export default function VerificationReview({
         </>
       ) : (
         <ReviewButtons
+          itemId={item.id}
           reasons={REASONS}
           canApprove={image.isSuccess}
           onVerdict={submitVerdict}
