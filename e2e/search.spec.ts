@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createMember } from './support/api';
 import { openTab } from './support/device';
 import { expect, test } from './support/fixtures';
+import { dragBy, getBounds } from './support/images';
 
 // Tests share the database, so each gives its members tags or a prefecture that no other test uses.
 
@@ -95,6 +96,22 @@ test('a tap on the age track moves the nearer thumb', async ({ openApp }) => {
   await page.getByTestId('age-slider').click();
 
   await expect(page.getByText('18–39')).toBeVisible();
+});
+
+test('dragging the minimum thumb across half the track selects the middle age', async ({
+  openApp,
+}) => {
+  const page = await openApp(await createMember());
+  await getButton(page, 'Filters').click();
+  const track = page.getByTestId('age-slider');
+  await track.click({ trial: true });
+  const thumb = page.getByRole('slider', { name: 'Minimum age' });
+  const trackLength =
+    (await getBounds(track)).width - (await getBounds(thumb)).width;
+
+  await dragBy(thumb, trackLength / 2, 30);
+
+  await expect(thumb).toHaveAttribute('aria-valuenow', '39');
 });
 
 test('scrolling loads the second page', async ({ openApp }) => {

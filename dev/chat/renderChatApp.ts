@@ -1,4 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  cleanup,
+  fireEvent,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {
   type RenderOptions,
   renderApp,
@@ -26,9 +31,15 @@ export async function renderChatApp(
   return environment;
 }
 
+/** Unmounts first, so that no timer or disconnection updates the app while the server stops. */
+export function closeChatApp(backend: ChatBackend): Promise<void> {
+  cleanup();
+  return backend.socketServer.stop();
+}
+
 export async function openChatList(): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name: /^Chats/ }));
-  await act(async () => {});
+  await screen.findByRole('heading', { name: 'Chats' });
 }
 
 export async function openChatRoom(): Promise<void> {

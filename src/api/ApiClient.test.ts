@@ -6,11 +6,11 @@ import { ApiError } from './ApiError';
 const REFRESH_ROUTE = 'POST /auth/tokens/refresh';
 const UNAUTHORIZED = new ApiError(401, 'unauthorized', 'Invalid token.');
 
-async function createServicesWithRejectedToken() {
+async function createServicesWithRejectedToken(route = 'GET /me') {
   const services = await createSignedInServices();
   const newTokens = createTokens();
   services.server.setResponse(REFRESH_ROUTE, newTokens);
-  services.server.setResponse('GET /me', ({ accessToken }: FakeRequest) => {
+  services.server.setResponse(route, ({ accessToken }: FakeRequest) => {
     if (accessToken !== newTokens.access_token) {
       throw UNAUTHORIZED;
     }
@@ -83,4 +83,56 @@ test('a request is not repeated after another account signs in', async () => {
   await api.get('/me').catch(() => {});
 
   expect(server.getRequests('GET /me')).toHaveLength(1);
+});
+
+test('an upload sends its fields first and the file last', async () => {
+  const { api, server } = await createSignedInServices();
+  server.setResponse('POST /me/photos', {});
+
+  await api.uploadImage('/me/photos', {
+    fileUri: 'file:///photo.jpg',
+    fields: { kind: 'face' },
+  });
+
+  const form = server.getRequests('POST /me/photos')[0]?.body as FormData;
+  expect([...form.entries()]).toEqual([
+    ['kind', 'face'],
+    ['file', expect.any(Blob)],
+  ]);
+});
+
+test('an upload with a rejected token is repeated with its file', async () => {
+  const { api, server } = await createServicesWithRejectedToken(
+    'POST /me/photos',
+  );
+
+  await api.uploadImage('/me/photos', { fileUri: 'file:///photo.jpg' });
+
+  const form = server.getRequests('POST /me/photos')[1]?.body as FormData;
+  expect(form.get('file')).toBeInstanceOf(Blob);
+});
+
+/** Node.js has no FileReader. */
+class NodeFileReader {
+  result = '';
+  onload = () => {};
+
+  async readAsDataURL(blob: Blob) {
+    const base64 = Buffer.from(await blob.arrayBuffer()).toString('base64');
+    this.result = `data:${blob.type};base64,${base64}`;
+    this.onload();
+  }
+}
+
+test('a private image resolves to a data URI', async () => {
+  Object.assign(globalThis, { FileReader: NodeFileReader });
+  const { api, server } = await createSignedInServices();
+  server.setResponse(
+    'GET /photos/1',
+    new Blob(['abc'], { type: 'image/webp' }),
+  );
+
+  await expect(
+    api.getDataUri('/photos/{id}', { path: { id: '1' } }),
+  ).resolves.toBe('data:image/webp;base64,YWJj');
 });

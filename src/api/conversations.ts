@@ -1,5 +1,4 @@
 import {
-  type InfiniteData,
   type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -11,16 +10,14 @@ import {
 } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
 import type { Conversation } from '../services/conversationUpdates';
-import type { Schemas } from './types';
-
-type ConversationPages = InfiniteData<Schemas['ConversationPage']>;
+import { flattenPages, type Pages, transformCachedPages } from './pages';
 
 /** Events keep chats current; this interval recovers from a lost one. */
 export const CATCH_UP_INTERVAL_MS = 30_000;
 
 export const CONVERSATIONS_KEY = ['conversations'] as const;
 export const UNREAD_MESSAGE_COUNT_KEY = [...CONVERSATIONS_KEY, 'unreadCount'];
-const LIST_KEY = [...CONVERSATIONS_KEY, 'list'];
+export const CONVERSATION_LIST_KEY = [...CONVERSATIONS_KEY, 'list'];
 
 /** Also the prefix of the conversation's history key. */
 export function getConversationKey(conversationId: string): string[] {
@@ -28,10 +25,9 @@ export function getConversationKey(conversationId: string): string[] {
 }
 
 /** Newest activity first. A conversation that moved between two page requests appears once. */
-function flattenPages({ pages }: ConversationPages): Conversation[] {
+function sortConversations(pages: Pages<Conversation>): Conversation[] {
   const conversationsById = new Map(
-    pages
-      .flatMap(page => page.items)
+    flattenPages(pages)
       .reverse()
       .map(item => [item.id, item]),
   );
@@ -46,10 +42,10 @@ function findListedConversation(
   queryClient: QueryClient,
   conversationId: string,
 ): Conversation | undefined {
-  return queryClient
-    .getQueryData<ConversationPages>(LIST_KEY)
-    ?.pages.flatMap(page => page.items)
-    .find(({ id }) => id === conversationId);
+  const pages = queryClient.getQueryData<Pages<Conversation>>(
+    CONVERSATION_LIST_KEY,
+  );
+  return pages && flattenPages(pages).find(({ id }) => id === conversationId);
 }
 
 /** Applies `update` to the conversation in the list and in its own query. */
@@ -63,24 +59,17 @@ export function updateCachedConversation(
     conversationKey,
     current => current && update(current),
   );
-  queryClient.setQueryData<ConversationPages>(
-    LIST_KEY,
-    current =>
-      current && {
-        ...current,
-        pages: current.pages.map(page => ({
-          ...page,
-          items: page.items.map(item =>
-            item.id === conversationId ? update(item) : item,
-          ),
-        })),
-      },
+  transformCachedPages<Conversation>(
+    queryClient,
+    CONVERSATION_LIST_KEY,
+    items =>
+      items.map(item => (item.id === conversationId ? update(item) : item)),
   );
   if (!findListedConversation(queryClient, conversationId)) {
-    queryClient.invalidateQueries({ queryKey: LIST_KEY });
+    queryClient.invalidateQueries({ queryKey: CONVERSATION_LIST_KEY });
   }
   // A response that is already on its way would overwrite the update.
-  for (const queryKey of [LIST_KEY, conversationKey]) {
+  for (const queryKey of [CONVERSATION_LIST_KEY, conversationKey]) {
     queryClient.refetchQueries({
       queryKey,
       exact: true,
@@ -92,14 +81,14 @@ export function updateCachedConversation(
 export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
   const api = useApiClient();
   return useInfiniteQuery({
-    queryKey: LIST_KEY,
+    queryKey: CONVERSATION_LIST_KEY,
     queryFn: ({ pageParam }) =>
       api.get('/conversations', {
         query: { cursor: pageParam || undefined, limit: 50 },
       }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
-    select: flattenPages,
+    select: sortConversations,
     refetchInterval: CATCH_UP_INTERVAL_MS,
     meta: { persist: true },
   });

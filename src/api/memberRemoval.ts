@@ -2,12 +2,17 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useQueryPersister } from '../context/AccountScope';
 import type { Conversation } from '../services/conversationUpdates';
 import { COMMUNITY_KEY, removeCachedEntries } from './community';
-import { CONVERSATIONS_KEY, getConversationKey } from './conversations';
-import { type Notification, NOTIFICATIONS_KEY } from './notifications';
+import {
+  CONVERSATION_LIST_KEY,
+  CONVERSATIONS_KEY,
+  getConversationKey,
+} from './conversations';
+import {
+  type Notification,
+  NOTIFICATION_LIST_KEY,
+  NOTIFICATIONS_KEY,
+} from './notifications';
 import { flattenPages, type Pages, removeCachedItems } from './pages';
-
-const CONVERSATION_LIST_KEY = [...CONVERSATIONS_KEY, 'list'];
-const NOTIFICATION_LIST_KEY = [...NOTIFICATIONS_KEY, 'list'];
 
 /**
  * Returns a function that removes a member from the cached boards, chats and notifications, in

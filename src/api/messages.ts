@@ -19,6 +19,7 @@ import {
 import type { Outbox } from '../services/Outbox';
 import type { Message } from '../services/socketEvents';
 import type { ApiClient } from './ApiClient';
+import { hasErrorCode } from './ApiError';
 import { CATCH_UP_INTERVAL_MS, getConversationKey } from './conversations';
 
 export const MESSAGE_PAGE_SIZE = 50;
@@ -40,13 +41,21 @@ export function createHistoryOptions(
     queryKey,
     async queryFn({ client }) {
       const getHistory = (): Message[] => client.getQueryData(queryKey) ?? [];
-      const page = await api.get('/conversations/{id}/messages', {
-        path: { id: conversationId },
-        query: {
-          after_sequence: getCatchUpSequence(getHistory()),
-          limit: MESSAGE_PAGE_SIZE,
-        },
-      });
+      const page = await api
+        .get('/conversations/{id}/messages', {
+          path: { id: conversationId },
+          query: {
+            after_sequence: getCatchUpSequence(getHistory()),
+            limit: MESSAGE_PAGE_SIZE,
+          },
+        })
+        .catch((error: unknown) => {
+          // The chat ended while the socket was closed, so no event removed its unsent messages.
+          if (hasErrorCode(error, 'not_found')) {
+            outbox.removeConversation(conversationId);
+          }
+          throw error;
+        });
       outbox.removeMessages(page.items.map(message => message.client_id));
       return mergeCatchUpPage(getHistory(), page);
     },
@@ -55,21 +64,29 @@ export function createHistoryOptions(
   };
 }
 
-/** Adds a live message to its history, if that is loaded, and catches up after a gap. */
-export function addCachedMessage(
+/**
+ * Adds a live message to its history, and catches up after a gap. A history that
+ * is not in memory is loaded first, so the message is readable offline.
+ */
+export async function addCachedMessage(
   queryClient: QueryClient,
+  historyOptions: FetchQueryOptions<Message[]>,
   message: Message,
-): void {
-  const queryKey = getHistoryKey(message.conversation_id);
+): Promise<void> {
+  const { queryKey } = historyOptions;
   if (!queryClient.getQueryState(queryKey)) {
-    return;
+    await queryClient.prefetchQuery(historyOptions);
+    // The chat may have ended during the request.
+    if (!queryClient.getQueryData(queryKey)) {
+      return;
+    }
   }
   const history = mergeMessages(queryClient.getQueryData(queryKey) ?? [], [
     message,
   ]);
   queryClient.setQueryData(queryKey, history);
   if (hasSequenceGap(history)) {
-    queryClient.invalidateQueries({ queryKey });
+    queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
   }
 }
 

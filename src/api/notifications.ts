@@ -7,11 +7,13 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
+import { flattenPages } from './pages';
 import type { Schemas } from './types';
 
 export type Notification = Schemas['Notification'];
 
 export const NOTIFICATIONS_KEY = ['notifications'] as const;
+export const NOTIFICATION_LIST_KEY = [...NOTIFICATIONS_KEY, 'list'];
 export const UNREAD_NOTIFICATION_COUNT_KEY = [
   ...NOTIFICATIONS_KEY,
   'unreadCount',
@@ -20,12 +22,12 @@ export const UNREAD_NOTIFICATION_COUNT_KEY = [
 export function useNotifications(): UseInfiniteQueryResult<Notification[]> {
   const api = useApiClient();
   return useInfiniteQuery({
-    queryKey: [...NOTIFICATIONS_KEY, 'list'],
+    queryKey: NOTIFICATION_LIST_KEY,
     queryFn: ({ pageParam }) =>
       api.get('/notifications', { query: { cursor: pageParam || undefined } }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    select: flattenPages<Notification>,
     // Each visit starts from the server's read state, not from the previous visit's.
     gcTime: 0,
     meta: { persist: true },

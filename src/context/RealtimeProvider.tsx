@@ -57,8 +57,9 @@ export default function RealtimeProvider({ children }: Props): ReactElement {
 
   return (
     <RealtimeContext value={realtime}>
-      <RealtimeSubscriptions />
       {children}
+      {/* Last, so that the navigator is ready when an effect opens a pressed notification. */}
+      <RealtimeSubscriptions />
     </RealtimeContext>
   );
 }

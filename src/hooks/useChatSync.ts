@@ -32,7 +32,11 @@ export function useChatSync(): void {
   }
 
   function addMessage(message: Message): void {
-    addCachedMessage(queryClient, message);
+    addCachedMessage(
+      queryClient,
+      createHistoryOptions(api, outbox, message.conversation_id),
+      message,
+    );
     updateCachedConversation(
       queryClient,
       message.conversation_id,

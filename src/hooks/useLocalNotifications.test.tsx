@@ -1,6 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { ChatBackend } from '../../dev/chat/ChatBackend';
-import { openChatRoom, renderChatApp } from '../../dev/chat/renderChatApp';
+import {
+  closeChatApp,
+  openChatRoom,
+  renderChatApp,
+} from '../../dev/chat/renderChatApp';
+import { createTestAdapters } from '../../dev/testing/createTestAdapters';
 
 let backend: ChatBackend;
 
@@ -9,7 +14,7 @@ beforeEach(async () => {
   await backend.socketServer.start();
 });
 
-afterEach(() => backend.socketServer.stop());
+afterEach(() => closeChatApp(backend));
 
 async function renderWithPreferences(preferences: object = {}) {
   backend.httpServer.setResponse('GET /me/preferences', {
@@ -71,6 +76,20 @@ test('pressing a message notification opens its chat', async () => {
       target_id: backend.conversationId,
     }),
   );
+
+  expect(await screen.findByLabelText('Message Ren')).toBeOnTheScreen();
+});
+
+test('a notification press that started the app opens its chat', async () => {
+  const { localNotifications } = createTestAdapters(
+    backend.httpServer.transport,
+  );
+  localNotifications.subscribeToPresses = listener => {
+    listener({ kind: 'message', target_id: backend.conversationId });
+    return jest.fn();
+  };
+
+  await renderChatApp(backend, { adapters: { localNotifications } });
 
   expect(await screen.findByLabelText('Message Ren')).toBeOnTheScreen();
 });

@@ -25,6 +25,7 @@ async function createOutbox(
   const channel: MessageChannel = {
     status,
     connectNow: jest.fn(),
+    replaceSocket: jest.fn(),
     emitEvent: (_name, payload) =>
       emittedEvents.push(payload as MessageSendEvent),
     subscribe(name, listener) {
@@ -37,6 +38,7 @@ async function createOutbox(
 
   return {
     outbox,
+    channel,
     status,
     storage,
     emittedEvents,
@@ -105,6 +107,15 @@ test('without an acknowledgement in 10 seconds, a message and those behind it ar
   expect(listStatuses()).toEqual(['sending', 'sending']);
   await jest.advanceTimersByTimeAsync(1);
   expect(listStatuses()).toEqual(['not_sent', 'not_sent']);
+});
+
+test('a socket that leaves a message unanswered is replaced', async () => {
+  const { sendTexts, channel } = await createOutbox('connected');
+  await sendTexts('one');
+
+  await jest.advanceTimersByTimeAsync(ACK_TIMEOUT_MS);
+
+  expect(channel.replaceSocket).toHaveBeenCalledTimes(1);
 });
 
 test('a message written during the handshake is sent when it completes', async () => {

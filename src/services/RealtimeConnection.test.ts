@@ -73,6 +73,15 @@ test('it reconnects after the connection drops', async () => {
   expect(server.connectionCount).toBe(1);
 });
 
+test('it reconnects after its socket is replaced', async () => {
+  const { connection, waitForStatus } = await createConnectedClient();
+
+  connection.replaceSocket();
+
+  expect(connection.status.getValue()).toBe('waiting');
+  await waitForStatus('connected');
+});
+
 test('it closes the socket when the device goes offline', async () => {
   const { connection } = await createConnectedClient();
 

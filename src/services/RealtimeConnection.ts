@@ -93,6 +93,16 @@ export class RealtimeConnection {
     }
   }
 
+  /**
+   * For a socket that stopped answering, as after a change from Wi-Fi to mobile
+   * data. Socket.IO's ping timeout would close it only after up to 45 seconds.
+   */
+  replaceSocket(): void {
+    if (this.socket.connected) {
+      this.socket.disconnect();
+    }
+  }
+
   subscribe<Event extends keyof ServerEvents>(
     event: Event,
     listener: (payload: ServerEvents[Event]) => void,

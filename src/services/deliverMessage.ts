@@ -10,7 +10,7 @@ const TRANSIENT_REASONS: MessageErrorReason[] = [
 
 export type MessageChannel = Pick<
   RealtimeConnection,
-  'status' | 'subscribe' | 'emitEvent' | 'connectNow'
+  'status' | 'subscribe' | 'emitEvent' | 'connectNow' | 'replaceSocket'
 >;
 
 /** After `failed` the server may or may not have stored the message. */
@@ -25,10 +25,10 @@ export function deliverMessage(
 ): Promise<DeliveryResult> {
   channel.connectNow();
   return new Promise(resolve => {
-    const timer = setTimeout(
-      () => finishDelivery({ status: 'failed' }),
-      ACK_TIMEOUT_MS,
-    );
+    const timer = setTimeout(() => {
+      finishDelivery({ status: 'failed' });
+      channel.replaceSocket();
+    }, ACK_TIMEOUT_MS);
     const subscriptions = [
       channel.status.subscribe(handleStatus),
       channel.subscribe('message.ack', ({ client_id }) => {

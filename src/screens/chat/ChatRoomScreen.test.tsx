@@ -1,6 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ChatBackend } from '../../../dev/chat/ChatBackend';
-import { openChatRoom, renderChatApp } from '../../../dev/chat/renderChatApp';
+import {
+  closeChatApp,
+  openChatList,
+  openChatRoom,
+  renderChatApp,
+} from '../../../dev/chat/renderChatApp';
 import { createCurrentUser } from '../../../dev/testing/createCurrentUser';
 import { TEST_USER_ID } from '../../../dev/testing/createTokens';
 import type { RenderOptions } from '../../../dev/testing/render';
@@ -14,7 +19,7 @@ beforeEach(async () => {
   await backend.socketServer.start();
 });
 
-afterEach(() => backend.socketServer.stop());
+afterEach(() => closeChatApp(backend));
 
 async function renderChatRoom(options?: RenderOptions) {
   const environment = await renderChatApp(backend, options);
@@ -35,7 +40,7 @@ test('a double tap on Send delivers the text once', async () => {
   typeText(' Hello ');
   const sendButton = screen.getByRole('button', { name: 'Send' });
 
-  await act(async () => {
+  act(() => {
     fireEvent.press(sendButton);
     fireEvent.press(sendButton);
   });
@@ -125,6 +130,37 @@ test('a gap in the sequence fetches the missed message', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a message that arrived while its chat was closed is readable offline', async () => {
+  const { setOnline } = await renderChatApp(backend);
+  await openChatList();
+  backend.sendPartnerMessage('Platform 3');
+  await screen.findByText('Platform 3');
+  await setOnline(false);
+
+  await openChatRoom();
+
+  expect(
+    await screen.findByRole('button', { name: 'Ren: Platform 3' }),
+  ).toBeOnTheScreen();
+});
+
+test('an unsent message is deleted when its chat ended while the device was offline', async () => {
+  const { setOnline } = await renderChatRoom();
+  await setOnline(false);
+  typeText('Hello');
+  pressButton('Send');
+  await screen.findByRole('button', { name: 'Retry' });
+  backend.httpServer.setError(backend.historyRoute, 404, 'not_found');
+
+  await setOnline(true);
+
+  await waitFor(() =>
+    expect(
+      screen.queryAllByText('not sent', { includeHiddenElements: true }),
+    ).toEqual([]),
+  );
+});
+
 test('catching up clears a "not sent" message that did arrive', async () => {
   await renderChatRoom();
   backend.socketServer.getSendFault = () => 'lose_ack';
@@ -142,8 +178,9 @@ test('"Retry all" sends the unsent messages in written order', async () => {
   await setOnline(false);
   for (const text of ['One', 'Two', 'Three']) {
     typeText(text);
-    await act(async () => pressButton('Send'));
+    pressButton('Send');
   }
+  await screen.findByRole('button', { name: 'Retry all 3 messages' });
   await setOnline(true);
 
   pressButton('Retry all 3 messages');

@@ -1,7 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ChatBackend } from '../../../dev/chat/ChatBackend';
-import { createConversation } from '../../../dev/chat/chatFactories';
-import { openChatList, renderChatApp } from '../../../dev/chat/renderChatApp';
+import {
+  createConversation,
+  createMessage,
+  PARTNER_ID,
+} from '../../../dev/chat/chatFactories';
+import {
+  closeChatApp,
+  openChatList,
+  renderChatApp,
+} from '../../../dev/chat/renderChatApp';
+import { TEST_USER_ID } from '../../../dev/testing/createTokens';
 
 let backend: ChatBackend;
 
@@ -10,7 +19,7 @@ beforeEach(async () => {
   await backend.socketServer.start();
 });
 
-afterEach(() => backend.socketServer.stop());
+afterEach(() => closeChatApp(backend));
 
 test('a new message updates its row and the tab badge', async () => {
   await renderChatApp(backend);
@@ -51,4 +60,21 @@ test('a search in hiragana finds a katakana nickname on a later page', async () 
     await screen.findByRole('button', { name: /^サクラ, / }),
   ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Ren, / })).toBeNull();
+});
+
+test.each([
+  ['Ren laughed', PARTNER_ID],
+  ['You laughed', TEST_USER_ID],
+])('a motion is previewed as "%s"', async (preview, senderId) => {
+  backend.conversationOverrides.last_message = createMessage(1, {
+    sender_id: senderId,
+    type: 'motion',
+    body: null,
+    motion_code: 'laugh',
+  });
+  await renderChatApp(backend);
+
+  await openChatList();
+
+  expect(await screen.findByText(preview)).toBeOnTheScreen();
 });

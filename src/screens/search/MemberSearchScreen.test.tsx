@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { createMemberCard } from '../../../dev/testing/createMemberData';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderApp } from '../../../dev/testing/render';
@@ -15,6 +16,10 @@ function createServer(items = [createMemberCard()], totalCount = items.length) {
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 }
 
 test('a count at the server limit is shown as a lower bound', async () => {
@@ -71,4 +76,31 @@ test('a favorite that the server refuses is unmarked again', async () => {
   expect(
     await screen.findByRole('button', { name: 'Add Ren to favorites' }),
   ).toBeOnTheScreen();
+});
+
+test('pulling to refresh shows a member who joined since', async () => {
+  const { server } = await renderApp({ server: createServer() });
+  await screen.findByRole('button', { name: /^Ren, / });
+  server.setResponse('POST /search', {
+    items: [createMemberCard({ id: 'aoi', nickname: 'Aoi' })],
+    next_cursor: null,
+    total_count: 1,
+  });
+
+  pullToRefresh();
+
+  expect(
+    await screen.findByRole('button', { name: /^Aoi, / }),
+  ).toBeOnTheScreen();
+});
+
+test('a failed refresh keeps the cards', async () => {
+  const { server } = await renderApp({ server: createServer() });
+  await screen.findByRole('button', { name: /^Ren, / });
+  server.setError('POST /search', 429, 'rate_limited');
+
+  pullToRefresh();
+
+  await screen.findByText(/too many tries/);
+  expect(screen.getByRole('button', { name: /^Ren, / })).toBeOnTheScreen();
 });

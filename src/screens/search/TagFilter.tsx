@@ -28,7 +28,9 @@ export default function TagFilter({
         >
           <TagPicker
             selectedIds={selectedIds}
-            onChange={tags => onChange({ ...filters, tags })}
+            onChange={tags =>
+              onChange({ ...filters, tags: tags.length > 0 ? tags : undefined })
+            }
           />
         </PickerSheetLink>
       }

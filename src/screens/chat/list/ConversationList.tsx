@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState';
 import NotificationPermissionNotice from '../../../components/NotificationPermissionNotice';
@@ -28,6 +28,8 @@ export default function ConversationList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const listProps = usePagedListProps(query);
+  const listRef = useRef<FlashListRef<Conversation>>(null);
+  useScrollToTop(listRef);
   const isSearching = searchText !== null;
   const { fetchNextPage } = query;
   const canLoadNextPage =
@@ -72,6 +74,7 @@ export default function ConversationList({
 
   return (
     <FlashList
+      ref={listRef}
       {...listProps}
       data={matches}
       keyExtractor={({ id }) => id}

@@ -4,7 +4,6 @@ import Image from 'lucide-react-native/icons/image';
 import Laugh from 'lucide-react-native/icons/laugh';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { useMotionName } from '../../../api/avatars';
 import { useDraft } from '../../../hooks/useDraft';
 import type { Conversation } from '../../../services/conversationUpdates';
 import {
@@ -29,27 +28,22 @@ export function useConversationPreview({
   unread_count,
 }: Conversation): Preview {
   const { t } = useTranslation();
-  const getMotionName = useMotionName();
   const draft = useDraft(id);
   const failedEntry = useOutboxEntries(id)
     .filter(({ status }) => status !== 'sending')
     .at(-1);
 
-  function describeContent({
-    type,
-    body,
-    motion_code,
-    is_locked,
-  }: DisplayContent): Preview {
+  function describeContent(
+    { type, body, motion_code, is_locked }: DisplayContent,
+    senderName: string,
+  ): Preview {
     if (is_locked) {
       return { icon: Lock, text: t('chat.message.locked') };
     }
     if (motion_code) {
       return {
         icon: Laugh,
-        text: t('chat.list.motionPreview', {
-          name: getMotionName(motion_code),
-        }),
+        text: t(`chat.list.motions.${motion_code}`, { name: senderName }),
       };
     }
     return type === 'face_share'
@@ -59,7 +53,10 @@ export function useConversationPreview({
 
   if (failedEntry) {
     return {
-      ...describeContent(getDisplayContent(failedEntry.event)),
+      ...describeContent(
+        getDisplayContent(failedEntry.event),
+        t('chat.message.you'),
+      ),
       icon: CircleAlert,
       statusLabel: t('chat.notSent'),
     };
@@ -70,8 +67,14 @@ export function useConversationPreview({
   if (!last_message) {
     return { text: t('chat.list.noMessages') };
   }
-  const preview = describeContent(last_message);
-  return last_message.sender_id === partner.id
+  if (last_message.sender_id === partner.id) {
+    return describeContent(
+      last_message,
+      t('chat.list.partnerName', { nickname: partner.nickname }),
+    );
+  }
+  const preview = describeContent(last_message, t('chat.message.you'));
+  return last_message.motion_code
     ? preview
     : { ...preview, text: t('chat.list.ownPreview', { text: preview.text }) };
 }

@@ -51,7 +51,9 @@ export default function MessageBubble({
 
   function describeContent(): string {
     if (motion_code) {
-      return t('chat.list.motionPreview', { name: getMotionName(motion_code) });
+      return t('chat.message.motionLabel', {
+        name: getMotionName(motion_code),
+      });
     }
     return body ?? (photo_id ? t('chat.message.facePhoto') : lockedText);
   }
