@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useAdapters } from '../context/AdaptersContext';
 import { useApiClient, useSession } from '../context/ServicesContext';
 
