@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { SessionsService } from '../src/auth/sessions.service.ts';
+import { SocketSessionSweeper } from '../src/auth/socket-session-sweeper.ts';
 import { DAY_MS, MINUTE_MS } from '../src/time/durations.ts';
 import { createMember, openSession } from './factories/accounts.ts';
 import { useTestServer, waitForEvent } from './support/test-server.ts';
@@ -120,6 +121,23 @@ describe('sign-out', () => {
 
     expect(await disconnection).toBe('io server disconnect');
   });
+});
+
+test('the sweep closes only the socket whose session ended without a disconnect event', async () => {
+  const member = await createMember(server);
+  const endedSocket = await server.connectSocket(member);
+  const liveSocket = await server.connectSocket(
+    await openSession(server, member),
+  );
+  const disconnection = waitForEvent(endedSocket, 'disconnect');
+  await server.database.query('DELETE FROM sessions WHERE id = $1', [
+    member.claims.sid,
+  ]);
+
+  await server.get(SocketSessionSweeper).disconnectEndedSessions();
+  await disconnection;
+
+  expect(liveSocket.connected).toBe(true);
 });
 
 describe.each(['suspended', 'removed'] as const)('a %s account', status => {

@@ -13,6 +13,7 @@ import { SignInCodesRepository } from './sign-in-codes.repository.ts';
 import { SignInCodesService } from './sign-in-codes.service.ts';
 import { SignInService } from './sign-in.service.ts';
 import { SocketAuthGateway } from './socket-auth.gateway.ts';
+import { SocketSessionSweeper } from './socket-session-sweeper.ts';
 
 @Module({
   imports: [AccountsModule],
@@ -28,6 +29,7 @@ import { SocketAuthGateway } from './socket-auth.gateway.ts';
     SignInCodesService,
     SignInService,
     SocketAuthGateway,
+    SocketSessionSweeper,
   ],
   exports: [SessionsService, SignInCodesService],
 })

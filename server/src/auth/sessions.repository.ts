@@ -86,6 +86,22 @@ export class SessionsRepository {
     );
   }
 
+  /** Returns those of sessionIds that no longer belong to an active account. */
+  async listEndedSessionIds(
+    queryable: Queryable,
+    sessionIds: string[],
+  ): Promise<string[]> {
+    const rows = await queryable.query<{ id: string }>(
+      `SELECT id FROM unnest($1::uuid[]) AS candidate (id)
+       WHERE NOT EXISTS (
+         SELECT FROM sessions JOIN users ON users.id = user_id
+         WHERE sessions.id = candidate.id AND status = 'active'
+       )`,
+      [sessionIds],
+    );
+    return rows.map(row => row.id);
+  }
+
   /** Returns false when the user has no such session. */
   async deleteSession(
     queryable: Queryable,

@@ -32,6 +32,14 @@ export class RealtimeService {
     return this.server.sockets.sockets.size;
   }
 
+  /** Lists the sessions of the sockets of this process only. */
+  listSessionIds(): string[] {
+    return Array.from(
+      this.server.sockets.sockets.values(),
+      socket => (socket as AuthenticatedSocket).data.user.sessionId,
+    );
+  }
+
   disconnectUser(userId: string): void {
     this.server.in(userId).disconnectSockets(true);
   }
