@@ -60,7 +60,7 @@ export class ApiClient {
     return this.sendRequest({
       ...createRequestConfig('post', path, options as UntypedOptions),
       data: form,
-      // Without it, axios labels React Native's FormData as URL-encoded.
+      // The platform adds the boundary.
       headers: { 'Content-Type': 'multipart/form-data' },
       timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: event => options.onProgress?.(event.progress ?? 0),

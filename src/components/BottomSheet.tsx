@@ -14,7 +14,7 @@ import ModalOverlay from './ModalOverlay';
 type Props = {
   isVisible: boolean;
   onClose: () => void;
-  /** Called after the exit animation: open another modal or leave the route here. */
+  /** Called once the sheet is dismissed: open another modal or leave the route here. */
   onHidden?: () => void;
   title: string;
   titleAccent?: string;
@@ -22,6 +22,8 @@ type Props = {
   footer?: ReactNode;
   /** Keeps the height constant while the content changes, as in a searchable list. */
   isFullHeight?: boolean;
+  /** Set it when the sheet is the content of an overlay route. */
+  isInline?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -34,6 +36,7 @@ export default function BottomSheet({
   titleAccent,
   footer,
   isFullHeight = false,
+  isInline,
   contentStyle,
   children,
 }: Props): ReactElement {
@@ -48,6 +51,7 @@ export default function BottomSheet({
       position="bottom"
       onClose={onClose}
       onHidden={onHidden}
+      isInline={isInline}
     >
       <Animated.View
         style={[

@@ -22,7 +22,13 @@ export default function GradientBackground({
   const gradientId = useId();
   return (
     <View style={styles.fill}>
-      <Svg width="100%" height="100%">
+      {/* Android caches a shape's path, so percentage sizes would not follow a resized parent. */}
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+      >
         <Defs>
           <LinearGradient
             id={gradientId}
@@ -39,7 +45,7 @@ export default function GradientBackground({
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -11,8 +11,13 @@ type Props = {
   position: 'bottom' | 'center';
   /** Called for a press on the scrim, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
-  /** Called after the exit animation. iOS cannot present another modal before then. */
+  /** Called once the modal is dismissed. iOS cannot present another modal before then. */
   onHidden?: () => void;
+  /**
+   * Renders in the parent view instead of a native modal. Required in an overlay route: iOS
+   * refuses to present a modal from a route whose own presentation is in progress.
+   */
+  isInline?: boolean;
   children: ReactNode;
 };
 
@@ -21,6 +26,7 @@ export default function ModalOverlay({
   position,
   onClose,
   onHidden,
+  isInline = false,
   children,
 }: Props): ReactElement {
   const { colors, scheme } = useTheme();
@@ -28,6 +34,9 @@ export default function ModalOverlay({
   const isMotionReduced = useReducedMotion();
   const isSliding = position === 'bottom' && !isMotionReduced;
   const duration = position === 'bottom' ? durations.sheet : durations.select;
+  // `onModalHide` precedes the native dismissal, which only iOS reports, through `onDismiss`.
+  const hiddenEventName =
+    Platform.OS === 'ios' && !isInline ? 'onDismiss' : 'onModalHide';
   return (
     <Modal
       isVisible={isVisible}
@@ -37,11 +46,20 @@ export default function ModalOverlay({
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.scrim}
+      customBackdrop={
+        // The default backdrop is an unlabeled screen reader element.
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.scrim, { backgroundColor: colors.scrim }]}
+        />
+      }
       backdropOpacity={scheme === 'dark' ? 0.6 : 0.4}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...{ [hiddenEventName]: () => onHidden?.() }}
+      coverScreen={!isInline}
       statusBarTranslucent
       style={styles.modal}
     >
@@ -63,6 +81,7 @@ export default function ModalOverlay({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  scrim: { flex: 1 },
   container: { flex: 1, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center' },

@@ -1,5 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createMemoryStorage } from '../../dev/adapters/memoryStorage';
 import { createCurrentUser } from '../../dev/testing/createCurrentUser';
+import { createMemberCard } from '../../dev/testing/createMemberData';
+import { createTestAdapters } from '../../dev/testing/createTestAdapters';
+import { FakeServer } from '../../dev/testing/FakeServer';
 import { renderApp } from '../../dev/testing/render';
 import type { CurrentUser } from '../api/account';
 import { navigationRef } from './navigationRef';
@@ -52,4 +56,40 @@ test('an offline start continues when the connection returns', async () => {
   await setOnline(true);
 
   await waitForRoute('MemberSearch');
+});
+
+test('a cold start shows cached content while every request is pending', async () => {
+  const user = createCurrentUser();
+  const keyValueStorage = createMemoryStorage();
+  const server = new FakeServer();
+  server.setResponse('POST /search', {
+    items: [createMemberCard()],
+    next_cursor: null,
+    total_count: 1,
+  });
+  await renderApp({ user, server, adapters: { keyValueStorage } });
+  await screen.findByTestId('member-card');
+  await waitFor(async () =>
+    expect((await keyValueStorage.listKeys()).join()).toContain('"search"'),
+  );
+  screen.unmount();
+
+  await renderApp({
+    user,
+    adapters: { keyValueStorage, httpTransport: () => new Promise(() => {}) },
+  });
+
+  expect(await screen.findByTestId('member-card')).toBeOnTheScreen();
+});
+
+test('the notification press that launched the app opens its screen', async () => {
+  const { localNotifications } = createTestAdapters(new FakeServer().transport);
+  localNotifications.subscribeToPresses = listener => {
+    listener({ kind: 'friend_request' });
+    return jest.fn();
+  };
+
+  await renderApp({ adapters: { localNotifications } });
+
+  await waitForRoute('FriendRequests');
 });

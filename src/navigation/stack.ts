@@ -6,7 +6,7 @@ import type { RootStackParamList } from './types';
 
 export const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** For a route that draws its own sheet or dialog over the previous screen. */
+/** For a route that draws an `isInline` sheet over the previous screen. */
 export const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'transparentModal',
   animation: 'none',

@@ -1,6 +1,7 @@
 import notifee, {
   AuthorizationStatus,
   EventType,
+  type InitialNotification,
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
@@ -26,6 +27,10 @@ function emitBackgroundEvent(type: EventType) {
   const handleEvent = jest.mocked(notifee.onBackgroundEvent).mock.lastCall?.[0];
   return handleEvent?.({ type, detail: { notification: { data: DATA } } });
 }
+
+beforeEach(() => {
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
+});
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -85,3 +90,39 @@ test('a notification is shown on a channel with a translated name', async () => 
     }),
   );
 });
+
+test('the notification that launched the Android app is delivered as a press', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest
+    .mocked(notifee.getInitialNotification)
+    .mockResolvedValue({
+      notification: { data: DATA },
+      pressAction: { id: 'default' },
+    } as InitialNotification);
+
+  const data = await new Promise(createNotifications().subscribeToPresses);
+
+  expect(data).toEqual(DATA);
+});
+
+test.each([
+  ['android', '&#60;b&#62;Ren', '(&#62;_&#60;) &#38;amp;'],
+  ['ios', '<b>Ren', '(>_<) &amp;'],
+] as const)(
+  'markup in a notification stays text on %s',
+  async (platform, title, body) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    await createNotifications().showNotification({
+      id: '1',
+      channel: 'messages',
+      title: '<b>Ren',
+      body: '(>_<) &amp;',
+      data: DATA,
+    });
+
+    expect(notifee.displayNotification).toHaveBeenLastCalledWith(
+      expect.objectContaining({ title, body }),
+    );
+  },
+);

@@ -61,6 +61,12 @@ export function createLocalNotifications(
 
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
+  // Android can emit the press that launches the app before these handlers are registered.
+  if (Platform.OS === 'android') {
+    notifee
+      .getInitialNotification()
+      .then(launch => launch && deliverPress(launch.notification));
+  }
 
   return {
     getPermission,
@@ -80,8 +86,17 @@ export function createLocalNotifications(
   };
 }
 
+/** On Android, notifee parses the title and body as HTML. */
+function escapeNotificationText(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`)
+    : text;
+}
+
 async function showNotification({
   channel,
+  title,
+  body,
   ...content
 }: LocalNotification): Promise<void> {
   // Creating an existing channel renames it, which keeps its name in the current language.
@@ -94,6 +109,8 @@ async function showNotification({
   });
   await notifee.displayNotification({
     ...content,
+    title: escapeNotificationText(title),
+    body: escapeNotificationText(body),
     android: {
       channelId: channel,
       smallIcon: 'ic_notification',

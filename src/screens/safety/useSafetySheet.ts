@@ -12,7 +12,12 @@ import type { RootNavigation } from '../../navigation/types';
 const MEMBER_ROUTE_NAMES = ['MemberProfile', 'ChatRoom', 'StageCelebration'];
 
 type SafetySheet = {
-  sheetProps: { isVisible: boolean; onClose: () => void; onHidden: () => void };
+  sheetProps: {
+    isInline: true;
+    isVisible: boolean;
+    onClose: () => void;
+    onHidden: () => void;
+  };
   blockMember: () => void;
   isBlocking: boolean;
   blockError: string | null;
@@ -66,7 +71,12 @@ export function useSafetySheet({
   }
 
   return {
-    sheetProps: { isVisible, onClose: closeSheet, onHidden: leaveRoute },
+    sheetProps: {
+      isInline: true,
+      isVisible,
+      onClose: closeSheet,
+      onHidden: leaveRoute,
+    },
     blockMember: () =>
       block.mutate(memberId, { onSuccess: () => setIsVisible(false) }),
     isBlocking: block.isPending || block.isSuccess,
