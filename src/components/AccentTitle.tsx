@@ -24,7 +24,12 @@ export default function AccentTitle({
       ) : (
         <>
           {text.slice(0, accentIndex)}
-          <AppText variant={variant} font={accentFont} color="primaryText">
+          <AppText
+            variant={variant}
+            font={accentFont}
+            color="primaryText"
+            maxFontSizeMultiplier={textProps.maxFontSizeMultiplier}
+          >
             {accent}
           </AppText>
           {text.slice(accentIndex + accent.length)}

@@ -22,13 +22,14 @@ export default function AppText({
   color = 'text',
   font,
   align,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, fonts, typography } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         font && fonts[font],

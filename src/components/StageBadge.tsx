@@ -29,6 +29,7 @@ export default function StageBadge({ stage }: Props): ReactElement {
         variant="tab"
         font="semibold"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
         style={[styles.label, { color: foreground }]}
       >
         {t(`common.stages.${stage}`)}

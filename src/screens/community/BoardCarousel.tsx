@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../theme';
 import BoardCard from './BoardCard';
 import { BOARD_IDS } from './BoardCover';
 
+const CARD_WIDTH = 130;
+const MAX_CARD_SCALE = 1.6;
+
 export default function BoardCarousel(): ReactElement {
+  // The cards widen with the text, so that a board's name never breaks within a word.
+  const { fontScale } = useWindowDimensions();
+  const width = CARD_WIDTH * Math.min(Math.max(fontScale, 1), MAX_CARD_SCALE);
   return (
     <ScrollView
       horizontal
@@ -13,7 +19,7 @@ export default function BoardCarousel(): ReactElement {
       contentContainerStyle={styles.content}
     >
       {BOARD_IDS.map(board => (
-        <BoardCard key={board} board={board} style={styles.card} />
+        <BoardCard key={board} board={board} style={{ width }} />
       ))}
     </ScrollView>
   );
@@ -26,5 +32,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  card: { width: 130 },
 });
