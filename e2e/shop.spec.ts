@@ -100,6 +100,22 @@ test('a draw whose response was lost is revealed at the next start', async ({
   expect(await getPoints(member)).toBe(100);
 });
 
+test('a draw whose response was lost is revealed when its dialog is canceled', async ({
+  openApp,
+}) => {
+  const member = await createMemberWithBalances({ paid_points: 200 });
+  const page = await openApp(member);
+  await dropNextDrawResponse(page);
+  await openShop(page);
+  await confirmDraw(page, 1);
+  await expect(page.getByText(/We can’t reach Yuito/)).toBeVisible();
+
+  await getButton(page, 'Cancel').click();
+
+  await expect(page.getByTestId('drawn-item')).toBeVisible();
+  expect(await getPoints(member)).toBe(100);
+});
+
 test('a member buys a pack and finds it in the history', async ({
   openApp,
 }) => {

@@ -7,7 +7,7 @@ import { avatarCatalog, serveAvatarArt } from './avatarArt';
 import { createCurrentUser } from './createCurrentUser';
 import type { FakeServer } from './FakeServer';
 
-const SHOP: Shop = {
+export const SHOP: Shop = {
   packs: [{ id: 'points_300', points: 300, price_yen: 320 }],
   points_per_draw: 100,
   token_prices: { normal: 25, rare: 100, super_rare: 500 },

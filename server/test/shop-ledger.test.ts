@@ -18,6 +18,13 @@ import { type TestAccount, useTestServer } from './support/test-server.ts';
 
 const server = useTestServer();
 
+async function listLedgerEntries(userId: string) {
+  const page = await server
+    .get(WalletService)
+    .listEntries(userId, { limit: 1000 });
+  return page.items;
+}
+
 const actionArbitrary = fc.record({
   kind: fc.constantFrom(
     'purchase',
@@ -89,9 +96,7 @@ test('after random concurrent actions, every balance equals its ledger sum and n
 
       const sums = { paid_points: 0, free_points: 0, recycle_tokens: 0 };
       let copyCount = 0;
-      for (const entry of (
-        await server.get(WalletService).listAllEntries(member.id)
-      ).reverse()) {
+      for (const entry of (await listLedgerEntries(member.id)).reverse()) {
         sums.paid_points += entry.paid_points;
         sums.free_points += entry.free_points;
         sums.recycle_tokens += entry.recycle_tokens;
@@ -124,7 +129,5 @@ test('deleting the shop data keeps the ledger', async () => {
       member.id,
     ]),
   ).toEqual([]);
-  expect(
-    await server.get(WalletService).listAllEntries(member.id),
-  ).toHaveLength(2);
+  expect(await listLedgerEntries(member.id)).toHaveLength(2);
 });

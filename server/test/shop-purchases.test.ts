@@ -217,3 +217,22 @@ test('the history pages through the ledger, newest first, with prices and items'
     next_cursor: null,
   });
 });
+
+test('the data export holds the ledger, the purchases and the spending limit', async () => {
+  const member = await createMember(server);
+  await setLimit(member, 3000);
+  await postReceipt(server, member, createReceipt(member));
+  await postDraw(server, member);
+
+  const { body } = await server.request('GET', '/me/export', { as: member });
+
+  expect(body.records).toMatchObject({
+    points_history: [
+      { kind: 'welcome_bonus', free_points: 100 },
+      { kind: 'purchase', paid_points: 300 },
+      { kind: 'draw', free_points: -100, item_ids: [expect.any(String)] },
+    ],
+    purchases: [{ pack_id: 'points_300', price_yen: 320, status: 'granted' }],
+    spending_limit: [{ limit_yen: 3000 }],
+  });
+});

@@ -17,7 +17,9 @@ export type Spending = Schemas['Spending'];
 
 export type PurchaseOutcome =
   | { status: 'granted'; points: number }
-  | { status: 'canceled' | 'pending' | 'failed' | 'over_limit' }
+  | { status: 'canceled' | 'pending' | 'failed' }
+  /** Not started: it exceeds the monthly limit, or an unfinished purchase might make it do so. */
+  | { status: 'over_limit' | 'earlier_purchase_unfinished' }
   /** Paid in the store and not yet confirmed by the server. */
   | { status: 'undelivered'; error: unknown };
 
@@ -74,12 +76,17 @@ function useDeliverPurchase(): (
         return { status };
       }
       storeWallet(wallet);
-      await pointsStore.finishPurchase(purchase.id);
+      // The points are credited. If this fails, the store lists the purchase again and it is finished then.
+      await pointsStore.finishPurchase(purchase.id).catch(() => {});
       return { status, points };
     } catch (error) {
       return { status: 'undelivered', error };
     }
   };
+}
+
+function isUnfinished({ status }: PurchaseOutcome): boolean {
+  return status === 'pending' || status === 'undelivered';
 }
 
 export function useBuyPack(): UseMutationResult<
@@ -92,12 +99,20 @@ export function useBuyPack(): UseMutationResult<
   const { pointsStore } = useAdapters();
   const memberId = useCurrentUser().id;
   const deliverPurchase = useDeliverPurchase();
+  const { refetch: deliverUnfinishedPurchases } = useUnfinishedPurchases();
   return useMutation({
     async mutationFn(pack): Promise<PurchaseOutcome> {
+      // The server's total includes a purchase only after its delivery.
+      const { data: outcomes = [] } = await deliverUnfinishedPurchases({
+        throwOnError: true,
+      });
       // Fetched anew, which also shows that the server is reachable before the store charges.
       const { spent_yen, limit_yen } = await api.get('/shop/spending');
       if (limit_yen !== null && spent_yen + pack.price_yen > limit_yen) {
         return { status: 'over_limit' };
+      }
+      if (limit_yen !== null && outcomes.some(isUnfinished)) {
+        return { status: 'earlier_purchase_unfinished' };
       }
       const result = await pointsStore.buy(pack.id, memberId);
       return 'id' in result ? deliverPurchase(result) : result;

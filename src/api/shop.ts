@@ -3,6 +3,7 @@ import {
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
+  useMutationState,
   useQuery,
   useQueryClient,
   type UseQueryResult,
@@ -35,6 +36,8 @@ type OperationMutation<Path extends OperationPath> = UseMutationResult<
 export type DrawCount = OperationRequest<'/shop/draws'>['count'];
 
 const SHOP_KEY = ['shop'] as const;
+const OPERATION_KEY = ['shopOperation'] as const;
+const OPERATION_GC_TIME_MS = 500;
 
 export function useShop(): UseQueryResult<Shop> {
   const api = useApiClient();
@@ -63,6 +66,15 @@ function useIdempotentRequests(): IdempotentRequests<OperationResult> {
   return useMemo(() => new IdempotentRequests(storage), [storage]);
 }
 
+function useStoreResult(): (result: OperationResult) => void {
+  const queryClient = useQueryClient();
+  const storeWallet = useStoreWallet();
+  return ({ wallet }) => {
+    storeWallet(wallet);
+    queryClient.invalidateQueries({ queryKey: INVENTORY_KEY });
+  };
+}
+
 function useOperation<Request extends object>(
   send: (
     body: Request & { idempotency_key: string },
@@ -70,16 +82,14 @@ function useOperation<Request extends object>(
 ): UseMutationResult<OperationResult, Error, Request> {
   const queryClient = useQueryClient();
   const requests = useIdempotentRequests();
-  const storeWallet = useStoreWallet();
   return useMutation({
+    mutationKey: OPERATION_KEY,
+    gcTime: OPERATION_GC_TIME_MS,
     mutationFn: request =>
       requests.sendRequest(request, key =>
         send({ ...request, idempotency_key: key }),
       ),
-    onSuccess({ wallet }) {
-      storeWallet(wallet);
-      queryClient.invalidateQueries({ queryKey: INVENTORY_KEY });
-    },
+    onSuccess: useStoreResult(),
     // A refusal means that the cached balances, odds or inventory were outdated.
     onError() {
       for (const queryKey of [WALLET_KEY, SHOP_KEY, INVENTORY_KEY]) {
@@ -104,12 +114,23 @@ export function useExchangeTokens(): OperationMutation<'/shop/exchanges'> {
   return useOperation(body => api.post('/shop/exchanges', { body }));
 }
 
+/**
+ * Whether an operation is running, or the dialog that sent it is still mounted
+ * and can retry it. A settled mutation leaves the cache `gcTime` after that unmount.
+ */
+export function useHasActiveOperation(): boolean {
+  return (
+    useMutationState({ filters: { mutationKey: OPERATION_KEY } }).length > 0
+  );
+}
+
 /** Asks the server about operations whose response never arrived. It never sends one again. */
 export function useResolveOperations(
   onResult: (result: OperationResult) => void,
 ): UseMutationResult<OperationResult[], Error, void> {
   const api = useApiClient();
   const requests = useIdempotentRequests();
+  const storeResult = useStoreResult();
 
   async function findResult(key: string): Promise<OperationResult | undefined> {
     try {
@@ -125,7 +146,12 @@ export function useResolveOperations(
   }
 
   return useMutation({
+    // Calls with one scope run in series, so a result is reported once.
+    scope: { id: 'resolveOperations' },
     mutationFn: () => requests.resolveKeys(findResult),
-    onSuccess: results => results.forEach(onResult),
+    onSuccess(results) {
+      results.forEach(storeResult);
+      results.forEach(onResult);
+    },
   });
 }

@@ -1,6 +1,7 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useUnfinishedPurchases } from '../api/purchases';
-import { useResolveOperations } from '../api/shop';
+import { useHasActiveOperation, useResolveOperations } from '../api/shop';
 import { useToast } from '../components/ToastProvider';
 import { i18n } from '../i18n';
 import { navigationRef } from '../navigation/navigationRef';
@@ -12,19 +13,21 @@ export function useShopRecovery(): void {
   const { showToast } = useToast();
   const isOnline = useIsOnline();
   const purchaseOutcomes = useUnfinishedPurchases().data;
-  const { mutate: resolveOperations, isIdle } = useResolveOperations(
+  const hasActiveOperation = useHasActiveOperation();
+  const { mutate: resolveOperations } = useResolveOperations(
     ({ kind, items }) =>
       kind === 'draw'
-        ? navigationRef.navigate('DrawReveal', { items })
+        ? navigationRef.dispatch(StackActions.push('DrawReveal', { items }))
         : showToast(i18n.t(`shop.recovered.${kind}`)),
   );
 
-  // Once per start: later, an open dialog may still need its key for a retry.
+  // Runs at the start, on reconnecting and after an operation's dialog has closed.
+  // A key left unresolved would answer a later, equal request with the old result.
   useEffect(() => {
-    if (isOnline && isIdle) {
+    if (isOnline && !hasActiveOperation) {
       resolveOperations();
     }
-  }, [isOnline, isIdle, resolveOperations]);
+  }, [isOnline, hasActiveOperation, resolveOperations]);
 
   useEffect(() => {
     const points = (purchaseOutcomes ?? []).reduce(

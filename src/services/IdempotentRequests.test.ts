@@ -77,3 +77,30 @@ test('a key stays when its lookup fails', async () => {
 
   expect(await requests.resolveKeys(returnKey)).toEqual([key]);
 });
+
+test('a retry keeps its key after a lookup that found no result', async () => {
+  const requests = new IdempotentRequests<string>(createMemoryStorage());
+  const send = jest.fn().mockRejectedValue(new Error('No response.'));
+  await requests.sendRequest(REQUEST, send).catch(() => {});
+
+  await requests.resolveKeys(async () => undefined);
+
+  expect(await requests.sendRequest(REQUEST, returnKey)).toBe(
+    send.mock.calls[0][0],
+  );
+});
+
+test('a result is not lost when the lookup of another key fails', async () => {
+  const { requests, key } = await createFailedRequest();
+  await requests
+    .sendRequest({ count: 10 }, () => Promise.reject(new Error('No response.')))
+    .catch(() => {});
+  const findResult = jest
+    .fn()
+    .mockImplementationOnce(returnKey)
+    .mockRejectedValue(new Error('Offline.'));
+
+  await requests.resolveKeys(findResult).catch(() => {});
+
+  expect(await requests.resolveKeys(returnKey)).toContain(key);
+});

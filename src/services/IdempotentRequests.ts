@@ -10,6 +10,8 @@ const STORAGE_PREFIX = 'idempotencyKey:';
  */
 export class IdempotentRequests<Result> {
   private readonly inFlightRequests = new Map<string, Promise<Result>>();
+  /** By signature. A retry needs its key even if `resolveKeys` has removed it from storage. */
+  private readonly unconfirmedKeys = new Map<string, string>();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -31,30 +33,32 @@ export class IdempotentRequests<Result> {
 
   /**
    * Removes the unconfirmed keys and returns the results of those that the
-   * server executed. If `findResult` rejects, its key stays.
+   * server executed. If `findResult` rejects, every key stays.
    */
   async resolveKeys(
     findResult: (idempotencyKey: string) => Promise<Result | undefined>,
   ): Promise<Result[]> {
-    const results: Result[] = [];
-    for (const key of await this.listKeys()) {
-      const result = await findResult(key);
-      await this.storage.removeItem(STORAGE_PREFIX + key);
-      if (result !== undefined) {
-        results.push(result);
-      }
-    }
-    return results;
+    const keys = await this.listKeys();
+    const results = await Promise.all(keys.map(key => findResult(key)));
+    await Promise.all(
+      keys.map(key => this.storage.removeItem(STORAGE_PREFIX + key)),
+    );
+    return results.filter(result => result !== undefined);
   }
 
   private async sendWithKey(
     signature: string,
     send: (idempotencyKey: string) => Promise<Result>,
   ): Promise<Result> {
-    const key = (await this.findKey(signature)) ?? createClientId();
+    const key =
+      this.unconfirmedKeys.get(signature) ??
+      (await this.findKey(signature)) ??
+      createClientId();
+    this.unconfirmedKeys.set(signature, key);
     await this.storage.setItem(STORAGE_PREFIX + key, signature);
     const result = await send(key);
     await this.storage.removeItem(STORAGE_PREFIX + key);
+    this.unconfirmedKeys.delete(signature);
     return result;
   }
 

@@ -6,6 +6,7 @@ import {
   type Rarity,
 } from '../../../avatar/catalog.ts';
 import { hashContent } from '../avatar-art/avatar-art.service.ts';
+import { POINTS_PER_DRAW } from './prices.ts';
 
 export const GUARANTEED_DRAW_COUNT = 10;
 
@@ -26,7 +27,7 @@ interface Tier {
 }
 
 export interface DrawPool {
-  /** Changes whenever an item or a weight does. */
+  /** Changes whenever an item, a weight or the price of a draw does. */
   version: string;
   tiers: Tier[];
   /** The tiers of the last of ten draws when the first nine are all normal. */
@@ -59,7 +60,7 @@ export function createDrawPool(items: readonly Item[], frame: Frame): DrawPool {
     return { rarity, weight: RARITY_WEIGHTS[rarity], itemIds };
   });
   return {
-    version: hashContent(JSON.stringify(tiers)),
+    version: hashContent(JSON.stringify([tiers, POINTS_PER_DRAW])),
     tiers,
     guaranteedTiers: tiers.filter(({ rarity }) => rarity !== 'normal'),
   };

@@ -3,14 +3,10 @@ import type { Queryable } from '../database/queryable.ts';
 import type { Receipt } from '../receipts/receipt-verifier.ts';
 import type { PurchaseResult, Spending } from './shop.schemas.ts';
 
-export interface Purchase {
+interface Purchase {
   id: string;
-  store: Receipt['store'];
-  pack_id: string;
   points: number;
-  price_yen: number;
   status: PurchaseResult['status'];
-  updated_at: Date;
 }
 
 interface NewPurchase {
@@ -30,8 +26,7 @@ interface Settlement {
   time: Date;
 }
 
-const PURCHASE_COLUMNS =
-  'id, store, pack_id, points, price_yen, status, updated_at';
+const PURCHASE_COLUMNS = 'id, points, status';
 
 @Injectable()
 export class PurchasesRepository {
@@ -71,13 +66,6 @@ export class PurchasesRepository {
        WHERE id = $1
        RETURNING ${PURCHASE_COLUMNS}`,
       [purchaseId, status, JSON.stringify(receipt), ledgerEntryId, time],
-    );
-  }
-
-  listPurchases(queryable: Queryable, userId: string): Promise<Purchase[]> {
-    return queryable.query(
-      `SELECT ${PURCHASE_COLUMNS} FROM purchases WHERE user_id = $1 ORDER BY updated_at DESC`,
-      [userId],
     );
   }
 

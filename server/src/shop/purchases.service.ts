@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
-import type { Queryable } from '../database/queryable.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { PageQuery } from '../http/pagination.ts';
 import {
@@ -11,7 +10,7 @@ import {
 import { Clock } from '../time/clock.ts';
 import { WalletService } from '../wallet/wallet.service.ts';
 import { POINT_PACKS } from './prices.ts';
-import { type Purchase, PurchasesRepository } from './purchases.repository.ts';
+import { PurchasesRepository } from './purchases.repository.ts';
 import type { HistoryPage, PurchaseResult, Spending } from './shop.schemas.ts';
 
 @Injectable()
@@ -115,12 +114,5 @@ export class PurchasesService {
         price_yen: prices.get(entry.id) ?? null,
       })),
     };
-  }
-
-  listPurchases(
-    userId: string,
-    queryable: Queryable = this.database,
-  ): Promise<Purchase[]> {
-    return this.repository.listPurchases(queryable, userId);
   }
 }

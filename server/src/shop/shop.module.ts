@@ -20,6 +20,6 @@ import { ShopService } from './shop.service.ts';
     ShopRepository,
     ShopService,
   ],
-  exports: [PurchasesService, ShopService],
+  exports: [ShopService],
 })
 export class ShopModule {}

@@ -73,11 +73,11 @@ export class WalletRepository {
     return id;
   }
 
-  /** Newest first, starting after the entry `afterId`. Without `limit`, every entry. */
+  /** Newest first, starting after the entry `afterId`. */
   listEntries(
     queryable: Queryable,
     userId: string,
-    { afterId, limit }: { afterId?: string; limit?: number } = {},
+    { afterId, limit }: { afterId?: string; limit: number },
   ): Promise<LedgerEntry[]> {
     return queryable.query(
       `SELECT ${ENTRY_COLUMNS} FROM ledger_entries

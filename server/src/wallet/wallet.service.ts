@@ -38,24 +38,15 @@ export class WalletService {
     });
   }
 
-  /** An account that has not registered has no wallet. */
-  async findWallet(
-    userId: string,
-    queryable: Queryable = this.database,
-  ): Promise<Wallet | undefined> {
-    const row = await this.repository.findWallet(queryable, userId);
-    return row && this.presentWallet(row);
-  }
-
   async getWallet(
     userId: string,
     queryable: Queryable = this.database,
   ): Promise<Wallet> {
-    const wallet = await this.findWallet(userId, queryable);
-    if (!wallet) {
+    const row = await this.repository.findWallet(queryable, userId);
+    if (!row) {
       throw new NotFoundError();
     }
-    return wallet;
+    return this.presentWallet(row);
   }
 
   /** Serializes a member's transactions until the commit. Take it before the inventory lock. */
@@ -152,13 +143,6 @@ export class WalletService {
       limit: limit + 1,
     });
     return createPage(entries, limit, ({ id }) => ({ id }));
-  }
-
-  listAllEntries(
-    userId: string,
-    queryable: Queryable = this.database,
-  ): Promise<LedgerEntry[]> {
-    return this.repository.listEntries(queryable, userId);
   }
 
   private presentWallet({ last_bonus_date, ...balances }: WalletRow): Wallet {

@@ -22,7 +22,7 @@ export default {
   draw: {
     count_one: '{{count}} draw',
     count_other: '{{count}} draws',
-    guarantee: '10 draws include at least one rare.',
+    guarantee: '10 draws include a rare or better.',
     seeOdds: 'See odds',
     confirmTitle_one: 'Draw {{count}} item?',
     confirmTitle_other: 'Draw {{count}} items?',
@@ -46,6 +46,8 @@ export default {
       'You can get the same item more than once. The machine holds the items that fit your avatar’s frame, plus unisex ones.',
     guarantee:
       'If the first nine of 10 draws are all normal, the tenth uses the “Guaranteed” odds.',
+    featured:
+      'Items of the same rarity are equally likely, including the yukata on the banner. Only the items listed below can be drawn.',
     regular: 'Each draw',
     guaranteed: 'Guaranteed',
     rowLabel:
@@ -158,6 +160,8 @@ export default {
     starter_item: 'Starter items can’t be traded.',
     avatar_required: 'Create your avatar first.',
     spending_limit_reached: 'This pack would take you over your monthly limit.',
+    earlier_purchase_unfinished:
+      'To keep you within your monthly limit, your last purchase has to finish first.',
     purchase_failed:
       'The store couldn’t complete the purchase. You weren’t charged.',
     invalid_receipt:

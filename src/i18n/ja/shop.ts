@@ -50,6 +50,8 @@ export default {
       '抽選は1回ごとに行うため、同じアイテムが重複して出ることがあります。アバターの体型に合うアイテムと、ユニセックスのアイテムが対象です。',
     guarantee:
       '10連の9回目までがすべてノーマルの場合、10回目は「確定枠」の割合で抽選します。',
+    featured:
+      'バナーの浴衣を含め、同じレアリティのアイテムはすべて同じ割合です。下の一覧にないアイテムは出ません。',
     regular: '通常',
     guaranteed: '確定枠',
     rowLabel: '{{name}}：通常{{regular}}、確定枠{{guaranteed}}',
@@ -161,6 +163,8 @@ export default {
     starter_item: '初期アイテムは対象外です。',
     avatar_required: '先にアバターを作成してください。',
     spending_limit_reached: '月間の上限を超えるため購入できません。',
+    earlier_purchase_unfinished:
+      '月間の上限を超えないよう、前回の購入が完了してからお試しください。',
     purchase_failed: 'ストアで購入を完了できませんでした。料金はかかりません。',
     invalid_receipt:
       '購入を確認できませんでした。サポートにお問い合わせください。',

@@ -54,7 +54,7 @@ function OddsList({
           </OddsRow>
         ))}
       </Card>
-      {(['guarantee', 'intro', 'rounding'] as const).map(key => (
+      {(['guarantee', 'intro', 'featured', 'rounding'] as const).map(key => (
         <AppText key={key} variant="secondary" color="textSecondary">
           {t(`shop.odds.${key}`)}
         </AppText>

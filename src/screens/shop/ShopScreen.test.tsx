@@ -12,6 +12,7 @@ import {
   createOwnedItem,
   createWallet,
   serveShop,
+  SHOP,
 } from '../../../dev/testing/shop';
 import type { PointsStore } from '../../device/adapters';
 import { pointsStore as releasePointsStore } from '../../device/native/pointsStore';
@@ -23,6 +24,9 @@ const GRANTED_RESULT = {
   points: 300,
   wallet: createWallet(400),
 };
+
+// Animation and navigation timers then fire only while a test waits, inside `act`.
+jest.useFakeTimers();
 
 let server: FakeServer;
 let store: FakePointsStore;
@@ -92,6 +96,33 @@ describe('purchases', () => {
     expect(await screen.findByText('300 points added')).toBeOnTheScreen();
   });
 
+  test('granted points are reported even if the store fails to finish the purchase', async () => {
+    server.setResponse('POST /shop/purchases', GRANTED_RESULT);
+    jest
+      .spyOn(store, 'finishPurchase')
+      .mockRejectedValue(new Error('The store is disconnected.'));
+
+    await buyPack('pay');
+
+    expect(await screen.findByText('300 points added')).toBeOnTheScreen();
+  });
+
+  test('with a monthly limit, a pending purchase keeps the store from opening again', async () => {
+    server.setResponse('GET /shop/spending', { spent_yen: 0, limit_yen: 500 });
+    await buyPack('pay_later');
+    await screen.findByText(/Waiting for your payment/);
+    await waitFor(() =>
+      expect(screen.getByLabelText('Buy 300 points for ¥320')).toBeEnabled(),
+    );
+
+    await press('Buy 300 points for ¥320');
+
+    expect(
+      await screen.findByText(/last purchase has to finish first/),
+    ).toBeOnTheScreen();
+    expect(store.prompt.getValue()).toBeNull();
+  });
+
   test('a double tap on a pack opens the store once', async () => {
     const buy = jest
       .spyOn(store, 'buy')
@@ -144,6 +175,28 @@ describe('draws', () => {
       await screen.findByText(/items in the machine have changed/),
     ).toBeOnTheScreen();
     expect(screen.queryByLabelText('Draw')).toBeNull();
+  });
+
+  test('the odds screen shows the probabilities of each item', async () => {
+    const probabilities = { probability: 0.03, guaranteed_probability: 0.15 };
+    const item = {
+      item_id: yukata.id,
+      probability: 0.03 / 7,
+      guaranteed_probability: 0.15 / 7,
+    };
+    server.setResponse('GET /shop', {
+      ...SHOP,
+      odds: [{ rarity: 'super_rare', ...probabilities, items: [item] }],
+    });
+    await openShop();
+
+    await press('See odds');
+
+    expect(
+      await screen.findByLabelText(
+        `${yukata.name.en}: 0.429% each draw, 2.143% in the guaranteed draw`,
+      ),
+    ).toBeOnTheScreen();
   });
 
   test('skipping the animation shows the result, marked as new', async () => {

@@ -54,6 +54,8 @@ export default function PointPacks({
         return showErrorToast('purchase_failed', 'shop');
       case 'over_limit':
         return showErrorToast('spending_limit_reached', 'shop');
+      case 'earlier_purchase_unfinished':
+        return showErrorToast('earlier_purchase_unfinished', 'shop');
     }
   }
 
