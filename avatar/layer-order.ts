@@ -1,6 +1,7 @@
 import type { WarpRegion } from './build-warp.ts';
 import type { ColoredPart, Figure } from './figure.ts';
 import type { JointName } from './joints.ts';
+import type { PartFlag } from './part.ts';
 import { SIDES, type Pose, type Side } from './pose.ts';
 
 /** Where a group of shapes attaches to the rig. */
@@ -35,10 +36,7 @@ export function selectParts(figure: Figure, sources: string[]): ColoredPart[] {
   );
 }
 
-function hasFlag(
-  figure: Figure,
-  flag: 'covers_arms' | 'covers_legs' | 'covers_ears' | 'is_tucked',
-): boolean {
+function hasFlag(figure: Figure, flag: PartFlag): boolean {
   return figure.parts.some(part => part[flag]);
 }
 
@@ -177,7 +175,7 @@ function listHeadRules(figure: Figure, pose: Pose): LayerRule[] {
     createRule('hat', 'front', CROWN),
     createRule('accessory', 'front', HEAD),
     ...includeIf(
-      !hasHat,
+      !hasHat && !hasFlag(figure, 'hides_hair_ornament'),
       createRule(['accessory', 'set'], 'hair_ornament', CROWN),
     ),
   ];

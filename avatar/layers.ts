@@ -11,6 +11,7 @@ export interface Layer {
   /** Unique within a figure, and valid in an SVG id. */
   name: string;
   partKey: string;
+  group: string;
   joints: JointName[];
   shapes: Shape[];
   colors: ColorMap;
@@ -62,6 +63,7 @@ function createLayers(
         ...rule.joints.slice(-1),
       ].join('-'),
       partKey: part.key,
+      group: rule.group,
       joints: rule.joints,
       shapes,
       colors: selectUsedColors(shapes, part.colors),
@@ -96,21 +98,29 @@ export function areLayersEqual(first: Layer, second: Layer): boolean {
   );
 }
 
-export interface JointNode {
+export interface JointNode<Leaf extends Layer = Layer> {
   joint: JointName;
-  children: LayerNode[];
+  children: LayerNode<Leaf>[];
 }
 
-export type LayerNode = Layer | JointNode;
+export type LayerNode<Leaf extends Layer = Layer> = Leaf | JointNode<Leaf>;
+
+export function isJointNode<Leaf extends Layer>(
+  node: LayerNode<Leaf>,
+): node is JointNode<Leaf> {
+  return 'joint' in node;
+}
 
 /** Nests consecutive layers under their shared joints, keeping their order. */
-export function buildLayerTree(layers: Layer[]): LayerNode[] {
-  const roots: LayerNode[] = [];
+export function buildLayerTree<Leaf extends Layer>(
+  layers: Leaf[],
+): LayerNode<Leaf>[] {
+  const roots: LayerNode<Leaf>[] = [];
   for (const layer of layers) {
     let siblings = roots;
     for (const joint of layer.joints) {
       let parent = siblings[siblings.length - 1];
-      if (!parent || !('joint' in parent) || parent.joint !== joint) {
+      if (!parent || !isJointNode(parent) || parent.joint !== joint) {
         parent = { joint, children: [] };
         siblings.push(parent);
       }

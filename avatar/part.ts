@@ -45,13 +45,16 @@ export type Shape = Geometry & {
   clip?: string;
 };
 
+export type PartFlag =
+  | 'covers_arms'
+  | 'covers_legs'
+  | 'covers_ears'
+  | 'is_tucked'
+  | 'hides_hair_ornament';
+
 /** The art of one part for one frame. docs/avatar-art.md lists the groups. */
-export interface Part {
+export interface Part extends Partial<Record<PartFlag, boolean>> {
   groups: Record<string, Shape[]>;
-  covers_arms?: boolean;
-  covers_legs?: boolean;
-  covers_ears?: boolean;
-  is_tucked?: boolean;
   hair_clip?: string;
   outline?: string;
 }

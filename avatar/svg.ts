@@ -1,12 +1,12 @@
 import { drawLayer, type SvgElement } from './drawing.ts';
 import { formatViewBox, type Rectangle } from './geometry.ts';
+import type { JointTransform, JointTransforms } from './joints.ts';
 import {
-  getJointTransforms,
-  type JointTransform,
-  type JointTransforms,
-} from './joints.ts';
-import { buildLayerTree, type Layer, type LayerNode } from './layers.ts';
-import type { Pose } from './pose.ts';
+  buildLayerTree,
+  isJointNode,
+  type Layer,
+  type LayerNode,
+} from './layers.ts';
 
 const CAMEL_CASE_ATTRIBUTES = ['gradientUnits', 'gradientTransform'];
 
@@ -49,7 +49,7 @@ function drawNodes(
   transforms: JointTransforms,
 ): SvgElement[] {
   return nodes.flatMap(node =>
-    'joint' in node
+    isJointNode(node)
       ? {
           tag: 'g',
           attributes: { transform: formatTransform(transforms[node.joint]) },
@@ -67,11 +67,11 @@ export interface SvgOptions {
 
 export function serializeSvg(
   layers: Layer[],
-  pose: Pose,
+  transforms: JointTransforms,
   { crop, width }: SvgOptions,
 ): string {
   const height = Math.round((width * crop.height) / crop.width);
-  const content = drawNodes(buildLayerTree(layers), getJointTransforms(pose))
+  const content = drawNodes(buildLayerTree(layers), transforms)
     .map(serializeElement)
     .join('');
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${formatViewBox(

@@ -83,6 +83,30 @@ test('leaving with unsaved changes asks first, and discarding keeps the saved av
   expect(await getAvatar(member)).toEqual(before);
 });
 
+for (const { direction, distance, layerName } of [
+  { direction: 'left', distance: -120, layerName: 'rig-hands-open-right_hand' },
+  { direction: 'right', distance: 120, layerName: 'rig-effects-sleep-effect' },
+]) {
+  test(`swiping ${direction} over the figure shows the adjacent motion`, async ({
+    openApp,
+  }) => {
+    const page = await openApp(await createMember({ has_avatar: false }));
+    const figure = page.getByTestId('live-avatar');
+    await figure.waitFor();
+    const { x, y } = await figure.evaluate(element => {
+      const { left, top, width, height } = element.getBoundingClientRect();
+      return { x: left + width / 2, y: top + height / 2 };
+    });
+
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x + distance, y, { steps: 6 });
+    await page.mouse.up();
+
+    await expect(page.getByTestId(`layer-${layerName}`)).toBeAttached();
+  });
+}
+
 test('a motion moves the joints, and reduced motion keeps the figure still', async ({
   openApp,
 }) => {
@@ -94,6 +118,8 @@ test('a motion moves the joints, and reduced motion keeps the figure still', asy
     });
     await page.getByRole('button', { name: 'Pose', exact: true }).click();
     await page.getByTestId('layer-rig-hands-open-right_hand').waitFor();
+    // During a crossfade, the previous pose is a second figure.
+    await expect(page.getByTestId(/^layer-face-.*-face-head$/)).toHaveCount(1);
     return page.getByTestId('live-avatar').evaluate(async avatar => {
       const frames = new Set<string>();
       for (let index = 0; index < 20; index += 1) {

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import type { Appearance, AvatarBody, Frame } from '../../avatar/appearance.ts';
 import { createFigure } from '../../avatar/figure.ts';
+import { getJointTransforms } from '../../avatar/joints.ts';
 import { composeLayers } from '../../avatar/layers.ts';
 import { createDefaultAppearance, equipItem } from '../../avatar/outfit.ts';
 import { resolvePose } from '../../avatar/pose.ts';
@@ -120,7 +121,7 @@ async function renderFigure(figure: LineupFigure): Promise<string> {
     ),
     pose,
   );
-  const svg = serializeSvg(layers, pose, {
+  const svg = serializeSvg(layers, getJointTransforms(pose), {
     crop: CROP,
     width: Math.round(width * PIXEL_RATIO),
   });

@@ -3,12 +3,10 @@ import {
   useQuery,
   useQueryClient,
   type UseMutationResult,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Appearance, Frame, Outfit } from '../../avatar/appearance';
 import type { AvatarCatalog } from '../../avatar/catalog';
-import type { Part } from '../../avatar/part';
 import { findPoseDefinition } from '../../avatar/pose';
 import {
   useApiClient,
@@ -17,7 +15,7 @@ import {
 } from '../context/ServicesContext';
 import { useLanguage } from '../i18n';
 import type { CurrentUser } from './account';
-import type { ApiClient } from './ApiClient';
+import { AVATAR_PART_KEY } from './avatarParts';
 import { API_PREFIX } from './httpClient';
 import { CURRENT_USER_KEY } from './queryClient';
 import type { Schemas } from './types';
@@ -30,7 +28,6 @@ export type SavedOutfit = Schemas['SavedOutfit'];
 
 export const INVENTORY_KEY = ['inventory'] as const;
 const AVATAR_CATALOG_KEY = ['avatarCatalog'] as const;
-const AVATAR_PART_KEY = ['avatarPart'] as const;
 const SAVED_OUTFITS_KEY = ['savedOutfits'] as const;
 
 const CATALOG_STALE_TIME_MS = 10 * 60 * 1000;
@@ -55,25 +52,6 @@ export function useMotionName(): (code: string) => string {
   const language = useLanguage();
   return code =>
     (catalog && findPoseDefinition(catalog, code)?.name[language]) ?? '';
-}
-
-export type PartAddress = { version: string; frame: Frame; partKey: string };
-
-/** Parts are immutable, so the HTTP cache keeps them between launches. */
-export function createPartQuery(
-  api: ApiClient,
-  { version, frame, partKey }: PartAddress,
-): UseQueryOptions<Part> {
-  const [kind = '', slug = ''] = partKey.split('/');
-  return {
-    queryKey: [...AVATAR_PART_KEY, version, frame, partKey],
-    queryFn: () =>
-      api.get('/avatar-art/{version}/{frame}/parts/{kind}/{slug}', {
-        path: { version, frame, kind, slug },
-      }) as Promise<Part>,
-    staleTime: Infinity,
-    structuralSharing: false,
-  };
 }
 
 /** `path` is `items/<id>` or `options/<kind>/<slug>`. */
@@ -143,7 +121,8 @@ export function useSavedOutfits(): UseQueryResult<SavedOutfit[]> {
 
 type OutfitChange = {
   index: number;
-  /** `null` deletes the saved outfit. */ equipped: Outfit | null;
+  /** `null` deletes the saved outfit. */
+  equipped: Outfit | null;
 };
 
 export function useUpdateSavedOutfit(): UseMutationResult<

@@ -117,18 +117,13 @@ function listFeatureCells(request: SheetRequest): Cell[] {
 }
 
 function listHatCells(request: SheetRequest): Cell[] {
-  const { catalog, selectors, baseAppearances } = request;
+  const { catalog, selectors } = request;
   const hats = listDesigns(catalog, ['hat']).filter(hat =>
     isSelected(hat.design, selectors),
   );
-  // Hats and hair are drawn on the head, which both frames share.
-  const singleFrameRequest = {
-    ...request,
-    baseAppearances: baseAppearances.slice(0, 1),
-  };
   return hats.flatMap(hat =>
     listDesigns(catalog, ['hair']).flatMap(hair =>
-      createCells(singleFrameRequest, hair.design, base => ({
+      createCells(request, hair.design, base => ({
         ...base,
         equipped: { ...base.equipped, hair: hair.id, hat: hat.id },
       })),

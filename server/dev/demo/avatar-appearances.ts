@@ -38,6 +38,22 @@ const MATURE_HAIR_COLORS = ['black', 'dark_brown', 'charcoal', 'gray'];
 const MATURE_HAIRSTYLES = ['receding', 'thinning', 'shaved'];
 const MOTION_POSES = ['wave', 'smile', 'laugh'];
 const MATURE_AGE = 45;
+const FACES: Record<Frame, string[]> = {
+  feminine: ['oval', 'oval', 'heart', 'heart', 'round', 'diamond', 'long'],
+  masculine: [
+    'angular',
+    'angular',
+    'oval',
+    'long',
+    'square',
+    'diamond',
+    'round',
+  ],
+};
+const BROWS: Record<Frame, string[]> = {
+  feminine: ['arched', 'soft', 'soft', 'straight', 'thin'],
+  masculine: ['bold', 'bold', 'straight', 'soft', 'thick'],
+};
 
 function listDetails(
   frame: Frame,
@@ -69,6 +85,8 @@ function createBody(
 ): AvatarBody {
   return {
     ...createRandomBody(catalog, frame, random),
+    face: pickRandom(FACES[frame], random),
+    brows: pickRandom(BROWS[frame], random),
     build: pickRandom(
       ['slim', 'slim', 'medium', age < MATURE_AGE ? 'slim' : 'full'] as const,
       random,

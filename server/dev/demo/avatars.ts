@@ -3,19 +3,10 @@ import {
   FRAMES,
   listOutfitItemIds,
   type Appearance,
-  type AvatarBody,
-  type Slot,
 } from '../../../avatar/appearance.ts';
-import {
-  fitsFrame,
-  getItem,
-  type AvatarCatalog,
-  type Item,
-} from '../../../avatar/catalog.ts';
-import { createDefaultAppearance } from '../../../avatar/outfit.ts';
+import { fitsFrame, getItem, type Item } from '../../../avatar/catalog.ts';
 import { createRandomSource, pickRandom } from '../../../avatar/random.ts';
 import { AvatarArtService } from '../../src/avatar-art/avatar-art.service.ts';
-import { deriveItemId } from '../../src/avatar-art/item-id.ts';
 import { AvatarsService } from '../../src/avatars/avatars.service.ts';
 import { Database } from '../../src/database/database.ts';
 import { InventoryService } from '../../src/inventory/inventory.service.ts';
@@ -26,77 +17,9 @@ import type {
   DemoMember,
   ServiceLocator,
 } from './demo-context.ts';
+import { findFeaturedAppearance } from './featured-appearances.ts';
 
-interface FeaturedLook {
-  body: Pick<AvatarBody, 'frame'> & Partial<AvatarBody>;
-  itemSlugs: Partial<Record<Slot, string>>;
-  cardPose: string;
-}
-
-const FEATURED_LOOKS: Record<string, FeaturedLook> = {
-  hana: {
-    body: { frame: 'feminine', skin_color: 'fair', hair_color: 'chestnut' },
-    itemSlugs: {
-      hair: 'long_wave',
-      top: 'knit_ivory',
-      bottom: 'pleated_skirt_terracotta',
-      shoes: 'boots_brown',
-    },
-    cardPose: 'hand_on_hip',
-  },
-  ren: {
-    body: {
-      frame: 'masculine',
-      face: 'angular',
-      nose: 'straight',
-      mouth: 'wide',
-      hair_color: 'black',
-    },
-    itemSlugs: {
-      hair: 'center_part',
-      top: 'blazer_navy',
-      bottom: 'slacks_stone',
-      shoes: 'loafers_brown',
-    },
-    cardPose: 'wave',
-  },
-  sota: {
-    body: {
-      frame: 'masculine',
-      face: 'long',
-      eyes: 'narrow',
-      skin_color: 'medium',
-      hair_color: 'ash',
-    },
-    itemSlugs: {
-      hair: 'textured_fringe',
-      top: 'hoodie_sage',
-      bottom: 'slacks_charcoal',
-      shoes: 'sneakers_white',
-      accessory: 'glasses_brown',
-    },
-    cardPose: 'pockets',
-  },
-  mio: {
-    body: {
-      frame: 'feminine',
-      face: 'round',
-      eyes: 'round',
-      mouth: 'full',
-      hair_color: 'black',
-    },
-    itemSlugs: {
-      hair: 'bob',
-      top: 'blazer_beige',
-      bottom: 'jeans_light_blue',
-      shoes: 'loafers_brown',
-      hat: 'beret_wine',
-    },
-    cardPose: 'laugh',
-  },
-};
-
-function createRandomLook(
+function createMemberAppearance(
   services: ServiceLocator,
   member: DemoMember,
   items: readonly Item[],
@@ -116,23 +39,7 @@ function createRandomLook(
   return createDemoAppearance(catalog, items, { frame, age }, random);
 }
 
-function createFeaturedLook(
-  catalog: AvatarCatalog,
-  { body, itemSlugs, cardPose }: FeaturedLook,
-): Appearance {
-  return {
-    body: { ...createDefaultAppearance(catalog, body.frame).body, ...body },
-    equipped: Object.fromEntries(
-      Object.entries(itemSlugs).map(([slot, slug]) => [
-        slot,
-        deriveItemId(slot as Slot, slug),
-      ]),
-    ),
-    card_pose: cardPose,
-  };
-}
-
-/** Grants the worn items and `spareItemIds`, except starter items, and saves the look. */
+/** Grants the worn items and `spareItemIds`, except starter items, and saves the appearance. */
 async function dressMember(
   services: ServiceLocator,
   memberId: string,
@@ -166,7 +73,7 @@ export async function saveDemoAvatar(
   await dressMember(
     services,
     member.id,
-    createRandomLook(services, member, starterItems),
+    createMemberAppearance(services, member, starterItems),
   );
 }
 
@@ -186,10 +93,9 @@ export async function seedAvatars({
     .filter((item, index) => index % 3 === 0 && fitsFrame(item, 'feminine'))
     .map(({ id }) => id);
   for (const member of members) {
-    const look = FEATURED_LOOKS[member.identifier.replace(/@.*/, '')];
-    const appearance = look
-      ? createFeaturedLook(catalog, look)
-      : createRandomLook(services, member, everydayItems);
+    const appearance =
+      findFeaturedAppearance(catalog, member.identifier.replace(/@.*/, '')) ??
+      createMemberAppearance(services, member, everydayItems);
     await dressMember(
       services,
       member.id,

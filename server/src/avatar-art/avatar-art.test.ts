@@ -10,6 +10,7 @@ import {
 import {
   fitsFrame,
   getItemPartKey,
+  getOption,
   type Item,
 } from '../../../avatar/catalog.ts';
 import { drawLayer, type SvgElement } from '../../../avatar/drawing.ts';
@@ -225,6 +226,24 @@ describe('composition', () => {
 
     expect(shapesWithoutBlink).toEqual([]);
   });
+
+  test.each([
+    { hair: 'bob', isDrawn: true },
+    { hair: 'shaved', isDrawn: false },
+  ])(
+    'hairpins on the $hair hairstyle are drawn: $isDrawn',
+    ({ hair, isDrawn }) => {
+      const appearance = [hair, 'hair_pins_gold'].reduce(
+        (current, slug) =>
+          equipItem(catalog, current, getOption(catalog.items, slug)),
+        createDefaultAppearance(catalog, 'feminine'),
+      );
+
+      const groups = drawAppearance(appearance).map(({ layer }) => layer.group);
+
+      expect(groups.includes('hair_ornament')).toBe(isDrawn);
+    },
+  );
 
   test('each build has a wider torso than the one before', () => {
     const base = createDefaultAppearance(catalog, 'feminine');

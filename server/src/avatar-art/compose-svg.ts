@@ -1,5 +1,6 @@
 import type { Appearance } from '../../../avatar/appearance.ts';
 import { createFigure } from '../../../avatar/figure.ts';
+import { getJointTransforms } from '../../../avatar/joints.ts';
 import { composeLayers, type Layer } from '../../../avatar/layers.ts';
 import { resolvePose, type Pose } from '../../../avatar/pose.ts';
 import { serializeSvg, type SvgOptions } from '../../../avatar/svg.ts';
@@ -28,5 +29,5 @@ export function composeSvg(
   options: SvgOptions,
 ): string {
   const { layers, pose } = composeAppearance(art, appearance, poseCode);
-  return serializeSvg(layers, pose, options);
+  return serializeSvg(layers, getJointTransforms(pose), options);
 }

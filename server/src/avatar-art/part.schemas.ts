@@ -20,25 +20,27 @@ const ellipseFields = {
   ry: z.number(),
 };
 
-const paintSchema = z.union([
-  colorSchema,
-  z.discriminatedUnion('type', [
-    z.strictObject({
-      type: z.literal('linear'),
-      x1: z.number(),
-      y1: z.number(),
-      x2: z.number(),
-      y2: z.number(),
-      stops: stopsSchema,
-    }),
-    z.strictObject({
-      type: z.literal('radial'),
-      ...ellipseFields,
-      stops: stopsSchema,
-    }),
-    z.strictObject({ type: z.literal('soft'), token: colorSchema }),
-  ]),
-]).meta({ id: 'AvatarPaint' });
+const paintSchema = z
+  .union([
+    colorSchema,
+    z.discriminatedUnion('type', [
+      z.strictObject({
+        type: z.literal('linear'),
+        x1: z.number(),
+        y1: z.number(),
+        x2: z.number(),
+        y2: z.number(),
+        stops: stopsSchema,
+      }),
+      z.strictObject({
+        type: z.literal('radial'),
+        ...ellipseFields,
+        stops: stopsSchema,
+      }),
+      z.strictObject({ type: z.literal('soft'), token: colorSchema }),
+    ]),
+  ])
+  .meta({ id: 'AvatarPaint' });
 
 const styleFields = {
   fill: paintSchema.optional(),
@@ -62,15 +64,18 @@ const shapeSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-export const partSchema = z.strictObject({
-  groups: z.record(slugSchema, z.array(shapeSchema)),
-  covers_arms: z.boolean().optional(),
-  covers_legs: z.boolean().optional(),
-  covers_ears: z.boolean().optional(),
-  is_tucked: z.boolean().optional(),
-  hair_clip: pathDataSchema.optional(),
-  outline: pathDataSchema.optional(),
-}).meta({ id: 'AvatarPart' });
+export const partSchema = z
+  .strictObject({
+    groups: z.record(slugSchema, z.array(shapeSchema)),
+    covers_arms: z.boolean().optional(),
+    covers_legs: z.boolean().optional(),
+    covers_ears: z.boolean().optional(),
+    is_tucked: z.boolean().optional(),
+    hides_hair_ornament: z.boolean().optional(),
+    hair_clip: pathDataSchema.optional(),
+    outline: pathDataSchema.optional(),
+  })
+  .meta({ id: 'AvatarPart' });
 
 export const partFileSchema = z.strictObject({
   common: partSchema.partial().optional(),

@@ -10,13 +10,8 @@ import {
   getOption,
   type Item,
 } from '../../../avatar/catalog.ts';
-import { drawLayer } from '../../../avatar/drawing.ts';
-import {
-  CROPS,
-  getBounds,
-  getCorners,
-  type Rectangle,
-} from '../../../avatar/geometry.ts';
+import { CROPS, type Rectangle } from '../../../avatar/geometry.ts';
+import { getJointTransforms } from '../../../avatar/joints.ts';
 import { createDefaultAppearance, equipItem } from '../../../avatar/outfit.ts';
 import {
   findPoseDefinition,
@@ -27,6 +22,7 @@ import { serializeSvg } from '../../../avatar/svg.ts';
 import { composeAppearance, composeSvg } from '../avatar-art/compose-svg.ts';
 import type { AvatarArt } from '../avatar-art/load-avatar-art.ts';
 import { NotFoundError } from '../http/api-error.ts';
+import { composeAccessorySvg } from './accessory-svg.ts';
 import type { ImageVariant, OptionImageParams } from './avatars.schemas.ts';
 
 export interface ImageSpecification {
@@ -36,6 +32,7 @@ export interface ImageSpecification {
 }
 
 const THUMBNAIL_WIDTH = 270;
+const UNTRIMMED_WIDTH = 800;
 const MOTION_CROP = { x: 50, y: 0, width: 300, height: 400 };
 const POSE_CROP = { x: -30, y: 20, width: 460, height: 460 };
 const HAIR_CROP = { x: 85, y: 10, width: 230, height: 230 };
@@ -142,28 +139,16 @@ export function specifyItemImage(
   const itemLayers = layers.filter(
     ({ partKey }) => partKey === getItemPartKey(item),
   );
-  if (item.slot !== 'accessory') {
-    const garmentLayers = itemLayers.filter(
-      ({ name }) => !name.includes('hair_ornament'),
-    );
-    return {
-      svg: serializeSvg(garmentLayers, pose, { crop: CROPS.full, width: 800 }),
-      trimmedSize: THUMBNAIL_WIDTH,
-    };
-  }
-  // An accessory is small, so it is rendered at its own bounds instead of enlarged.
-  const unposedLayers = itemLayers.map(layer => ({ ...layer, joints: [] }));
-  const bounds = getBounds(
-    unposedLayers.flatMap(layer => getCorners(drawLayer(layer, 'item').bounds)),
-  );
-  // One earring fills the square; a pair would be two specks at its edges.
-  const crop = /earrings|ear_cuffs/.test(item.design)
-    ? { ...bounds, width: bounds.width / 2 }
-    : bounds;
-  return {
-    svg: serializeSvg(unposedLayers, pose, { crop, width: 800 }),
-    trimmedSize: THUMBNAIL_WIDTH,
-  };
+  const transforms = getJointTransforms(pose);
+  const svg =
+    item.slot === 'accessory'
+      ? composeAccessorySvg(itemLayers, transforms, UNTRIMMED_WIDTH)
+      : serializeSvg(
+          itemLayers.filter(({ group }) => group !== 'hair_ornament'),
+          transforms,
+          { crop: CROPS.full, width: UNTRIMMED_WIDTH },
+        );
+  return { svg, trimmedSize: THUMBNAIL_WIDTH };
 }
 
 /** Shows a feature, a build or a pose on the frame's mannequin. */

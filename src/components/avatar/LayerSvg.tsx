@@ -1,4 +1,4 @@
-import { type ComponentType, memo, type ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, {
   ClipPath,
@@ -30,8 +30,6 @@ const COMPONENTS = {
 } as Record<SvgTag, ComponentType<{ children?: ReactElement[] }>>;
 
 export type Viewport = {
-  /** Keeps this figure's SVG ids apart from another figure's. */
-  instanceId: string;
   /** Points per canvas unit. */
   scale: number;
   /** The lowest canvas y that any pose can move into view, arms excepted. */
@@ -55,8 +53,10 @@ function renderElement(
 /** Android allocates a bitmap per `Svg`, so each one is only as large as its shapes. */
 function LayerSvg({
   layer,
-  viewport: { instanceId, scale, maxY },
+  viewport: { scale, maxY },
 }: Props): ReactElement | null {
+  // Two figures, or two colorways during a crossfade, have layers of the same name.
+  const instanceId = useId().replace(/\W/g, '');
   const { elements, bounds } = drawLayer(layer, instanceId);
   const visibleHeight =
     layer.warp?.region === 'arm'

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { type ReactElement, useState } from 'react';
 import type { Appearance } from '../../../avatar/appearance';
 import * as drawing from '../../../avatar/drawing';
@@ -9,7 +9,10 @@ import {
   getPartRoute,
   serveAvatarArt,
 } from '../../../dev/testing/avatarArt';
-import { renderWithProviders } from '../../../dev/testing/render';
+import {
+  type RenderOptions,
+  renderWithProviders,
+} from '../../../dev/testing/render';
 import LiveAvatar from './LiveAvatar';
 
 const RETRY_LABEL = 'The avatar didn’t load. Retry';
@@ -17,15 +20,18 @@ const defaultAppearance = createDefaultAppearance(avatarCatalog, 'feminine');
 
 async function renderAvatar(
   server = serveAvatarArt(),
-  initialAppearance = defaultAppearance,
+  options: RenderOptions = {},
 ) {
   let setState: (appearance: Appearance) => void;
   function Host(): ReactElement {
-    const [appearance, setAppearance] = useState(initialAppearance);
+    const [appearance, setAppearance] = useState(defaultAppearance);
     setState = setAppearance;
     return <LiveAvatar appearance={appearance} crop="full" height={333} />;
   }
-  const environment = await renderWithProviders(<Host />, { server });
+  const environment = await renderWithProviders(<Host />, {
+    server,
+    ...options,
+  });
   return {
     ...environment,
     setAppearance: (appearance: Appearance) =>
@@ -68,6 +74,21 @@ test('trying on shoes draws only the shoes', async () => {
   expect(listDrawnParts()).toEqual(['shoes/sneakers']);
 });
 
+test('trying on a top draws only the top', async () => {
+  const { setAppearance } = await renderAvatar();
+  await screen.findByTestId('live-avatar');
+  const listDrawnParts = spyOnDrawnParts();
+
+  await setAppearance(
+    equipItem(avatarCatalog, defaultAppearance, getItemBySlug('blazer_navy')),
+  );
+  await waitFor(() =>
+    expect(screen.queryAllByTestId(/^layer-top-cardigan/).length).toBe(0),
+  );
+
+  expect(listDrawnParts()).toEqual(['top/blazer']);
+});
+
 test('changing the eye color works offline and draws only the eyes', async () => {
   const { setAppearance, setOnline } = await renderAvatar();
   await screen.findByTestId('live-avatar');
@@ -96,6 +117,19 @@ test('the previous figure stays while a new part loads', async () => {
   );
 
   expect(screen.getByTestId('layer-hair-long_wave-front-crown')).toBeTruthy();
+});
+
+test('a figure that was shown once is drawn after an offline restart', async () => {
+  const { keyValueStorage } = (await renderAvatar()).adapters;
+  await screen.findByTestId('live-avatar');
+  screen.unmount();
+
+  await renderAvatar(serveAvatarArt(), {
+    adapters: { keyValueStorage },
+    isOnline: false,
+  });
+
+  expect(await screen.findByTestId('live-avatar')).toBeTruthy();
 });
 
 test('a part that fails to load shows a retry instead of any layer', async () => {

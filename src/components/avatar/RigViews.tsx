@@ -6,7 +6,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { CANVAS } from '../../../avatar/geometry';
 import type { JointName } from '../../../avatar/joints';
-import { getAnimatedTransform, type PoseAnimation } from './usePoseAnimation';
+import { interpolateJointTransform } from '../../../avatar/pose-transition';
+import type { PoseAnimation } from './usePoseAnimation';
 
 const BREATH_EXPANSION = 0.007;
 
@@ -27,7 +28,12 @@ export function JointView({
   const { transition, progress, phase } = animation;
   const style = useAnimatedStyle(() => {
     const { pivot, translateX, translateY, rotation, scaleX, scaleY } =
-      getAnimatedTransform({ transition, progress, phase }, joint);
+      interpolateJointTransform(
+        transition.value,
+        joint,
+        progress.value,
+        phase.value,
+      );
     const offsetX = (pivot.x - CANVAS.width / 2) * scale;
     const offsetY = (pivot.y - CANVAS.height / 2) * scale;
     return {

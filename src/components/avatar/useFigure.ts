@@ -8,7 +8,9 @@ import {
   listPartKeys,
 } from '../../../avatar/figure';
 import { listAppearanceErrors } from '../../../avatar/validation';
-import { createPartQuery, useAvatarCatalog } from '../../api/avatars';
+import { createPartQuery } from '../../api/avatarParts';
+import { useAvatarCatalog } from '../../api/avatars';
+import { useAccountStorage } from '../../context/AccountScope';
 import { useApiClient } from '../../context/ServicesContext';
 
 export type LoadedFigure = {
@@ -26,6 +28,7 @@ type FigureState = {
 
 export function useFigure(appearance: Appearance): FigureState {
   const api = useApiClient();
+  const storage = useAccountStorage();
   const catalogQuery = useAvatarCatalog();
   const catalog = catalogQuery.data;
 
@@ -40,7 +43,7 @@ export function useFigure(appearance: Appearance): FigureState {
   const partQueries = useQueries({
     queries: catalog
       ? partKeys.map(partKey =>
-          createPartQuery(api, {
+          createPartQuery(api, storage, {
             version: catalog.version,
             frame: appearance.body.frame,
             partKey,

@@ -6,52 +6,24 @@ import {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
+import { getJointTransforms } from '../../../avatar/joints';
+import type { Pose } from '../../../avatar/pose';
 import {
-  getJointTransforms,
-  type JointName,
-  type JointTransform,
-  type JointTransforms,
-} from '../../../avatar/joints';
-import type { Oscillation, Pose } from '../../../avatar/pose';
+  createPoseTransition,
+  interpolateJointTransforms,
+  POSE_TRANSITION_DURATION_MS,
+  type PoseTransition,
+} from '../../../avatar/pose-transition';
 
-const SPRING = { duration: 350, dampingRatio: 0.8 };
-
-type Transition = {
-  from: JointTransforms;
-  to: JointTransforms;
-  amplitudes: Oscillation['joints'];
-};
+const SPRING = { duration: POSE_TRANSITION_DURATION_MS, dampingRatio: 0.8 };
 
 export type PoseAnimation = {
-  transition: SharedValue<Transition>;
+  transition: SharedValue<PoseTransition>;
   /** From 0 at `from` to 1 at `to`. */
   progress: SharedValue<number>;
   /** Completed oscillation cycles. */
   phase: SharedValue<number>;
 };
-
-/** The joint's transform at the current moment of the animation. */
-export function getAnimatedTransform(
-  { transition, progress, phase }: PoseAnimation,
-  joint: JointName,
-): JointTransform {
-  'worklet';
-  const from = transition.value.from[joint];
-  const to = transition.value.to[joint];
-  const amplitude = transition.value.amplitudes[joint];
-  const swing = Math.sin(2 * Math.PI * phase.value);
-  const interpolate = (key: Exclude<keyof JointTransform, 'pivot'>): number =>
-    from[key] + (to[key] - from[key]) * progress.value;
-  return {
-    pivot: to.pivot,
-    translateX: interpolate('translateX'),
-    translateY:
-      interpolate('translateY') + swing * (amplitude?.translate_y ?? 0),
-    rotation: interpolate('rotation') + swing * (amplitude?.rotation ?? 0),
-    scaleX: interpolate('scaleX'),
-    scaleY: interpolate('scaleY'),
-  };
-}
 
 /** Springs the joints into `pose` on the UI thread, again whenever `playKey` changes. */
 export function usePoseAnimation(
@@ -60,29 +32,17 @@ export function usePoseAnimation(
   isAnimated: boolean,
 ): PoseAnimation {
   const target = useMemo(() => getJointTransforms(pose), [pose]);
-  const transition = useSharedValue<Transition>({
-    from: target,
-    to: target,
-    amplitudes: {},
-  });
+  const transition = useSharedValue(createPoseTransition(target, target));
   const progress = useSharedValue(1);
   const phase = useSharedValue(0);
-  const animation = useMemo(
-    () => ({ transition, progress, phase }),
-    [transition, progress, phase],
-  );
   const { oscillation } = pose;
 
   useEffect(() => {
-    const from = { ...target };
-    for (const joint of Object.keys(target) as JointName[]) {
-      from[joint] = getAnimatedTransform(animation, joint);
-    }
-    transition.value = {
-      from,
-      to: target,
-      amplitudes: oscillation?.joints ?? {},
-    };
+    transition.value = createPoseTransition(
+      interpolateJointTransforms(transition.value, progress.value, phase.value),
+      target,
+      oscillation,
+    );
     phase.value = 0;
     progress.value = isAnimated ? 0 : 1;
     if (!isAnimated) {
@@ -96,16 +56,7 @@ export function usePoseAnimation(
         easing: Easing.linear,
       });
     }
-  }, [
-    animation,
-    isAnimated,
-    oscillation,
-    phase,
-    playKey,
-    progress,
-    target,
-    transition,
-  ]);
+  }, [isAnimated, oscillation, phase, playKey, progress, target, transition]);
 
-  return animation;
+  return { transition, progress, phase };
 }

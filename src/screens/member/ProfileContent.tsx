@@ -71,7 +71,11 @@ export default function ProfileContent({
         scrollEventThrottle={16}
         bounces={false}
       >
-        <ProfileHero member={member} hasScore={isOtherMember} />
+        <ProfileHero
+          member={member}
+          hasScore={isOtherMember}
+          scrollOffset={scrollOffset}
+        />
         <View style={styles.sections}>
           {!isOnline && (
             <Notice

@@ -1,14 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCatalogNames } from '../../api/catalog';
 import type { MemberCard } from '../../api/memberCards';
 import AppText from '../../components/AppText';
 import MemberAvatar from '../../components/avatar/MemberAvatar';
+import { useIsScrolledPast } from '../../components/avatar/useIsScrolledPast';
 import MemberName from '../../components/members/MemberName';
 import { PURPOSE_ICONS } from '../../components/PurposePicker';
 import { radii, spacing, useTheme } from '../../theme';
@@ -19,9 +20,17 @@ const MAX_AVATAR_HEIGHT = 344;
 const AVATAR_HEIGHT_PER_WINDOW_WIDTH = 0.88;
 const HEADER_HEIGHT = 64;
 
-type Props = { member: MemberCard; hasScore: boolean };
+type Props = {
+  member: MemberCard;
+  hasScore: boolean;
+  scrollOffset: SharedValue<number>;
+};
 
-export default function ProfileHero({ member, hasScore }: Props): ReactElement {
+export default function ProfileHero({
+  member,
+  hasScore,
+  scrollOffset,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { getPrefectureName } = useCatalogNames();
   const { width } = useWindowDimensions();
@@ -29,6 +38,10 @@ export default function ProfileHero({ member, hasScore }: Props): ReactElement {
   const avatarHeight = Math.min(
     MAX_AVATAR_HEIGHT,
     Math.round(width * AVATAR_HEIGHT_PER_WINDOW_WIDTH),
+  );
+  const isOffScreen = useIsScrolledPast(
+    scrollOffset,
+    paddingTop + avatarHeight,
   );
   return (
     <View>
@@ -39,7 +52,7 @@ export default function ProfileHero({ member, hasScore }: Props): ReactElement {
             memberId={member.id}
             crop="full"
             height={avatarHeight}
-            isPaused={!useIsFocused()}
+            isPaused={isOffScreen}
           />
         </View>
         <View style={styles.summary}>

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -44,7 +44,6 @@ export default function MyPageHeader(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const user = useCurrentUser();
   const width = Math.floor(
     Math.min(MAX_ARCH_WIDTH, useWindowDimensions().width - RESERVED_WIDTH),
@@ -77,7 +76,6 @@ export default function MyPageHeader(): ReactElement {
           crop="card"
           height={height}
           motion="wave"
-          isPaused={!isFocused}
         />
         <Sparkle size={16} style={styles.sparkle} />
       </View>
