@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { MOTION_CODES } from '../../../avatar/motion-codes.ts';
-import { idSchema, timestampSchema } from '../http/common.schemas.ts';
+import {
+  clientIdSchema,
+  idSchema,
+  timestampSchema,
+} from '../http/common.schemas.ts';
 import { createTextSchema } from '../text/text.schemas.ts';
 import { sequenceSchema } from './chat.schemas.ts';
 
 export const MAX_MESSAGE_LENGTH = 1000;
-
-const clientIdSchema = z.string().regex(/^[\w.:-]{1,64}$/);
 
 const messageKeyShape = {
   conversation_id: idSchema,

@@ -34,17 +34,6 @@ export class EntriesRepository {
     );
   }
 
-  listAuthoredEntries(
-    queryable: Queryable,
-    kind: EntryKind,
-    authorId: string,
-  ): Promise<Entry[]> {
-    return queryable.query(
-      `SELECT ${COLUMNS[kind]} FROM ${TABLES[kind]} WHERE author = $1 ORDER BY created_at`,
-      [authorId],
-    );
-  }
-
   /** Returns undefined when the entry is not pending. */
   recordDecision(
     queryable: Queryable,

@@ -27,10 +27,6 @@ export class EntriesService {
     return this.repository.findVisibleEntry(this.database, kind, viewerId, id);
   }
 
-  listAuthoredEntries(kind: EntryKind, authorId: string): Promise<Entry[]> {
-    return this.repository.listAuthoredEntries(this.database, kind, authorId);
-  }
-
   /** Throws `review_outdated` unless the entry is pending. */
   async decideEntry(
     transaction: Transaction,

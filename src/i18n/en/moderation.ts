@@ -186,7 +186,7 @@ export default {
     title: 'Member',
     open: 'Open the history of {{name}}',
     unnamed: 'Account {{id}}',
-    joined: 'Joined {{day}}',
+    joined: 'Joined {{date}}',
     openReports_one: '{{count}} open report',
     openReports_other: '{{count}} open reports',
     warnings_one: '{{count}} warning',

@@ -113,7 +113,7 @@ export default {
       },
       records: {
         title: 'We keep a few records',
-        text: 'Reports and purchases, for safety and as the law requires.',
+        text: 'Reports, staff decisions and purchases, for safety and as the law requires.',
       },
     },
     returning: {

@@ -188,7 +188,7 @@ export default {
     title: 'メンバー',
     open: '{{name}}さんの履歴を開く',
     unnamed: 'アカウント {{id}}',
-    joined: '登録：{{day}}',
+    joined: '登録：{{date}}',
     openReports_one: '未対応の通報{{count}}件',
     openReports_other: '未対応の通報{{count}}件',
     warnings_one: '警告{{count}}回',

@@ -96,6 +96,8 @@ async function submitExplanation(reason: string, submitLabel: string) {
   fireEvent.press(screen.getByText(reason));
   fireEvent.changeText(screen.getByLabelText('Message to the member'), MESSAGE);
   await pressButton(submitLabel);
+  // The command is scheduled after the exit animation of the sheet.
+  await advanceTime(1000);
 }
 
 function getOpenItem() {
