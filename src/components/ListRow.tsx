@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme';
 import AppText from './AppText';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
+
+/** Above this text scale, `value` is placed below the label. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 type Props = {
   label: string;
@@ -37,6 +40,8 @@ export default function ListRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isStacked =
+    useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
   const style = [styles.row, isDisabled && styles.disabled];
   const content = (
     <>
@@ -50,8 +55,11 @@ export default function ListRow({
             {description}
           </AppText>
         )}
+        {value !== undefined && isStacked && (
+          <AppText color="textSecondary">{value}</AppText>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isStacked && (
         <AppText color="textSecondary" align="right" style={styles.value}>
           {value}
         </AppText>
