@@ -133,6 +133,9 @@ test('a private image resolves to a data URI', async () => {
   );
 
   await expect(
-    api.getDataUri('/photos/{id}', { path: { id: '1' } }),
+    api.getDataUri('/photos/{id}', {
+      path: { id: '1' },
+      query: { size: 'full' },
+    }),
   ).resolves.toBe('data:image/webp;base64,YWJj');
 });

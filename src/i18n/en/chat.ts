@@ -27,7 +27,7 @@ export default {
       surprised: '{{name}} gasped',
       bow: '{{name}} bowed',
       sad: '{{name}} looked sad',
-      angry: '{{name}} got angry',
+      angry: '{{name}} pouted',
       calm: '{{name}} relaxed',
       thumbs_up: '{{name}} gave a thumbs-up',
       cheer: '{{name}} cheered',

@@ -30,10 +30,10 @@ export default {
       surprised: '{{name}}が驚いています',
       bow: '{{name}}がおじぎをしました',
       sad: '{{name}}が悲しんでいます',
-      angry: '{{name}}が怒っています',
+      angry: '{{name}}がむくれています',
       calm: '{{name}}がほっとしています',
       thumbs_up: '{{name}}がいいねをしました',
-      cheer: '{{name}}が応援しています',
+      cheer: '{{name}}が喜んでいます',
       thinking: '{{name}}が考えています',
       sorry: '{{name}}が謝っています',
       sleepy: '{{name}}が眠そうにしています',
@@ -90,14 +90,14 @@ export default {
   },
   openers: {
     title: '{{nickname}}さんにあいさつしましょう',
-    hint: 'タップすると入力欄に入ります。自由に書き換えてください。',
+    hint: 'タップして、自由に書き換えられます。',
     hobby:
       'はじめまして！私も「{{tag}}」が好きです。始めたきっかけは何ですか？',
     secondHobby: '「{{tag}}」が共通ですね！おすすめがあれば教えてください。',
     value: 'こんにちは！「{{tag}}」、私も大切にしています。',
     general:
       '{{nickname}}さん、はじめまして！お休みの日は何をして過ごしていますか？',
-    safety: '本名や連絡先は、信頼できると思えるまで伝えないようにしましょう。',
+    safety: '本名や連絡先は、信頼してから伝えましょう。',
   },
   menu: {
     viewProfile: 'プロフィールを見る',

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ChatBackend } from '../../../dev/chat/ChatBackend';
+import { PARTNER_ID } from '../../../dev/chat/chatFactories';
 import {
   closeChatApp,
   openChatList,
@@ -226,6 +227,21 @@ test('the header shows that the partner is typing', async () => {
   });
 
   expect(await screen.findByText('typing…')).toBeOnTheScreen();
+});
+
+test('the header names a stage above friend', async () => {
+  backend.conversationOverrides.stage = 'special';
+  backend.httpServer.setResponse(`GET /relationships/${PARTNER_ID}`, {
+    stage: 'special',
+    friends_since: '2027-01-01T00:00:00.000Z',
+    proposal: null,
+  });
+
+  await renderChatRoom();
+
+  expect(
+    await screen.findByRole('button', { name: 'View Ren’s profile' }),
+  ).toHaveTextContent(/Special friend$/);
 });
 
 test('a suggested opener is added to the text that the member typed', async () => {

@@ -41,7 +41,12 @@ export default function FriendRequestCard({
         >
           <View style={styles.nameRow}>
             <MemberName member={request} />
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {formatRelativeTime(request.requested_at)}
             </AppText>
           </View>

@@ -34,7 +34,8 @@ export default function ChatHeader({
     if (isTyping) {
       return t('chat.room.typing');
     }
-    if (!friendsSince) {
+    // A compact or collapsed scene has no stage indicator.
+    if (stage !== 'friend' || !friendsSince) {
       return t(`common.stages.${stage}`);
     }
     const count = differenceInCalendarDays(new Date(), friendsSince);
