@@ -197,10 +197,12 @@ const COMMUNITY_PROBES: Probe[] = [
     nickname: SEEING,
     post: SEEING,
   }),
-  probeResource('GET /posts/{id}', 'thread', EVERYONE, { nickname: SEEING }),
+  probeResource('GET /posts/{id}', 'repliedPost', EVERYONE, {
+    nickname: SEEING,
+  }),
   probeResource('GET /posts/{id}', 'flaggedPost', NOBODY),
   probeResource('GET /posts/{id}', 'hiddenPost', NOBODY),
-  probeResource('GET /posts/{id}/replies', 'thread', EVERYONE, {
+  probeResource('GET /posts/{id}/replies', 'repliedPost', EVERYONE, {
     nickname: SEEING,
     reply: SEEING,
   }),

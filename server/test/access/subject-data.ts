@@ -97,11 +97,11 @@ async function createEntries(setup: Setup) {
     flaggedReply: createMarker(),
     hiddenPost: createMarker(),
   };
-  const threadId = (await publishPost(api, thirdMember)).id;
+  const repliedPostId = (await publishPost(api, thirdMember)).id;
   const ids = {
-    thread: threadId,
+    repliedPost: repliedPostId,
     post: (await publishPost(api, subject, texts.post)).id,
-    reply: (await publishReply(api, subject, threadId, texts.reply)).id,
+    reply: (await publishReply(api, subject, repliedPostId, texts.reply)).id,
     flaggedPost: (
       await publishPost(api, subject, `${texts.flaggedPost} ${FLAGGED_TEXT}`)
     ).id,
@@ -109,7 +109,7 @@ async function createEntries(setup: Setup) {
       await publishReply(
         api,
         subject,
-        threadId,
+        repliedPostId,
         `${texts.flaggedReply} ${FLAGGED_TEXT}`,
       )
     ).id,
