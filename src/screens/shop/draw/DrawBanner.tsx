@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -48,7 +47,6 @@ export default function DrawBanner({
 }): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
-  const isFocused = useIsFocused();
   const [shakeCount, setShakeCount] = useState(0);
   const sceneWidth = Math.min(
     useWindowDimensions().width - 2 * spacing.lg,
@@ -103,7 +101,6 @@ export default function DrawBanner({
               appearance={model}
               crop="knee_up"
               height={Math.round(sceneWidth * 0.68)}
-              isPaused={!isFocused}
             />
           </View>
         ))}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Item } from '../../../../avatar/catalog';
@@ -26,7 +25,6 @@ export default function TryOnAvatar({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const name = item.name[useLanguage()];
-  const isFocused = useIsFocused();
   const appearance = useMemo(
     () => equipItem(catalog, avatar, item),
     [catalog, avatar, item],
@@ -40,7 +38,6 @@ export default function TryOnAvatar({
       height={height}
       motion={motion}
       playKey={item.id}
-      isPaused={!isFocused}
       accessibilityLabel={t('shop.item.preview', { name })}
     />
   );
