@@ -14,6 +14,7 @@ import RarityLabel from './items/RarityLabel';
 import { type ShopData, useShopData } from './useShopData';
 
 const ITEM_DECIMAL_COUNT = 3;
+const MAX_COLUMN_FONT_SCALE = 1.3;
 
 export default function DrawOddsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -109,6 +110,7 @@ function ColumnTitles({ children }: { children?: ReactNode }): ReactElement {
           variant="tab"
           color="textSecondary"
           align="right"
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
           style={styles.column}
         >
           {t(`shop.odds.${key}`)}
@@ -150,6 +152,7 @@ function OddsRow({
         variant="chip"
         font="semibold"
         align="right"
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
         style={styles.column}
       >
         {regular}
@@ -158,6 +161,7 @@ function OddsRow({
         variant="chip"
         color="textSecondary"
         align="right"
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
         style={styles.column}
       >
         {guaranteed}
@@ -190,5 +194,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   },
   titleSubject: { flexWrap: 'wrap' },
   column: { minWidth: 64, fontVariant: ['tabular-nums'] },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 }));
