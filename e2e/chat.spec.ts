@@ -30,9 +30,7 @@ test('acceptance 3: after an approved request both see a friend chat and can sen
     .click();
   await botanPage.getByRole('button', { name: 'Later' }).click();
   const akariRoom = await openChat(akariPage, 'Botan');
-  await akariPage
-    .getByRole('button', { name: 'Say hello', exact: true })
-    .click();
+  await akariPage.getByRole('button', { name: 'Back to chat' }).click();
   const botanRoom = await openChat(botanPage, 'Akari');
 
   await sendText(akariRoom, 'Thanks for approving!');
