@@ -21,7 +21,11 @@ async function approveText(member: TestMember, field: TextField) {
 }
 
 async function rejectNickname(member: TestMember) {
-  await decideRevision(server, await getRevisionId(server, member, 'nickname'), { review: 'rejected', reason: 'real_name' });
+  await decideRevision(
+    server,
+    await getRevisionId(server, member, 'nickname'),
+    { review: 'rejected', reason: 'real_name' },
+  );
 }
 
 async function viewProfile(
@@ -199,16 +203,19 @@ describe('nickname review', () => {
     );
   });
 
-  it.each(['Yamada', 'ＹＡＭＡＤＡ', 'Yama da'])('withholds %j when the member returns to the rejected Yamada', async nickname => {
-    const member = await createMember(server, { nickname: 'Yamada' });
-    await rejectNickname(member);
-    await updateProfile(member, { nickname: 'Mio' });
-    const { body } = await updateProfile(member, { nickname });
-    expect(body).toMatchObject({
-      published: { nickname: 'Mio' },
-      reviews: [{ field: 'nickname', review: 'pending' }],
-    });
-  });
+  it.each(['Yamada', 'ＹＡＭＡＤＡ', 'Yama da'])(
+    'withholds %j when the member returns to the rejected Yamada',
+    async nickname => {
+      const member = await createMember(server, { nickname: 'Yamada' });
+      await rejectNickname(member);
+      await updateProfile(member, { nickname: 'Mio' });
+      const { body } = await updateProfile(member, { nickname });
+      expect(body).toMatchObject({
+        published: { nickname: 'Mio' },
+        reviews: [{ field: 'nickname', review: 'pending' }],
+      });
+    },
+  );
 
   it('publishes a once rejected nickname at once after it was approved', async () => {
     const member = await createMember(server, { nickname: 'Yamada' });

@@ -43,12 +43,10 @@ async function getState(member: TestMember) {
 async function readImage({ id }: { id: string }) {
   const moderator = await createModerator(server);
   return server.database.runTransaction(transaction =>
-    server
-      .get(VerificationService)
-      .readVerificationImage(transaction, {
-        verificationId: id,
-        moderatorId: moderator.id,
-      }),
+    server.get(VerificationService).readVerificationImage(transaction, {
+      verificationId: id,
+      moderatorId: moderator.id,
+    }),
   );
 }
 

@@ -1,9 +1,22 @@
 import { Body, Controller, Delete, Get, Param, Put } from '@nestjs/common';
 import type { Appearance } from '../../../avatar/appearance.ts';
-import { Access, CurrentUser, type AuthenticatedUser } from '../http/access.decorator.ts';
+import {
+  Access,
+  CurrentUser,
+  type AuthenticatedUser,
+} from '../http/access.decorator.ts';
 import { idSchema } from '../http/common.schemas.ts';
 import { Responds } from '../http/responds.decorator.ts';
-import { appearanceSchema, avatarSchema, outfitIndexSchema, savedOutfitsSchema, saveOutfitRequestSchema, type Avatar, type SavedOutfits, type SaveOutfitRequest } from './avatars.schemas.ts';
+import {
+  appearanceSchema,
+  avatarSchema,
+  outfitIndexSchema,
+  savedOutfitsSchema,
+  saveOutfitRequestSchema,
+  type Avatar,
+  type SavedOutfits,
+  type SaveOutfitRequest,
+} from './avatars.schemas.ts';
 import { AvatarsService } from './avatars.service.ts';
 
 @Controller()
@@ -13,13 +26,19 @@ export class AvatarsController {
 
   @Get('members/:id/avatar')
   @Responds(200, avatarSchema)
-  getAvatar(@CurrentUser() user: AuthenticatedUser, @Param('id', { schema: idSchema }) memberId: string): Promise<Avatar> {
+  getAvatar(
+    @CurrentUser() user: AuthenticatedUser,
+    @Param('id', { schema: idSchema }) memberId: string,
+  ): Promise<Avatar> {
     return this.avatars.getVisibleAvatar(user.id, memberId);
   }
 
   @Put('me/avatar')
   @Responds(200, avatarSchema)
-  saveAvatar(@CurrentUser() user: AuthenticatedUser, @Body({ schema: appearanceSchema }) appearance: Appearance): Promise<Avatar> {
+  saveAvatar(
+    @CurrentUser() user: AuthenticatedUser,
+    @Body({ schema: appearanceSchema }) appearance: Appearance,
+  ): Promise<Avatar> {
     return this.avatars.saveAvatar(user.id, appearance);
   }
 
@@ -41,7 +60,10 @@ export class AvatarsController {
 
   @Delete('me/outfits/:index')
   @Responds(200, savedOutfitsSchema)
-  deleteOutfit(@CurrentUser() user: AuthenticatedUser, @Param('index', { schema: outfitIndexSchema }) index: number): Promise<SavedOutfits> {
+  deleteOutfit(
+    @CurrentUser() user: AuthenticatedUser,
+    @Param('index', { schema: outfitIndexSchema }) index: number,
+  ): Promise<SavedOutfits> {
     return this.avatars.deleteOutfit(user.id, index);
   }
 }

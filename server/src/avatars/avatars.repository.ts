@@ -5,14 +5,21 @@ import type { Avatar, SavedOutfits } from './avatars.schemas.ts';
 
 @Injectable()
 export class AvatarsRepository {
-  findAvatar(queryable: Queryable, userId: string): Promise<Avatar | undefined> {
+  findAvatar(
+    queryable: Queryable,
+    userId: string,
+  ): Promise<Avatar | undefined> {
     return queryable.findRow<Avatar>(
       'SELECT body, equipped, card_pose, image_hash AS avatar_hash FROM avatars WHERE user_id = $1',
       [userId],
     );
   }
 
-  findVisibleAvatar(queryable: Queryable, viewerId: string, memberId: string): Promise<Avatar | undefined> {
+  findVisibleAvatar(
+    queryable: Queryable,
+    viewerId: string,
+    memberId: string,
+  ): Promise<Avatar | undefined> {
     return queryable.findRow<Avatar>(
       `SELECT body, equipped, card_pose, image_hash AS avatar_hash
        FROM avatars
@@ -22,7 +29,12 @@ export class AvatarsRepository {
     );
   }
 
-  async upsertAvatar(queryable: Queryable, userId: string, avatar: Avatar, time: Date): Promise<void> {
+  async upsertAvatar(
+    queryable: Queryable,
+    userId: string,
+    avatar: Avatar,
+    time: Date,
+  ): Promise<void> {
     await queryable.query(
       `INSERT INTO avatars (user_id, body, equipped, card_pose, image_hash, updated_at)
        VALUES ($1, $2, $3, $4, $5, $6)
@@ -32,12 +44,23 @@ export class AvatarsRepository {
          card_pose = excluded.card_pose,
          image_hash = excluded.image_hash,
          updated_at = excluded.updated_at`,
-      [userId, avatar.body, avatar.equipped, avatar.card_pose, avatar.avatar_hash, time],
+      [
+        userId,
+        avatar.body,
+        avatar.equipped,
+        avatar.card_pose,
+        avatar.avatar_hash,
+        time,
+      ],
     );
   }
 
   /** Keeps the member's current appearance renderable after it is replaced. */
-  async retireAppearance(queryable: Queryable, userId: string, time: Date): Promise<void> {
+  async retireAppearance(
+    queryable: Queryable,
+    userId: string,
+    time: Date,
+  ): Promise<void> {
     await queryable.query(
       `INSERT INTO retired_appearances (image_hash, body, equipped, card_pose, retired_at)
        SELECT image_hash, body, equipped, card_pose, $2 FROM avatars WHERE user_id = $1
@@ -46,7 +69,10 @@ export class AvatarsRepository {
     );
   }
 
-  findAppearance(queryable: Queryable, imageHash: string): Promise<Appearance | undefined> {
+  findAppearance(
+    queryable: Queryable,
+    imageHash: string,
+  ): Promise<Appearance | undefined> {
     return queryable.findRow<Appearance>(
       `SELECT body, equipped, card_pose FROM avatars WHERE image_hash = $1
        UNION ALL
@@ -56,7 +82,10 @@ export class AvatarsRepository {
     );
   }
 
-  async deleteRetiredAppearances(queryable: Queryable, retiredBefore: Date): Promise<string[]> {
+  async deleteRetiredAppearances(
+    queryable: Queryable,
+    retiredBefore: Date,
+  ): Promise<string[]> {
     const rows = await queryable.query<{ image_hash: string }>(
       'DELETE FROM retired_appearances WHERE retired_at < $1 RETURNING image_hash',
       [retiredBefore],
@@ -64,16 +93,32 @@ export class AvatarsRepository {
     return rows.map(row => row.image_hash);
   }
 
-  async deleteAvatarAndOutfits(queryable: Queryable, userId: string): Promise<void> {
-    await queryable.query('DELETE FROM saved_outfits WHERE user_id = $1', [userId]);
+  async deleteAvatarAndOutfits(
+    queryable: Queryable,
+    userId: string,
+  ): Promise<void> {
+    await queryable.query('DELETE FROM saved_outfits WHERE user_id = $1', [
+      userId,
+    ]);
     await queryable.query('DELETE FROM avatars WHERE user_id = $1', [userId]);
   }
 
-  listOutfits(queryable: Queryable, userId: string): Promise<SavedOutfits['items']> {
-    return queryable.query('SELECT index, equipped FROM saved_outfits WHERE user_id = $1 ORDER BY index', [userId]);
+  listOutfits(
+    queryable: Queryable,
+    userId: string,
+  ): Promise<SavedOutfits['items']> {
+    return queryable.query(
+      'SELECT index, equipped FROM saved_outfits WHERE user_id = $1 ORDER BY index',
+      [userId],
+    );
   }
 
-  async upsertOutfit(queryable: Queryable, userId: string, index: number, outfit: Outfit): Promise<void> {
+  async upsertOutfit(
+    queryable: Queryable,
+    userId: string,
+    index: number,
+    outfit: Outfit,
+  ): Promise<void> {
     await queryable.query(
       `INSERT INTO saved_outfits (user_id, index, equipped) VALUES ($1, $2, $3)
        ON CONFLICT (user_id, index) DO UPDATE SET equipped = excluded.equipped`,
@@ -81,7 +126,14 @@ export class AvatarsRepository {
     );
   }
 
-  async deleteOutfit(queryable: Queryable, userId: string, index: number): Promise<void> {
-    await queryable.query('DELETE FROM saved_outfits WHERE user_id = $1 AND index = $2', [userId, index]);
+  async deleteOutfit(
+    queryable: Queryable,
+    userId: string,
+    index: number,
+  ): Promise<void> {
+    await queryable.query(
+      'DELETE FROM saved_outfits WHERE user_id = $1 AND index = $2',
+      [userId, index],
+    );
   }
 }

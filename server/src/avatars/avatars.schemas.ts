@@ -1,7 +1,19 @@
 import { z } from 'zod';
-import { BUILDS, FEATURE_KINDS, FRAMES, MAX_DETAIL_COUNT, MAX_SAVED_OUTFIT_COUNT, SLOTS } from '../../../avatar/appearance.ts';
+import {
+  BUILDS,
+  FEATURE_KINDS,
+  FRAMES,
+  MAX_DETAIL_COUNT,
+  MAX_SAVED_OUTFIT_COUNT,
+  SLOTS,
+} from '../../../avatar/appearance.ts';
 import { MOTION_CODES } from '../../../avatar/motion-codes.ts';
-import { featuresSchema, itemSchema, palettesSchema, poseDefinitionsSchema } from '../avatar-art/avatar-catalog.schemas.ts';
+import {
+  featuresSchema,
+  itemSchema,
+  palettesSchema,
+  poseDefinitionsSchema,
+} from '../avatar-art/avatar-catalog.schemas.ts';
 import { slugSchema } from '../avatar-art/part.schemas.ts';
 import { idSchema } from '../http/common.schemas.ts';
 
@@ -30,13 +42,17 @@ const bodySchema = z
   })
   .meta({ id: 'AvatarBody' });
 
-const outfitSchema = z.partialRecord(z.enum(SLOTS), idSchema).meta({ id: 'Outfit' });
+const outfitSchema = z
+  .partialRecord(z.enum(SLOTS), idSchema)
+  .meta({ id: 'Outfit' });
 
 export const appearanceSchema = z
   .object({ body: bodySchema, equipped: outfitSchema, card_pose: slugSchema })
   .meta({ id: 'Appearance' });
 
-export const avatarSchema = appearanceSchema.extend({ avatar_hash: hashSchema }).meta({ id: 'Avatar' });
+export const avatarSchema = appearanceSchema
+  .extend({ avatar_hash: hashSchema })
+  .meta({ id: 'Avatar' });
 
 export type Avatar = z.output<typeof avatarSchema>;
 
@@ -46,12 +62,20 @@ export const outfitIndexSchema = z
   .transform(Number)
   .pipe(z.number().max(MAX_SAVED_OUTFIT_COUNT - 1));
 
-export const saveOutfitRequestSchema = z.object({ equipped: outfitSchema }).meta({ id: 'SaveOutfitRequest' });
+export const saveOutfitRequestSchema = z
+  .object({ equipped: outfitSchema })
+  .meta({ id: 'SaveOutfitRequest' });
 
 export type SaveOutfitRequest = z.output<typeof saveOutfitRequestSchema>;
 
 export const savedOutfitsSchema = z
-  .object({ items: z.array(z.object({ index: z.int(), equipped: outfitSchema }).meta({ id: 'SavedOutfit' })) })
+  .object({
+    items: z.array(
+      z
+        .object({ index: z.int(), equipped: outfitSchema })
+        .meta({ id: 'SavedOutfit' }),
+    ),
+  })
   .meta({ id: 'SavedOutfits' });
 
 export type SavedOutfits = z.output<typeof savedOutfitsSchema>;
@@ -69,16 +93,32 @@ export const avatarCatalogSchema = z
 
 export type AvatarCatalogResponse = z.output<typeof avatarCatalogSchema>;
 
-export const IMAGE_VARIANTS = ['card', 'portrait', 'full', ...MOTION_CODES] as const;
+export const IMAGE_VARIANTS = [
+  'card',
+  'portrait',
+  'full',
+  ...MOTION_CODES,
+] as const;
 
 export type ImageVariant = (typeof IMAGE_VARIANTS)[number];
 
-export const avatarImageParamsSchema = z.object({ avatar_hash: hashSchema, variant: z.enum(IMAGE_VARIANTS) });
+export const avatarImageParamsSchema = z.object({
+  avatar_hash: hashSchema,
+  variant: z.enum(IMAGE_VARIANTS),
+});
 
-const artParamsSchema = z.object({ version: hashSchema, frame: z.enum(FRAMES) });
+const artParamsSchema = z.object({
+  version: hashSchema,
+  frame: z.enum(FRAMES),
+});
 
-export const partParamsSchema = artParamsSchema.extend({ kind: slugSchema, slug: slugSchema });
-export const itemImageParamsSchema = artParamsSchema.extend({ item_id: idSchema });
+export const partParamsSchema = artParamsSchema.extend({
+  kind: slugSchema,
+  slug: slugSchema,
+});
+export const itemImageParamsSchema = artParamsSchema.extend({
+  item_id: idSchema,
+});
 export const optionImageParamsSchema = artParamsSchema.extend({
   kind: z.enum([...FEATURE_KINDS, 'build', 'pose']),
   slug: slugSchema,

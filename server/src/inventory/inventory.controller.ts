@@ -1,5 +1,9 @@
 import { Controller, Get } from '@nestjs/common';
-import { Access, CurrentUser, type AuthenticatedUser } from '../http/access.decorator.ts';
+import {
+  Access,
+  CurrentUser,
+  type AuthenticatedUser,
+} from '../http/access.decorator.ts';
 import { Responds } from '../http/responds.decorator.ts';
 import { inventorySchema, type Inventory } from './inventory.schemas.ts';
 import { InventoryService } from './inventory.service.ts';
@@ -11,7 +15,9 @@ export class InventoryController {
   @Get('me/inventory')
   @Access('member')
   @Responds(200, inventorySchema)
-  async getInventory(@CurrentUser() user: AuthenticatedUser): Promise<Inventory> {
+  async getInventory(
+    @CurrentUser() user: AuthenticatedUser,
+  ): Promise<Inventory> {
     return { items: await this.inventory.listOwnedItems(user.id) };
   }
 }

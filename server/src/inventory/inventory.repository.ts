@@ -5,7 +5,10 @@ import type { OwnedItem } from './inventory.schemas.ts';
 
 @Injectable()
 export class InventoryRepository {
-  async upsertItems(queryable: Queryable, items: readonly Item[]): Promise<void> {
+  async upsertItems(
+    queryable: Queryable,
+    items: readonly Item[],
+  ): Promise<void> {
     await queryable.query(
       `INSERT INTO items (id, slot, slug, rarity, gender_fit, recycle_value, is_starter)
        SELECT id, slot, slug, rarity, gender_fit, recycle_value, is_starter
@@ -40,7 +43,12 @@ export class InventoryRepository {
     );
   }
 
-  async addCopies(queryable: Queryable, userId: string, itemIds: readonly string[], time: Date): Promise<void> {
+  async addCopies(
+    queryable: Queryable,
+    userId: string,
+    itemIds: readonly string[],
+    time: Date,
+  ): Promise<void> {
     await queryable.query(
       `INSERT INTO inventory (user_id, item_id, count, acquired_at)
        SELECT $1, item_id, count(*), $3 FROM unnest($2::uuid[]) AS item_id GROUP BY item_id
@@ -49,7 +57,11 @@ export class InventoryRepository {
     );
   }
 
-  async removeCopies(queryable: Queryable, userId: string, itemIds: readonly string[]): Promise<void> {
+  async removeCopies(
+    queryable: Queryable,
+    userId: string,
+    itemIds: readonly string[],
+  ): Promise<void> {
     await queryable.query(
       `MERGE INTO inventory
        USING (SELECT item_id, count(*) FROM unnest($2::uuid[]) AS item_id GROUP BY item_id) AS removed

@@ -9,7 +9,12 @@ import { InventoryRepository } from './inventory.repository.ts';
 import type { OwnedItem } from './inventory.schemas.ts';
 
 function createNotOwnedError(itemId: string): ApiError {
-  return new ApiError(409, 'item_not_owned', `The member owns too few copies of item ${itemId}.`, { item_id: itemId });
+  return new ApiError(
+    409,
+    'item_not_owned',
+    `The member owns too few copies of item ${itemId}.`,
+    { item_id: itemId },
+  );
 }
 
 /** In every `itemIds` parameter, an id appears once per copy. */
@@ -35,7 +40,10 @@ export class InventoryService implements OnModuleInit {
   }
 
   /** Excludes the starter items, which every member owns. */
-  listOwnedItems(userId: string, queryable: Queryable = this.database): Promise<OwnedItem[]> {
+  listOwnedItems(
+    userId: string,
+    queryable: Queryable = this.database,
+  ): Promise<OwnedItem[]> {
     return this.repository.listOwnedItems(queryable, userId);
   }
 
@@ -45,24 +53,43 @@ export class InventoryService implements OnModuleInit {
   }
 
   /** Throws `item_not_owned`, or keeps the items from removal until the commit. */
-  async assertOwnership(transaction: Transaction, userId: string, itemIds: readonly string[]): Promise<void> {
+  async assertOwnership(
+    transaction: Transaction,
+    userId: string,
+    itemIds: readonly string[],
+  ): Promise<void> {
     await this.lockInventory(transaction, userId);
     const ownedItems = await this.listOwnedItems(userId, transaction);
     const unownedId = itemIds.find(
-      itemId => !this.findCatalogItem(itemId)?.is_starter && !ownedItems.some(owned => owned.item_id === itemId),
+      itemId =>
+        !this.findCatalogItem(itemId)?.is_starter &&
+        !ownedItems.some(owned => owned.item_id === itemId),
     );
     if (unownedId) {
       throw createNotOwnedError(unownedId);
     }
   }
 
-  async grantItems(transaction: Transaction, userId: string, itemIds: readonly string[]): Promise<void> {
+  async grantItems(
+    transaction: Transaction,
+    userId: string,
+    itemIds: readonly string[],
+  ): Promise<void> {
     await this.lockInventory(transaction, userId);
-    await this.repository.addCopies(transaction, userId, itemIds, this.clock.getTime());
+    await this.repository.addCopies(
+      transaction,
+      userId,
+      itemIds,
+      this.clock.getTime(),
+    );
   }
 
   /** Throws `item_not_owned` (starter items too) or `item_equipped`. */
-  async removeItems(transaction: Transaction, userId: string, itemIds: readonly string[]): Promise<void> {
+  async removeItems(
+    transaction: Transaction,
+    userId: string,
+    itemIds: readonly string[],
+  ): Promise<void> {
     await this.lockInventory(transaction, userId);
     const ownedItems = await this.listOwnedItems(userId, transaction);
     for (const itemId of new Set(itemIds)) {
@@ -72,13 +99,21 @@ export class InventoryService implements OnModuleInit {
         throw createNotOwnedError(itemId);
       }
       if (owned.is_equipped && owned.count === removedCount) {
-        throw new ApiError(409, 'item_equipped', `The last copy of item ${itemId} is equipped.`, { item_id: itemId });
+        throw new ApiError(
+          409,
+          'item_equipped',
+          `The last copy of item ${itemId} is equipped.`,
+          { item_id: itemId },
+        );
       }
     }
     await this.repository.removeCopies(transaction, userId, itemIds);
   }
 
-  async deleteInventory(transaction: Transaction, userId: string): Promise<void> {
+  async deleteInventory(
+    transaction: Transaction,
+    userId: string,
+  ): Promise<void> {
     await this.lockInventory(transaction, userId);
     await this.repository.deleteInventory(transaction, userId);
   }

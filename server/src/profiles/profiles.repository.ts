@@ -18,7 +18,10 @@ const EMPTY_DETAIL: ProfileDetail = {
 };
 
 function normalizeNickname(nickname: string): string {
-  return nickname.normalize('NFKC').toLowerCase().replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, '');
+  return nickname
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, '');
 }
 
 @Injectable()

@@ -141,7 +141,12 @@ export class ProfilesService {
     const { user_id: userId, field } = revision;
     const isApproved = revision.review === 'approved';
     if (field === 'nickname') {
- await this.profiles.setNicknameRejected(transaction, userId, revision.text, !isApproved);
+      await this.profiles.setNicknameRejected(
+        transaction,
+        userId,
+        revision.text,
+        !isApproved,
+      );
     }
     if (isApproved || field === 'nickname') {
       const text = isApproved ? revision.text : createNeutralNickname(userId);
@@ -239,7 +244,9 @@ export class ProfilesService {
           this.clock.getTime(),
         );
       }
-      const wasRejected = field === 'nickname' && (await this.profiles.isNicknameRejected(transaction, userId, text));
+      const wasRejected =
+        field === 'nickname' &&
+        (await this.profiles.isNicknameRejected(transaction, userId, text));
       if (plan.isPublishedAtOnce && !wasRejected) {
         publishableChanges = replaceText(publishableChanges, field, text);
       }

@@ -55,7 +55,8 @@ const JAPANESE_SERVICE_NAMES = [
 ].join('|');
 
 const SERVICE = `(?:(?<![a-z\\d])(?:${LATIN_SERVICE_NAMES})(?![a-z\\d])|${JAPANESE_SERVICE_NAMES})`;
-const ID_LABEL = '(?:(?:\\b|line|kakao|insta)i ?d(?![a-z])|アイディー|あいでぃー|アカウント名?|ユーザー名)';
+const ID_LABEL =
+  '(?:(?:\\b|line|kakao|insta)i ?d(?![a-z])|アイディー|あいでぃー|アカウント名?|ユーザー名)';
 /** What stands between a label and its value. */
 const LABEL_SEPARATOR = ' ?(?:[:=→⇒@「『【(\\[]|は) ?@?';
 /** A word that a digit, an underscore or a dot sets apart from prose. Idol groups such as AKB48 are excluded. */

@@ -42,7 +42,9 @@ function normalizeDigits(text: string): string {
   const separatedText = text
     .replace(DATE_OR_TIME, 'date')
     .replace(SEPARATOR_WORDS, '-')
-    .replace(HOMOGLYPHS_BESIDE_DIGIT, homoglyphs => homoglyphs.replaceAll('o', '0').replace(/[il]/g, '1'))
+    .replace(HOMOGLYPHS_BESIDE_DIGIT, homoglyphs =>
+      homoglyphs.replaceAll('o', '0').replace(/[il]/g, '1'),
+    )
     .replace(ZERO_HOMOGLYPHS, homoglyphs => '0'.repeat(homoglyphs.length));
   // A spelled digit becomes its own group, so that the particle に (also "2")
   // cannot extend the number before it.
@@ -83,5 +85,9 @@ function hasPhoneNumberInSequence(sequence: string): boolean {
 /** `text` must be NFKC-normalized and lowercase, with single spaces. */
 export function containsPhoneNumber(text: string): boolean {
   const sequences = normalizeDigits(text).match(DIGIT_SEQUENCE) ?? [];
-  return MOBILE_NUMBER_WITH_WORDS.test(text) || NORTH_AMERICAN_NUMBER.test(text) || sequences.some(hasPhoneNumberInSequence);
+  return (
+    MOBILE_NUMBER_WITH_WORDS.test(text) ||
+    NORTH_AMERICAN_NUMBER.test(text) ||
+    sequences.some(hasPhoneNumberInSequence)
+  );
 }

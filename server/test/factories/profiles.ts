@@ -26,12 +26,10 @@ export async function decideRevision(
 ) {
   const moderator = await createModerator(server);
   return server.database.runTransaction(transaction =>
-    server
-      .get(ProfilesService)
-      .decideTextRevision(transaction, {
-        revisionId,
-        moderatorId: moderator.id,
-        decision,
-      }),
+    server.get(ProfilesService).decideTextRevision(transaction, {
+      revisionId,
+      moderatorId: moderator.id,
+      decision,
+    }),
   );
 }

@@ -82,13 +82,11 @@ export async function createBlock(
   blocked: Member,
 ) {
   await server.database.runTransaction(async transaction => {
-    await server
-      .get(RelationshipsService)
-      .endRelationshipBetween(transaction, {
-        actorId: blocker.id,
-        otherId: blocked.id,
-        cause: 'blocked',
-      });
+    await server.get(RelationshipsService).endRelationshipBetween(transaction, {
+      actorId: blocker.id,
+      otherId: blocked.id,
+      cause: 'blocked',
+    });
     await transaction.query(
       'INSERT INTO blocks (blocker, blocked, created_at) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
       [blocker.id, blocked.id, server.clock.getTime()],

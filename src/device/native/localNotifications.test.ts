@@ -93,12 +93,10 @@ test('a notification is shown on a channel with a translated name', async () => 
 
 test('the notification that launched the Android app is delivered as a press', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  jest
-    .mocked(notifee.getInitialNotification)
-    .mockResolvedValue({
-      notification: { data: DATA },
-      pressAction: { id: 'default' },
-    } as InitialNotification);
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue({
+    notification: { data: DATA },
+    pressAction: { id: 'default' },
+  } as InitialNotification);
 
   const data = await new Promise(createNotifications().subscribeToPresses);
 
