@@ -46,6 +46,8 @@ export const browserAdapters: Adapters = {
     getLanguageCodes: () =>
       navigator.languages.map(tag => new Intl.Locale(tag).language),
     getDeviceName: () => 'Browser preview',
+    // The preview opens no native views.
+    setColorScheme: () => {},
   },
   temporaryFiles: browserTemporaryFiles,
   tokenStorage: createTokenStorage(browserStorage),

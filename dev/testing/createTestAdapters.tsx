@@ -64,6 +64,7 @@ export function createTestAdapters(httpTransport: AxiosAdapter): Adapters {
       openAppSettings: jest.fn(async () => {}),
       getLanguageCodes: () => ['en'],
       getDeviceName: () => 'Test phone',
+      setColorScheme: jest.fn(),
     },
     temporaryFiles: {
       deleteFile: jest.fn(async () => {}),

@@ -43,6 +43,13 @@ export default function DevicePreferencesProvider({
     });
   }, [keyValueStorage, systemSettings]);
 
+  const themePreference = preferences?.theme;
+  useEffect(() => {
+    if (themePreference) {
+      systemSettings.setColorScheme(themePreference);
+    }
+  }, [systemSettings, themePreference]);
+
   const value = useMemo<ContextValue | undefined>(
     () =>
       preferences && {

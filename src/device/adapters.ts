@@ -93,6 +93,8 @@ export interface SystemSettings {
   getLanguageCodes(): string[];
   /** The model, such as `iPhone` or `Pixel 8`; never the name that its owner gave it. */
   getDeviceName(): string;
+  /** Sets the scheme of the native views that the app opens, such as the date picker. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
 }
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';

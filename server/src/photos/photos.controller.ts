@@ -25,7 +25,7 @@ import {
   ownPhotoListSchema,
   ownPhotoSchema,
   type PhotoSize,
-  photoSizeSchema,
+  photoQuerySchema,
   photoUploadSchema,
 } from './photos.schemas.ts';
 import { PhotosService } from './photos.service.ts';
@@ -71,7 +71,7 @@ export class PhotosController {
   async readPhoto(
     @CurrentUser() user: AuthenticatedUser,
     @Param('id', { schema: idSchema }) photoId: string,
-    @Query('size', { schema: photoSizeSchema }) size: PhotoSize,
+    @Query({ schema: photoQuerySchema }) { size }: { size: PhotoSize },
   ): Promise<StreamableFile> {
     const content = await this.photos.readPhoto(user.id, photoId, size);
     return new StreamableFile(content, { type: 'image/jpeg' });

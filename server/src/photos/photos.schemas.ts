@@ -26,7 +26,9 @@ export const photoUploadSchema = z.object({
     .describe('An upload that repeats a client_id returns the first photo.'),
 });
 
-export const photoSizeSchema = z.enum(['full', 'thumbnail']).default('full');
+const photoSizeSchema = z.enum(['full', 'thumbnail']).default('full');
+
+export const photoQuerySchema = z.object({ size: photoSizeSchema });
 
 export const visiblePhotoSchema = z
   .object({ id: idSchema, kind: photoKindSchema })

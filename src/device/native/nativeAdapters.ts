@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import axios from 'axios';
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { getLocales } from 'react-native-localize';
@@ -46,6 +46,8 @@ export const nativeAdapters: Adapters = {
     getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
     getDeviceName: () =>
       Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
+    setColorScheme: scheme =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   },
   temporaryFiles,
   tokenStorage,

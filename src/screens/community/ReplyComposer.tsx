@@ -1,12 +1,13 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { useCreateReply } from '../../api/community';
 import AppText from '../../components/AppText';
+import ComposerInput from '../../components/ComposerInput';
 import FieldError from '../../components/FieldError';
 import IconButton from '../../components/IconButton';
-import { createThemedStyles, MIN_TOUCH_TARGET, useTheme } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { countCodePoints, isBlank } from '../../utils/text';
 import { useEntryDraft } from './useEntryDraft';
@@ -21,7 +22,6 @@ export default function ReplyComposer({
   onSent,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const { t } = useTranslation();
   const draft = useEntryDraft(postId, MAX_REPLY_LENGTH);
   const creation = useCreateReply(postId);
@@ -54,19 +54,14 @@ export default function ReplyComposer({
         </View>
       )}
       <View style={styles.row}>
-        <TextInput
-          multiline
-          autoFocus={hasAutoFocus}
-          aria-label={t('community.writeReply')}
-          placeholder={t('community.writeReply')}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.primaryText}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
-          value={draft.text}
-          onChangeText={draft.changeText}
-          style={styles.input}
-        />
+        <View style={styles.input}>
+          <ComposerInput
+            label={t('community.writeReply')}
+            value={draft.text}
+            hasAutoFocus={hasAutoFocus}
+            onChangeText={draft.changeText}
+          />
+        </View>
         <IconButton
           icon={ArrowUp}
           variant="primary"
@@ -79,7 +74,7 @@ export default function ReplyComposer({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fonts, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   composer: {
     gap: 6,
     paddingHorizontal: spacing.lg,
@@ -89,19 +84,5 @@ const useStyles = createThemedStyles(({ colors, fonts, spacing }) => ({
   },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   error: { flex: 1 },
-  input: {
-    ...fonts.regular,
-    flex: 1,
-    minHeight: MIN_TOUCH_TARGET,
-    maxHeight: 124,
-    paddingHorizontal: spacing.lg,
-    paddingTop: 11,
-    paddingBottom: 11,
-    borderRadius: MIN_TOUCH_TARGET / 2,
-    backgroundColor: colors.fill,
-    fontSize: 16,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { flex: 1 },
 }));

@@ -152,3 +152,16 @@ test('a help question opens its answer', async () => {
 
   expect(screen.getByText(/^Only your special friends/)).toBeOnTheScreen();
 });
+
+test('the chosen theme also applies to native views', async () => {
+  const { adapters } = await openPreferences();
+  await pressText('Theme');
+
+  await pressText('Dark');
+
+  await waitFor(() =>
+    expect(adapters.systemSettings.setColorScheme).toHaveBeenLastCalledWith(
+      'dark',
+    ),
+  );
+});

@@ -1,13 +1,14 @@
 import SmilePlus from 'lucide-react-native/icons/smile-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../../components/AppText';
+import ComposerInput from '../../../components/ComposerInput';
 import FieldError from '../../../components/FieldError';
 import { useRealtime } from '../../../context/RealtimeContext';
 import { useDraft } from '../../../hooks/useDraft';
 import type { Conversation } from '../../../services/conversationUpdates';
-import { createThemedStyles, useTheme } from '../../../theme';
+import { createThemedStyles } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import { countCodePoints, isBlank } from '../../../utils/text';
 import ComposerRow from './ComposerRow';
@@ -32,7 +33,6 @@ export default function TextComposer({
   onShowMotions,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const { t } = useTranslation();
   const { drafts } = useRealtime();
   const { id, partner } = conversation;
@@ -84,24 +84,18 @@ export default function TextComposer({
         canSend={length > 0 && !isTooLong}
         onSend={sendDraft}
       >
-        <TextInput
-          multiline
-          autoFocus={hasAutoFocus}
-          aria-label={label}
-          placeholder={label}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.primaryText}
-          keyboardAppearance={scheme}
+        <ComposerInput
+          label={label}
           value={text}
+          hasAutoFocus={hasAutoFocus}
           onChangeText={changeText}
-          style={styles.input}
         />
       </ComposerRow>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fonts, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   composer: {
     gap: 6,
     paddingHorizontal: spacing.lg,
@@ -111,15 +105,4 @@ const useStyles = createThemedStyles(({ colors, fonts, spacing }) => ({
   },
   limitRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   error: { flex: 1 },
-  input: {
-    ...fonts.regular,
-    maxHeight: 124,
-    paddingHorizontal: spacing.lg,
-    paddingTop: 11,
-    paddingBottom: 11,
-    fontSize: 16,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
 }));
