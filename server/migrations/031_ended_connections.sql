@@ -24,7 +24,7 @@ BEGIN
       DELETE FROM ended_connections WHERE user_id = viewer_id AND partner_id = partner.id;
     ELSIF partner.nickname IS NOT NULL THEN
       INSERT INTO ended_connections
-      VALUES (viewer_id, partner.id, partner.nickname, coalesce(relationship.ended_at, partner.status_changed_at))
+      VALUES (viewer_id, partner.id, partner.nickname, coalesce(relationship.ended_at, partner.status_changed_at, now()))
       ON CONFLICT DO NOTHING;
     END IF;
   END LOOP;
