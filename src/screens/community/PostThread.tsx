@@ -38,13 +38,19 @@ export default function PostThread({
   const query = useReplies(post.id);
   const listProps = usePagedListProps(query);
   const listRef = useRef<FlatList<Reply>>(null);
-  const shouldScrollToEnd = useRef(false);
+  const contentHeight = useRef(0);
+  // Reaching the end loads more pages, so the list follows it until the member scrolls.
+  const isFollowingEnd = useRef(false);
 
-  // A sent reply has a position only after the list has laid it out.
-  function scrollToSentReply(_width: number, height: number): void {
-    if (shouldScrollToEnd.current) {
-      shouldScrollToEnd.current = false;
-      listRef.current?.scrollToOffset({ offset: height });
+  function followEnd(): void {
+    isFollowingEnd.current = true;
+    listRef.current?.scrollToOffset({ offset: contentHeight.current });
+  }
+
+  function updateContentHeight(_width: number, height: number): void {
+    contentHeight.current = height;
+    if (isFollowingEnd.current) {
+      followEnd();
     }
   }
 
@@ -82,9 +88,7 @@ export default function PostThread({
       <ReplyComposer
         postId={post.id}
         hasAutoFocus={shouldFocusReply}
-        onSent={() => {
-          shouldScrollToEnd.current = true;
-        }}
+        onSent={followEnd}
       />
     ) : (
       <VerificationPrompt
@@ -106,7 +110,10 @@ export default function PostThread({
         ListEmptyComponent={placeholder}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={scrollToSentReply}
+        onContentSizeChange={updateContentHeight}
+        onScrollBeginDrag={() => {
+          isFollowingEnd.current = false;
+        }}
         contentContainerStyle={styles.content}
         {...listProps}
       />
