@@ -44,7 +44,7 @@ test('acceptance 12: a saved top shows on the search card after a refresh', asyn
   openApp,
 }) => {
   const attributes = {
-    prefecture: 'tottori',
+    prefecture: 'shimane',
     tags: ['jazz', 'camping', 'gaming', 'books', 'films'],
   };
   const member = await createMember({ ...attributes, nickname: 'Dresser' });

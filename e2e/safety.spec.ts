@@ -54,24 +54,24 @@ test('acceptance 8: after a block, each member vanishes from the other’s searc
 }) => {
   const attributes = await getRareAttributes();
   const [blocker, target] = await createFriends(
-    { ...attributes, nickname: 'Akari' },
-    { ...attributes, nickname: 'Bunta' },
+    { ...attributes, nickname: 'Fumika' },
+    { ...attributes, nickname: 'Gentaro' },
   );
   await createPost(blocker, 'Snow festival, anyone?');
   await createPost(target, 'Lantern festival, anyone?');
   const blockerPage = await openApp(blocker);
   const targetPage = await openApp(target);
-  await expectMemberVisibility(blockerPage, 'Bunta', true);
-  await expectMemberVisibility(targetPage, 'Akari', true);
+  await expectMemberVisibility(blockerPage, 'Gentaro', true);
+  await expectMemberVisibility(targetPage, 'Fumika', true);
 
-  await pressButton(await openChat(blockerPage, 'Bunta'), 'More options');
+  await pressButton(await openChat(blockerPage, 'Gentaro'), 'More options');
   await pressButton(blockerPage, 'Block');
-  await blockerPage.getByRole('heading', { name: 'Block Bunta?' }).waitFor();
+  await blockerPage.getByRole('heading', { name: 'Block Gentaro?' }).waitFor();
   await pressButton(blockerPage, 'Block');
 
-  await expect(blockerPage.getByText('Bunta is blocked')).toBeVisible();
-  await expectMemberVisibility(blockerPage, 'Bunta', false);
-  await expectMemberVisibility(targetPage, 'Akari', false);
+  await expect(blockerPage.getByText('Gentaro is blocked')).toBeVisible();
+  await expectMemberVisibility(blockerPage, 'Gentaro', false);
+  await expectMemberVisibility(targetPage, 'Fumika', false);
 });
 
 test('a reported message reaches the moderators, and its sender can be blocked from the report', async ({
