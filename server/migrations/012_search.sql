@@ -22,6 +22,8 @@ END $$;
 CREATE TABLE search_postings (
   member_number integer NOT NULL,
   list_number smallint NOT NULL,
+  -- How many of the member's tags are numbered below list_number.
+  lower_tag_count smallint NOT NULL,
   is_verified boolean NOT NULL,
   purpose purpose NOT NULL,
   gender gender NOT NULL,
@@ -35,7 +37,7 @@ CREATE TABLE search_postings (
   autovacuum_vacuum_insert_scale_factor = 0.005
 );
 
-CREATE INDEX search_postings_segments ON search_postings (list_number, purpose, prefecture, gender, birth_date)
+CREATE INDEX search_postings_segments ON search_postings (list_number, purpose, prefecture, gender, birth_date, lower_tag_count)
   INCLUDE (member_number, is_verified, tag_mask);
 
 -- What search_postings must hold. A bulk import can insert from it directly.
@@ -43,6 +45,7 @@ CREATE VIEW expected_search_postings AS
 SELECT
   users.member_number,
   list_number,
+  bit_count(substring(member_tags.tag_mask FOR list_number))::smallint AS lower_tag_count,
   users.verification = 'approved' AS is_verified,
   users.purpose,
   users.gender,

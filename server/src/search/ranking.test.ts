@@ -5,6 +5,7 @@ function createSegments(...maxScores: number[]) {
   return maxScores.map(maxScore => ({
     listNumber: 1,
     excludedTagNumbers: [],
+    maxUpperTagCount: 0,
     purposes: [],
     prefectures: [],
     basePoints: 0,

@@ -8,12 +8,12 @@ export interface Rank {
 
 /**
  * Returns the best `limit` ranks over all `segments`, which are ordered by descending `maxScore`.
- * `readSegment` returns the best `limit` ranks of one segment.
+ * `readSegment` returns the best `limit` ranks of one segment, and may omit those below `minScore`.
  */
 export async function collectTopRanks(
   segments: Segment[],
   limit: number,
-  readSegment: (segment: Segment) => Promise<Rank[]>,
+  readSegment: (segment: Segment, minScore: number) => Promise<Rank[]>,
 ): Promise<Rank[]> {
   let topRanks: Rank[] = [];
   for (const segment of segments) {
@@ -23,7 +23,7 @@ export async function collectTopRanks(
       break;
     }
     // Each segment is read in its own snapshot, so a member who edits their profile can be in two.
-    const newRanks = (await readSegment(segment)).filter(
+    const newRanks = (await readSegment(segment, lastRank?.score ?? 0)).filter(
       rank =>
         !topRanks.some(
           ({ memberNumber }) => memberNumber === rank.memberNumber,

@@ -86,6 +86,22 @@ describe('planSegments', () => {
     );
   });
 
+  it('bounds the shared tags that are numbered from the segment’s list upward', () => {
+    fc.assert(
+      fc.property(plansWithMatchingMember, ({ inputs, member }) => {
+        const segment = findSegmentsOfMember(inputs, member)[0]!;
+        const upperTags = inputs.viewerTags.filter(
+          ({ tagNumber }) =>
+            tagNumber >= segment.listNumber &&
+            member.tagNumbers.includes(tagNumber),
+        );
+
+        expect(upperTags.length).toBeLessThanOrEqual(segment.maxUpperTagCount);
+      }),
+      PARAMETERS,
+    );
+  });
+
   it('orders segments by descending bound', () => {
     fc.assert(
       fc.property(planInputs, inputs => {

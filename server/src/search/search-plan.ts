@@ -1,4 +1,4 @@
-import { computeScore } from './match-score.ts';
+import { computeScore, SHARED_TAG_POINTS } from './match-score.ts';
 
 /** The posting list that holds every searchable member. Real tags are numbered from 1. */
 export const ALL_MEMBERS_LIST = 0;
@@ -25,6 +25,8 @@ export interface Segment {
   excludedTagNumbers: number[];
   purposes: string[];
   prefectures: string[];
+  /** How many of the viewer's tags numbered listNumber or above a member here can have. */
+  maxUpperTagCount: number;
   basePoints: number;
   maxScore: number;
 }
@@ -39,6 +41,11 @@ export function planSegments(inputs: PlanInputs): Segment[] {
   const listNumbers = selectLists(inputs);
   const segments: Segment[] = [];
   for (const [listIndex, listNumber] of listNumbers.entries()) {
+    const excludedTagNumbers = listNumbers.slice(0, listIndex);
+    const maxUpperTagCount = inputs.viewerTags.filter(
+      ({ tagNumber }) =>
+        tagNumber >= listNumber && !excludedTagNumbers.includes(tagNumber),
+    ).length;
     for (const purposeGroup of groupByMatch(
       inputs.purposes,
       inputs.viewerPurpose,
@@ -54,7 +61,8 @@ export function planSegments(inputs: PlanInputs): Segment[] {
         const maxSharedTagCount = inputs.viewerTags.length - listIndex;
         segments.push({
           listNumber,
-          excludedTagNumbers: listNumbers.slice(0, listIndex),
+          excludedTagNumbers,
+          maxUpperTagCount,
           purposes: purposeGroup.values,
           prefectures: prefectureGroup.values,
           basePoints: computeScore({ ...similarity, sharedTagCount: 0 }).score,
@@ -67,6 +75,14 @@ export function planSegments(inputs: PlanInputs): Segment[] {
     }
   }
   return segments.sort((first, second) => second.maxScore - first.maxScore);
+}
+
+/** Returns how many tags a member of the segment must share in order to reach minScore. */
+export function getMinSharedTagCount(
+  segment: Segment,
+  minScore: number,
+): number {
+  return Math.ceil((minScore - segment.basePoints) / SHARED_TAG_POINTS);
 }
 
 /** Returns the shortest posting list that holds every member who has all of `requiredTags`. */

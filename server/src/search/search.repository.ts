@@ -25,6 +25,7 @@ export interface PostingRange {
 export interface RankingOptions {
   viewerTagNumbers: number[];
   lastRank: Rank | undefined;
+  minSharedTagCount: number;
   limit: number;
 }
 
@@ -70,7 +71,10 @@ export class SearchRepository {
        FROM (
          SELECT member_number,
            least(${MAX_SCORE}, $11 + ${SHARED_TAG_POINTS} * bit_count(tag_mask & build_tag_mask($12))) AS score
-         FROM ${MATCHING_POSTINGS} AND bit_count(tag_mask & build_tag_mask($13)) = 0
+         FROM ${MATCHING_POSTINGS}
+           AND lower_tag_count >= $18
+           AND bit_count(tag_mask & build_tag_mask($12)) >= $17
+           AND bit_count(tag_mask & build_tag_mask($13)) = 0
        ) AS candidates
        WHERE $14::integer IS NULL OR (score, member_number) < ($14, $15)
        ORDER BY score DESC, member_number DESC
@@ -83,6 +87,8 @@ export class SearchRepository {
         options.lastRank?.score,
         options.lastRank?.memberNumber,
         options.limit,
+        options.minSharedTagCount,
+        options.minSharedTagCount - segment.maxUpperTagCount,
       ],
     );
   }

@@ -14,6 +14,7 @@ import type { ScoringInputs } from './match-score.ts';
 import { MemberCardsService } from './member-cards.service.ts';
 import { collectTopRanks, type Rank } from './ranking.ts';
 import {
+  getMinSharedTagCount,
   type PlanInputs,
   planSegments,
   selectCoveringList,
@@ -130,12 +131,21 @@ export class SearchService {
     limit: number,
   ): Promise<Rank[]> {
     const viewerTagNumbers = planInputs.viewerTags.map(tag => tag.tagNumber);
-    return collectTopRanks(planSegments(planInputs), limit, segment =>
-      this.repository.listSegmentRanks(this.database, segment, postingFilter, {
-        viewerTagNumbers,
-        lastRank,
-        limit,
-      }),
+    return collectTopRanks(
+      planSegments(planInputs),
+      limit,
+      (segment, minScore) =>
+        this.repository.listSegmentRanks(
+          this.database,
+          segment,
+          postingFilter,
+          {
+            viewerTagNumbers,
+            minSharedTagCount: getMinSharedTagCount(segment, minScore),
+            lastRank,
+            limit,
+          },
+        ),
     );
   }
 
