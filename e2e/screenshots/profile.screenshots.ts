@@ -148,6 +148,10 @@ test('approved age verification', async ({ openApp }) => {
   await openMenuRow(page, /^Age verification/);
   await page.getByRole('button', { name: 'Go to chats' }).waitFor();
   await captureScreen(page, 'verification-approved');
+  await captureLoadingAndError(page, 'verification', {
+    path: /^\/me\/verification$/,
+    openScreen: () => openMenuRow(page, /^Age verification/),
+  });
 });
 
 test('rejected content', async ({ openApp }) => {

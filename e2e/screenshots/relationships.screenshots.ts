@@ -17,6 +17,7 @@ test('requests', async ({ openApp }) => {
   await openTab(page, 'Requests');
   await page.getByTestId('request-card').first().waitFor();
   await captureVariants(page, 'requests');
+  await captureOffline(page, 'requests');
   await page.getByRole('tab', { name: /^Outgoing/ }).click();
   await page
     .getByRole('button', { name: /^Cancel your request/ })
@@ -55,12 +56,15 @@ test('the profile of a stranger', async ({ openApp }) => {
 
 test('the profile of a special friend', async ({ openApp }) => {
   const page = await openApp(await signIn('hana@example.com'));
-  await openMemberProfile(page, 'Yuki');
+  const room = await openChat(page, 'Yuki');
+  await room.getByRole('button', { name: 'View Yuki’s profile' }).click();
+  await page.getByRole('heading', { name: 'Why you match' }).waitFor();
   await page
     .getByRole('img', { name: 'Stage: Special friend' })
+    .last()
     .scrollIntoViewIfNeeded();
   await captureScreen(page, 'member-profile-special');
-  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'More options' }).last().click();
   await captureScreen(page, 'member-profile-menu');
 });
 

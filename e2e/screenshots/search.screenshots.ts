@@ -63,4 +63,8 @@ test('favorites', async ({ openApp }) => {
   await openFavorites();
   await page.getByText('Only you can see this list.').waitFor();
   await captureVariants(page, 'favorites');
+  await captureLoadingAndError(page, 'favorites', {
+    path: /^\/favorites$/,
+    openScreen: openFavorites,
+  });
 });

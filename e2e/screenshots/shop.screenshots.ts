@@ -83,6 +83,13 @@ test('loading and error', async ({ openApp }) => {
     path: /^\/shop$/,
     openScreen: () => openShop(page),
   });
+  await captureLoadingAndError(page, 'shop-history', {
+    path: /^\/shop\/history$/,
+    openScreen: async () => {
+      await openShop(page);
+      await pressButton(page, /Points and history$/);
+    },
+  });
 });
 
 test('ten draws', async ({ openApp }) => {

@@ -18,6 +18,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   );
   await page.screenshot({
     path: `${PROJECT_DIRECTORY}/build/screenshots/${name}.png`,
+    // Parallel flows share demo accounts, so notifications arrive at arbitrary times.
+    style: '.notification-banner { display: none; }',
   });
 }
 
@@ -36,6 +38,8 @@ export async function captureVariants(page: Page, name: string): Promise<void> {
   await page.emulateMedia({ colorScheme: 'dark' });
   await captureScreen(page, `${name}-dark`);
   await page.emulateMedia({ colorScheme: 'light' });
+  // Chromium dispatches the media query's change event in the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
 
   await setLanguage(page, 'ja');
   await captureScreen(page, `${name}-japanese`);

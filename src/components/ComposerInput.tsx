@@ -3,8 +3,10 @@ import { TextInput } from 'react-native';
 import { createThemedStyles, MIN_TOUCH_TARGET, useTheme } from '../theme';
 
 type Props = {
-  /** The placeholder and the accessible name. */
+  /** The accessible name. */
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   value: string;
   hasAutoFocus: boolean;
   onChangeText: (text: string) => void;
@@ -13,6 +15,7 @@ type Props = {
 /** The pill-shaped input beside a send button. It grows with its text. */
 export default function ComposerInput({
   label,
+  placeholder = label,
   value,
   hasAutoFocus,
   onChangeText,
@@ -24,7 +27,7 @@ export default function ComposerInput({
       multiline
       autoFocus={hasAutoFocus}
       aria-label={label}
-      placeholder={label}
+      placeholder={placeholder}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.primaryText}
       keyboardAppearance={scheme}

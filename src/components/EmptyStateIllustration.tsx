@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { MotionCode } from '../../avatar/motion-codes';
 import { createThemedStyles, useTheme } from '../theme';
@@ -11,6 +11,9 @@ import Sparkle from './Sparkle';
 
 const CIRCLE_SIZE = 208;
 const DRAWING_WIDTH = 440;
+// In a shorter window, the full-size drawing pushes the actions off the screen.
+const FULL_SIZE_WINDOW_HEIGHT = 640;
+const COMPACT_SCALE = 0.6;
 
 type Props = {
   avatarHash: string | null | undefined;
@@ -25,11 +28,12 @@ export default function EmptyStateIllustration({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().height < FULL_SIZE_WINDOW_HEIGHT;
   if (!avatarHash) {
     return <IconTile icon={Icon} size={72} isRound />;
   }
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={[styles.container, isCompact && styles.compact]}>
       <Svg width={DRAWING_WIDTH} height={CIRCLE_SIZE} style={styles.drawing}>
         <G
           fill="none"
@@ -60,6 +64,10 @@ export default function EmptyStateIllustration({
 
 const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   container: { width: CIRCLE_SIZE, height: CIRCLE_SIZE },
+  compact: {
+    marginVertical: (CIRCLE_SIZE * (COMPACT_SCALE - 1)) / 2,
+    transform: [{ scale: COMPACT_SCALE }],
+  },
   drawing: { position: 'absolute', left: (CIRCLE_SIZE - DRAWING_WIDTH) / 2 },
   circle: {
     flex: 1,

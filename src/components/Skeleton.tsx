@@ -38,7 +38,12 @@ export default function Skeleton({
   return (
     <Animated.View
       style={[
-        { width, height, borderRadius: radius, backgroundColor: colors.fill },
+        {
+          width,
+          height,
+          borderRadius: radius,
+          backgroundColor: colors.divider,
+        },
         style,
         animatedStyle,
       ]}

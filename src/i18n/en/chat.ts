@@ -74,7 +74,8 @@ export default {
       'This phone couldn’t save your message. Free up some space and try again.',
   },
   composer: {
-    placeholder: 'Message {{nickname}}',
+    label: 'Message {{nickname}}',
+    placeholder: 'Write a message',
     send: 'Send',
     showMotions: 'Choose a motion',
     showKeyboard: 'Back to the keyboard',

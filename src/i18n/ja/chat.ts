@@ -77,6 +77,7 @@ export default {
       'メッセージを端末に保存できませんでした。空き容量を確保して、もう一度お試しください。',
   },
   composer: {
+    label: '{{nickname}}さんへのメッセージ',
     placeholder: 'メッセージを入力',
     send: '送信',
     showMotions: 'モーションを選ぶ',

@@ -35,8 +35,8 @@ export default {
   },
   review: {
     approve: '承認',
-    rejectWithReason: '理由を選んで否認',
-    reject: '否認する',
+    rejectWithReason: '理由を選んで却下',
+    reject: '却下する',
     enlarge: '拡大',
     flagged:
       '他のアプリのIDやリンクが含まれている可能性があります。現在は本人にのみ表示されています。',
@@ -68,7 +68,7 @@ export default {
     checklist:
       '書類名、生年月日、発行者、発行日または有効期限を確認してください。',
     underage: 'この生年月日では18歳未満になります。',
-    rejectAndRemove: '否認して強制退会にする',
+    rejectAndRemove: '却下して強制退会にする',
   },
   photoRules: {
     face: '本人の顔がはっきり写っていて、本名が含まれていないこと。',
@@ -138,7 +138,7 @@ export default {
   },
   form: {
     reason: '理由',
-    message: 'メンバーへのメッセージ',
+    message: '会員へのメッセージ',
     messageHint:
       '理由とメッセージは本人に表示されます。担当者名は表示されません。',
     period: '期間',
@@ -150,12 +150,12 @@ export default {
     message:
       'すべてのつながりが終了し、元には戻せません。同じ電話番号やメールアドレスでの再登録もできなくなります。本人は異議を申し立てられます。',
     underageMessage:
-      '書類上18歳未満のため、否認したうえで強制退会にします。本人は異議を申し立てられます。',
+      '書類上18歳未満のため、却下したうえで強制退会にします。本人は異議を申し立てられます。',
     confirm: '強制退会にする',
   },
   outcomes: {
     approved: '承認',
-    rejected: '否認',
+    rejected: '却下',
     dismissed: '問題なし',
     actioned: '対応済み',
     hidden: '非表示',
@@ -185,7 +185,7 @@ export default {
     filter_hits: '連絡先を繰り返し入力',
   },
   member: {
-    title: 'メンバー',
+    title: '会員',
     open: '{{name}}さんの履歴を開く',
     unnamed: 'アカウント {{id}}',
     joined: '登録：{{date}}',
@@ -200,7 +200,7 @@ export default {
     waitingItems: '対応待ち',
     resolvedReports: '過去の通報',
     history: '履歴とメモ',
-    noHistory: 'このメンバーの記録はまだありません。',
+    noHistory: 'この会員の記録はまだありません。',
   },
   note: {
     add: 'メモを追加',
@@ -208,7 +208,7 @@ export default {
     hint: 'スタッフにのみ表示されます。あとから編集はできません。',
   },
   lookup: {
-    title: 'メンバー検索',
+    title: '会員検索',
     field: 'ニックネーム・メール・電話番号・ID',
     emptyTitle: '見つかりませんでした',
     emptyMessage:
@@ -217,9 +217,9 @@ export default {
   watchList: {
     title: '要注意リスト',
     toggle: '要注意リストに入れる',
-    emptyTitle: '該当するメンバーはいません',
+    emptyTitle: '該当する会員はいません',
     emptyMessage:
-      '不審な動きのあるメンバーや、スタッフが追加したメンバーが表示されます。',
+      '不審な動きのある会員や、スタッフが追加した会員が表示されます。',
   },
   auditLog: {
     title: '監査ログ',
@@ -231,12 +231,12 @@ export default {
       id_viewed: '書類を閲覧',
       evidence_viewed: '通報内容を閲覧',
       verification_approved: '年齢確認を承認',
-      verification_rejected: '年齢確認を否認',
+      verification_rejected: '年齢確認を却下',
       birth_date_corrected: '生年月日を修正',
       photo_approved: '写真を承認',
-      photo_rejected: '写真を否認',
+      photo_rejected: '写真を却下',
       text_approved: '文章を承認',
-      text_rejected: '文章を否認',
+      text_rejected: '文章を却下',
       report_dismissed: '通報を問題なしと判断',
       report_actioned: '通報に対応',
       content_hidden: '内容を非表示',
@@ -274,7 +274,7 @@ export default {
       'アカウントの状態が変わったため、実行されませんでした。',
     unsent_decisions: '未送信の対応を再送するか、取り消してください。',
     reason_required: '理由を選んでください。',
-    explanation_required: 'メンバーに伝える理由を入力してください。',
+    explanation_required: '会員に伝える理由を入力してください。',
     text_required: '内容を入力してください。',
     text_too_long: '長すぎます。短くしてください。',
   },

@@ -19,7 +19,7 @@ export default {
       incoming: {
         title: 'リクエストは\nまだありません',
         accent: 'まだありません',
-        message: '友達リクエストが届くと、ここに表示されます。',
+        message: '友達リクエストが届くと、\nここに表示されます。',
       },
       outgoing: {
         title: '気になる人に\n声をかけてみよう',

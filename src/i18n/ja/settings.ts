@@ -49,7 +49,7 @@ export default {
     },
     sends_typing_indicator: {
       label: '入力中を表示',
-      description: '入力中であることが友達に伝わります。',
+      description: '入力中だと友達に伝わります。',
     },
     notifies_messages: {
       label: 'メッセージ',

@@ -36,8 +36,8 @@ export default {
       'ポイントは消費されていません。無償ポイントは毎日受け取れます。',
   },
   reveal: {
-    title_one: 'ガチャの結果',
-    title_other: '{{count}}連の結果',
+    title_one: '{{count}}回分の結果',
+    title_other: '{{count}}回分の結果',
     skip: 'スキップ',
     drawing: '何が出るかな…',
     new: 'NEW',

@@ -8,8 +8,8 @@ import GradientBackground from '../../components/GradientBackground';
 import Screen from '../../components/Screen';
 import StageIndicator from '../../components/StageIndicator';
 import { useAdapters } from '../../context/AdaptersContext';
+import { useHeadlineFont } from '../../hooks/useHeadlineFont';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
-import { useLanguage } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { createThemedStyles, useTheme } from '../../theme';
 import CelebrationActions from './CelebrationActions';
@@ -28,8 +28,7 @@ export default function StageCelebrationScreen({
   const { haptics } = useAdapters();
   const paddingTop = useSafeAreaInsets().top + spacing.xl;
   const nickname = useMemberProfile(memberId).data?.nickname;
-  // The serif typeface has no Japanese glyphs, and its fallback is too thin for a headline.
-  const headlineFont = useLanguage() === 'ja' ? 'semibold' : 'serif';
+  const headlineFont = useHeadlineFont();
 
   useEffect(() => haptics.triggerHaptic('notificationSuccess'), [haptics]);
 

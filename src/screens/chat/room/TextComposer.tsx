@@ -40,7 +40,7 @@ export default function TextComposer({
   const emitTyping = useTypingEmitter(id);
   const length = countCodePoints(text.trim());
   const isTooLong = length > MAX_MESSAGE_LENGTH;
-  const label = t('chat.composer.placeholder', { nickname: partner.nickname });
+  const label = t('chat.composer.label', { nickname: partner.nickname });
 
   function changeText(newText: string): void {
     drafts.setDraft(id, newText);
@@ -86,6 +86,7 @@ export default function TextComposer({
       >
         <ComposerInput
           label={label}
+          placeholder={t('chat.composer.placeholder')}
           value={text}
           hasAutoFocus={hasAutoFocus}
           onChangeText={changeText}

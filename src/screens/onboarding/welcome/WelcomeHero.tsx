@@ -13,6 +13,7 @@ import {
 } from '../../../components/stagePaths';
 import Wordmark from '../../../components/Wordmark';
 import { useDevicePreferences } from '../../../context/DevicePreferencesProvider';
+import { useHeadlineFont } from '../../../hooks/useHeadlineFont';
 import { LANGUAGE_NAMES, useLanguage } from '../../../i18n';
 import { createThemedStyles, useTheme } from '../../../theme';
 
@@ -24,6 +25,7 @@ export default function WelcomeHero(): ReactElement {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const language = useLanguage();
+  const headlineFont = useHeadlineFont();
   const { setLanguage } = useDevicePreferences();
   const otherLanguage = language === 'en' ? 'ja' : 'en';
   return (
@@ -56,7 +58,7 @@ export default function WelcomeHero(): ReactElement {
         </AppText>
         <AppText
           variant="title"
-          font={language === 'en' ? 'serif' : 'semibold'}
+          font={headlineFont}
           color="primaryText"
           align="center"
           maxFontSizeMultiplier={1.4}

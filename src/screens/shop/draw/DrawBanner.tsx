@@ -12,6 +12,7 @@ import AppText from '../../../components/AppText';
 import LiveAvatar from '../../../components/avatar/LiveAvatar';
 import GradientBackground from '../../../components/GradientBackground';
 import { useAdapters } from '../../../context/AdaptersContext';
+import { useHeadlineFont } from '../../../hooks/useHeadlineFont';
 import { radii, spacing } from '../../../theme';
 import { BANNER_GRADIENT, TRANSLUCENT_WHITE } from '../palette';
 import type { ShopData } from '../useShopData';
@@ -46,6 +47,7 @@ export default function DrawBanner({
   data: ShopData;
 }): ReactElement {
   const { t } = useTranslation();
+  const headlineFont = useHeadlineFont();
   const { haptics } = useAdapters();
   const [shakeCount, setShakeCount] = useState(0);
   const sceneWidth = Math.min(
@@ -74,6 +76,7 @@ export default function DrawBanner({
         <AppText
           role="heading"
           variant="headline"
+          font={headlineFont}
           color="onPrimary"
           align="center"
           maxFontSizeMultiplier={1.3}

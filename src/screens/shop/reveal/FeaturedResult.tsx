@@ -5,6 +5,7 @@ import type { Rarity } from '../../../../avatar/catalog';
 import AppText from '../../../components/AppText';
 import ItemImage from '../../../components/avatar/ItemImage';
 import GradientBackground from '../../../components/GradientBackground';
+import { useHeadlineFont } from '../../../hooks/useHeadlineFont';
 import { useLanguage } from '../../../i18n';
 import { createThemedStyles } from '../../../theme';
 import TwinklingSparkle from '../draw/TwinklingSparkle';
@@ -39,6 +40,7 @@ export default function FeaturedResult({
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const headlineFont = useHeadlineFont();
   const language = useLanguage();
   const windowHeight = useWindowDimensions().height;
   const largeHeight = Math.round(
@@ -86,6 +88,7 @@ export default function FeaturedResult({
           <AppText
             role="heading"
             variant="headline"
+            font={headlineFont}
             maxFontSizeMultiplier={1.3}
             style={styles.name}
           >

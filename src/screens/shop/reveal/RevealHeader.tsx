@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import BalancePill from '../../../components/wallet/BalancePill';
-import { spacing } from '../../../theme';
+import { MIN_TOUCH_TARGET, spacing } from '../../../theme';
 import { TRANSLUCENT_WHITE } from '../palette';
 
 /** Unlike `ScreenHeader`, its controls are translucent, to suit the gradient. */
@@ -56,8 +56,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 6,
   },
-  side: { minWidth: 88 },
-  title: { flex: 1 },
-  trailing: { alignItems: 'flex-end' },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_TARGET },
+  title: { flexShrink: 1 },
+  trailing: { minWidth: 100, alignItems: 'flex-end' },
   control: { backgroundColor: TRANSLUCENT_WHITE },
 });
