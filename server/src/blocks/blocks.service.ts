@@ -2,12 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
 import type { Queryable } from '../database/queryable.ts';
 import { NotFoundError } from '../http/api-error.ts';
-import {
-  createPage,
-  decodeTimeCursor,
-  type Page,
-  type PageQuery,
-} from '../http/pagination.ts';
+import { loadTimePage, type Page, type PageQuery } from '../http/pagination.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import type { RelationshipUpdatedEvent } from '../relationships/relationships.schemas.ts';
 import { RelationshipsService } from '../relationships/relationships.service.ts';
@@ -78,41 +73,36 @@ export class BlocksService {
     return this.repository.deleteBlock(this.database, blockerId, memberId);
   }
 
-  async listBlockedMembers(
+  listBlockedMembers(
     blockerId: string,
-    { cursor, limit }: PageQuery,
+    query: PageQuery,
   ): Promise<Page<BlockedMember>> {
-    const rows = await this.repository.listBlockedMembers(
-      this.database,
-      blockerId,
-      {
-        before: decodeTimeCursor(cursor),
-        limit: limit + 1,
-      },
+    return loadTimePage(
+      query,
+      (before, limit) =>
+        this.repository.listBlockedMembers(this.database, blockerId, {
+          before,
+          limit,
+        }),
+      row => ({ time: row.blocked_at, id: row.member_id }),
     );
-    return createPage(rows, limit, row => ({
-      time: row.blocked_at,
-      id: row.member_id,
-    }));
   }
 
-  async listEndedConnections(
+  listEndedConnections(
     userId: string,
-    { cursor, limit }: PageQuery,
+    query: PageQuery,
   ): Promise<Page<EndedConnection>> {
-    const rows = await this.repository.listEndedConnections(
-      this.database,
-      userId,
-      this.getRetentionStart(),
-      {
-        before: decodeTimeCursor(cursor),
-        limit: limit + 1,
-      },
+    return loadTimePage(
+      query,
+      (before, limit) =>
+        this.repository.listEndedConnections(
+          this.database,
+          userId,
+          this.getRetentionStart(),
+          { before, limit },
+        ),
+      row => ({ time: row.ended_at, id: row.member_id }),
     );
-    return createPage(rows, limit, row => ({
-      time: row.ended_at,
-      id: row.member_id,
-    }));
   }
 
   private getRetentionStart(): Date {

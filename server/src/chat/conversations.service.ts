@@ -4,9 +4,8 @@ import { Database } from '../database/database.ts';
 import type { AuthenticatedUser } from '../http/access.decorator.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import {
-  createPage,
-  decodeCursor,
-  decodeTimeCursor,
+  loadPage,
+  loadTimePage,
   type Page,
   type PageQuery,
 } from '../http/pagination.ts';
@@ -50,18 +49,19 @@ export class ConversationsService {
 
   async listConversations(
     user: AuthenticatedUser,
-    { cursor, limit }: PageQuery,
+    query: PageQuery,
   ): Promise<Page<Conversation>> {
-    const rows = await this.conversations.listConversations(
-      this.database,
-      user.id,
-      decodeTimeCursor(cursor),
-      limit + 1,
+    const page = await loadTimePage(
+      query,
+      (position, limit) =>
+        this.conversations.listConversations(
+          this.database,
+          user.id,
+          position,
+          limit,
+        ),
+      row => ({ time: row.last_activity_at, id: row.id }),
     );
-    const page = createPage(rows, limit, row => ({
-      time: row.last_activity_at,
-      id: row.id,
-    }));
     return { ...page, items: await this.buildConversations(user, page.items) };
   }
 
@@ -82,26 +82,23 @@ export class ConversationsService {
     conversationId: string,
     query: MessagePageQuery,
   ): Promise<Page<Message>> {
-    const position =
-      query.cursor === undefined
-        ? undefined
-        : decodeCursor(messagePositionSchema, query.cursor);
     const conversation = await this.getConversationRow(user.id, conversationId);
-    const rows = await this.messages.listMessages(
-      this.database,
-      conversationId,
-      {
-        afterSequence: query.after_sequence,
-        beforeSequence: position?.sequence ?? query.before_sequence,
-        limit: query.limit + 1,
-      },
-    );
-    const access = getReaderAccess(user, conversation);
-    return createPage(
-      rows.map(row => presentMessage(row, access)),
-      query.limit,
+    const page = await loadPage(
+      query,
+      messagePositionSchema,
+      (position, limit) =>
+        this.messages.listMessages(this.database, conversationId, {
+          afterSequence: query.after_sequence,
+          beforeSequence: position?.sequence ?? query.before_sequence,
+          limit,
+        }),
       ({ sequence }) => ({ sequence }),
     );
+    const access = getReaderAccess(user, conversation);
+    return {
+      ...page,
+      items: page.items.map(row => presentMessage(row, access)),
+    };
   }
 
   countUnread(userId: string): Promise<number> {

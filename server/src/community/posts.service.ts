@@ -1,7 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
 import { NotFoundError } from '../http/api-error.ts';
-import { createPage, decodeTimeCursor, type Page } from '../http/pagination.ts';
+import {
+  getCreationPosition,
+  loadTimePage,
+  type Page,
+} from '../http/pagination.ts';
 import { MembersService } from '../members/members.service.ts';
 import { Clock } from '../time/clock.ts';
 import type {
@@ -35,17 +39,18 @@ export class PostsService {
 
   async listPosts(
     viewerId: string,
-    { board, cursor, limit }: PostQuery,
+    { board, ...query }: PostQuery,
   ): Promise<Page<Post>> {
-    const rows = await this.repository.listPosts(this.database, viewerId, {
-      board,
-      before: decodeTimeCursor(cursor),
-      limit: limit + 1,
-    });
-    const page = createPage(rows, limit, ({ created_at, id }) => ({
-      time: created_at,
-      id,
-    }));
+    const page = await loadTimePage(
+      query,
+      (before, limit) =>
+        this.repository.listPosts(this.database, viewerId, {
+          board,
+          before,
+          limit,
+        }),
+      getCreationPosition,
+    );
     return { ...page, items: await this.buildPosts(viewerId, page.items) };
   }
 

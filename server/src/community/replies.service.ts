@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Transaction } from '../database/database.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
 import {
-  createPage,
-  decodeTimeCursor,
+  getCreationPosition,
+  loadTimePage,
   type Page,
   type PageQuery,
 } from '../http/pagination.ts';
@@ -30,7 +30,7 @@ export class RepliesService {
   async listReplies(
     viewerId: string,
     postId: string,
-    { cursor, limit }: PageQuery,
+    query: PageQuery,
   ): Promise<Page<Reply>> {
     if (
       !(await this.entries.findVisibleEntry(
@@ -42,19 +42,15 @@ export class RepliesService {
     ) {
       throw new NotFoundError();
     }
-    const rows = await this.repository.listReplies(
-      this.database,
-      viewerId,
-      postId,
-      {
-        after: decodeTimeCursor(cursor),
-        limit: limit + 1,
-      },
+    const page = await loadTimePage(
+      query,
+      (after, limit) =>
+        this.repository.listReplies(this.database, viewerId, postId, {
+          after,
+          limit,
+        }),
+      getCreationPosition,
     );
-    const page = createPage(rows, limit, ({ created_at, id }) => ({
-      time: created_at,
-      id,
-    }));
     const summaries = await this.members.getSummaries(
       viewerId,
       page.items.map(row => row.author),

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { StartupError } from './startup-error.ts';
 import {
   publicKeySchema,
   rootCertificateSchema,
-} from '../receipts/store-settings.schemas.ts';
-import { StartupError } from './startup-error.ts';
+} from './store-settings.schemas.ts';
 
 const secretSchema = z
   .string()

@@ -1,12 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
 import { NotFoundError } from '../http/api-error.ts';
-import {
-  createPage,
-  decodeTimeCursor,
-  type Page,
-  type PageQuery,
-} from '../http/pagination.ts';
+import { loadTimePage, type Page, type PageQuery } from '../http/pagination.ts';
 import { MembersService } from '../members/members.service.ts';
 import { MemberCardsService } from '../search/member-cards.service.ts';
 import type { MemberCard } from '../search/search.schemas.ts';
@@ -42,15 +37,14 @@ export class FavoritesService {
 
   async listFavorites(
     userId: string,
-    { cursor, limit }: PageQuery,
+    query: PageQuery,
   ): Promise<Page<MemberCard>> {
-    const rows = await this.repository.listFavorites(
-      this.database,
-      userId,
-      decodeTimeCursor(cursor),
-      limit + 1,
+    const page = await loadTimePage(
+      query,
+      (position, limit) =>
+        this.repository.listFavorites(this.database, userId, position, limit),
+      row => row,
     );
-    const page = createPage(rows, limit, row => row);
     const memberIds = page.items.map(row => row.id);
     return { ...page, items: await this.cards.listCards(userId, memberIds) };
   }

@@ -1,10 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
-import {
-  createPage,
-  decodeTimeCursor,
-  MAX_BADGE_COUNT,
-} from '../http/pagination.ts';
+import { loadTimePage, MAX_BADGE_COUNT } from '../http/pagination.ts';
 import { MemberCardsService } from '../search/member-cards.service.ts';
 import { FriendRequestsRepository } from './friend-requests.repository.ts';
 import type {
@@ -24,16 +20,20 @@ export class FriendRequestsService {
 
   async listRequests(
     userId: string,
-    { direction, cursor, limit }: FriendRequestQuery,
+    { direction, ...query }: FriendRequestQuery,
   ): Promise<FriendRequestPage> {
-    const rows = await this.repository.listRequests(
-      this.database,
-      userId,
-      direction,
-      decodeTimeCursor(cursor),
-      limit + 1,
+    const page = await loadTimePage(
+      query,
+      (position, limit) =>
+        this.repository.listRequests(
+          this.database,
+          userId,
+          direction,
+          position,
+          limit,
+        ),
+      ({ time, id }) => ({ time, id }),
     );
-    const page = createPage(rows, limit, ({ time, id }) => ({ time, id }));
     const cards = await this.cards.listCards(
       userId,
       page.items.map(row => row.member_id),

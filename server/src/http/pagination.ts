@@ -59,23 +59,6 @@ export function decodeCursor<Position>(
   }
 }
 
-const timePositionSchema = z.object({
-  time: z.iso
-    .datetime()
-    .transform(text => new Date(text))
-    .pipe(z.date().min(0)),
-  id: idSchema,
-});
-
-/** A position in a list that is ordered by (time, id). */
-export type TimePosition = z.output<typeof timePositionSchema>;
-
-export function decodeTimeCursor(cursor?: string): TimePosition | undefined {
-  return cursor === undefined
-    ? undefined
-    : decodeCursor(timePositionSchema, cursor);
-}
-
 /** Builds a page from the rows of a query that ran with LIMIT limit + 1. */
 export function createPage<Row>(
   rows: Row[],
@@ -89,4 +72,51 @@ export function createPage<Row>(
     items,
     next_cursor: hasNextPage ? encodeCursor(getPosition(lastRow)) : null,
   };
+}
+
+/** Lists at most `limit` rows that follow `position`, or the first rows without one. */
+type ListRows<Row, Position> = (
+  position: Position | undefined,
+  limit: number,
+) => Promise<Row[]>;
+
+/** Loads the page that `query` names. One row beyond it shows whether another page exists. */
+export async function loadPage<Row, Position extends object>(
+  { cursor, limit }: PageQuery,
+  positionSchema: z.ZodType<Position>,
+  listRows: ListRows<Row, Position>,
+  getPosition: (row: Row) => Position,
+): Promise<Page<Row>> {
+  const position =
+    cursor === undefined ? undefined : decodeCursor(positionSchema, cursor);
+  return createPage(await listRows(position, limit + 1), limit, getPosition);
+}
+
+const timePositionSchema = z.object({
+  time: z.iso
+    .datetime()
+    .transform(text => new Date(text))
+    .pipe(z.date().min(0)),
+  id: idSchema,
+});
+
+/** A position in a list that is ordered by (time, id). */
+export type TimePosition = z.output<typeof timePositionSchema>;
+
+export function loadTimePage<Row>(
+  query: PageQuery,
+  listRows: ListRows<Row, TimePosition>,
+  getPosition: (row: Row) => TimePosition,
+): Promise<Page<Row>> {
+  return loadPage(query, timePositionSchema, listRows, getPosition);
+}
+
+export function getCreationPosition({
+  created_at,
+  id,
+}: {
+  created_at: Date;
+  id: string;
+}): TimePosition {
+  return { time: created_at, id };
 }

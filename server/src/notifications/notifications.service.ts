@@ -2,8 +2,8 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { PreferencesService } from '../accounts/preferences.service.ts';
 import { Database, type Transaction } from '../database/database.ts';
 import {
-  createPage,
-  decodeTimeCursor,
+  getCreationPosition,
+  loadTimePage,
   MAX_BADGE_COUNT,
   type Page,
   type PageQuery,
@@ -70,18 +70,19 @@ export class NotificationsService implements OnModuleInit {
 
   async listNotifications(
     userId: string,
-    { cursor, limit }: PageQuery,
+    query: PageQuery,
   ): Promise<Page<Notification>> {
-    const rows = await this.notifications.listNotifications(
-      this.database,
-      userId,
-      decodeTimeCursor(cursor),
-      limit + 1,
+    const page = await loadTimePage(
+      query,
+      (position, limit) =>
+        this.notifications.listNotifications(
+          this.database,
+          userId,
+          position,
+          limit,
+        ),
+      getCreationPosition,
     );
-    const page = createPage(rows, limit, row => ({
-      time: row.created_at,
-      id: row.id,
-    }));
     return {
       ...page,
       items: await this.buildNotifications(userId, page.items),

@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Transaction } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import {
-  createPage,
-  decodeTimeCursor,
+  getCreationPosition,
+  loadTimePage,
   type Page,
   type PageQuery,
 } from '../http/pagination.ts';
@@ -24,20 +24,16 @@ export class SupportService {
     private readonly notifications: NotificationsService,
   ) {}
 
-  async listRequests(
+  listRequests(
     userId: string,
-    { cursor, limit }: PageQuery,
+    query: PageQuery,
   ): Promise<Page<SupportRequest>> {
-    const rows = await this.repository.listRequests(
-      this.database,
-      userId,
-      decodeTimeCursor(cursor),
-      limit + 1,
+    return loadTimePage(
+      query,
+      (position, limit) =>
+        this.repository.listRequests(this.database, userId, position, limit),
+      getCreationPosition,
     );
-    return createPage(rows, limit, row => ({
-      time: row.created_at,
-      id: row.id,
-    }));
   }
 
   /** Repeating an unanswered request returns it, so a retry stores nothing. */

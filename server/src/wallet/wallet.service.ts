@@ -4,12 +4,7 @@ import { Database, type Transaction } from '../database/database.ts';
 import type { Queryable } from '../database/queryable.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
 import { idSchema } from '../http/common.schemas.ts';
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type PageQuery,
-} from '../http/pagination.ts';
+import { loadPage, type Page, type PageQuery } from '../http/pagination.ts';
 import { Clock } from '../time/clock.ts';
 import { getJapanDate } from '../time/japan-calendar.ts';
 import { WalletRepository, type WalletRow } from './wallet.repository.ts';
@@ -130,19 +125,17 @@ export class WalletService {
     });
   }
 
-  async listEntries(
-    userId: string,
-    { cursor, limit }: PageQuery,
-  ): Promise<Page<LedgerEntry>> {
-    const afterId =
-      cursor === undefined
-        ? undefined
-        : decodeCursor(entryPositionSchema, cursor).id;
-    const entries = await this.repository.listEntries(this.database, userId, {
-      afterId,
-      limit: limit + 1,
-    });
-    return createPage(entries, limit, ({ id }) => ({ id }));
+  listEntries(userId: string, query: PageQuery): Promise<Page<LedgerEntry>> {
+    return loadPage(
+      query,
+      entryPositionSchema,
+      (position, limit) =>
+        this.repository.listEntries(this.database, userId, {
+          afterId: position?.id,
+          limit,
+        }),
+      ({ id }) => ({ id }),
+    );
   }
 
   private presentWallet({ last_bonus_date, ...balances }: WalletRow): Wallet {

@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Transaction } from '../database/database.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import {
-  createPage,
-  decodeTimeCursor,
+  getCreationPosition,
+  loadTimePage,
   type Page,
   type PageQuery,
 } from '../http/pagination.ts';
@@ -21,20 +21,13 @@ export class WarningsService {
     private readonly notifications: NotificationsService,
   ) {}
 
-  async listWarnings(
-    userId: string,
-    { cursor, limit }: PageQuery,
-  ): Promise<Page<Warning>> {
-    const rows = await this.repository.listWarnings(
-      this.database,
-      userId,
-      decodeTimeCursor(cursor),
-      limit + 1,
+  listWarnings(userId: string, query: PageQuery): Promise<Page<Warning>> {
+    return loadTimePage(
+      query,
+      (position, limit) =>
+        this.repository.listWarnings(this.database, userId, position, limit),
+      getCreationPosition,
     );
-    return createPage(rows, limit, row => ({
-      time: row.created_at,
-      id: row.id,
-    }));
   }
 
   async createWarning(

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { Database, type Transaction } from '../../database/database.ts';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import { loadPage, type Page } from '../../http/pagination.ts';
 import { Clock } from '../../time/clock.ts';
 import {
   type AuditContext,
@@ -44,18 +44,17 @@ export class AuditLogService {
     );
   }
 
-  async listEntries({
-    cursor,
-    limit,
-    member_id,
-  }: AuditQuery): Promise<Page<AuditEntry>> {
-    const position =
-      cursor === undefined ? undefined : decodeCursor(positionSchema, cursor);
-    const rows = await this.repository.listEntries(
-      this.database,
-      { memberId: member_id, beforeId: position?.id },
-      limit + 1,
+  listEntries({ member_id, ...query }: AuditQuery): Promise<Page<AuditEntry>> {
+    return loadPage(
+      query,
+      positionSchema,
+      (position, limit) =>
+        this.repository.listEntries(
+          this.database,
+          { memberId: member_id, beforeId: position?.id },
+          limit,
+        ),
+      ({ id }) => ({ id }),
     );
-    return createPage(rows, limit, ({ id }) => ({ id }));
   }
 }

@@ -6,7 +6,7 @@ import { Database } from '../../database/database.ts';
 import type { Queryable } from '../../database/queryable.ts';
 import { NotFoundError } from '../../http/api-error.ts';
 import { idSchema } from '../../http/common.schemas.ts';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import { loadPage, type Page } from '../../http/pagination.ts';
 import { Clock } from '../../time/clock.ts';
 import { calculateAge } from '../../time/japan-calendar.ts';
 import type { AuditContext } from '../audit-log/audit-log.repository.ts';
@@ -65,22 +65,24 @@ export class CasesService {
 
   async findMembers({
     text,
-    cursor,
-    limit,
+    ...query
   }: MemberLookup): Promise<Page<CaseSummary>> {
     const memberId = await this.findExactMatch(text);
     if (memberId) {
       return { items: await this.listSummaries([memberId]), next_cursor: null };
     }
-    const position =
-      cursor === undefined ? undefined : decodeCursor(positionSchema, cursor);
-    const rows = await this.repository.listByNicknamePrefix(
-      this.database,
-      text,
-      position,
-      limit + 1,
+    const page = await loadPage(
+      query,
+      positionSchema,
+      (position, limit) =>
+        this.repository.listByNicknamePrefix(
+          this.database,
+          text,
+          position,
+          limit,
+        ),
+      row => row,
     );
-    const page = createPage(rows, limit, row => row);
     return {
       ...page,
       items: await this.listSummaries(page.items.map(({ id }) => id)),

@@ -1,8 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Database } from '../../database/database.ts';
 import {
-  createPage,
-  decodeTimeCursor,
+  loadTimePage,
   type Page,
   type PageQuery,
 } from '../../http/pagination.ts';
@@ -33,13 +32,13 @@ export class WatchListService implements OnModuleInit {
     );
   }
 
-  async listMembers({ cursor, limit }: PageQuery): Promise<Page<CaseSummary>> {
-    const rows = await this.repository.listEntries(
-      this.database,
-      decodeTimeCursor(cursor),
-      limit + 1,
+  async listMembers(query: PageQuery): Promise<Page<CaseSummary>> {
+    const page = await loadTimePage(
+      query,
+      (position, limit) =>
+        this.repository.listEntries(this.database, position, limit),
+      row => row,
     );
-    const page = createPage(rows, limit, row => row);
     return {
       ...page,
       items: await this.cases.listSummaries(page.items.map(({ id }) => id)),
