@@ -7,6 +7,7 @@ import {
   CONVERSATIONS_KEY,
   getConversationKey,
 } from './conversations';
+import { MEMBER_CARDS_KEY, type MemberCard } from './memberCards';
 import {
   type Notification,
   NOTIFICATION_LIST_KEY,
@@ -57,5 +58,27 @@ export function useRemoveMemberFromCaches(): (memberId: string) => void {
     ]) {
       queryClient.invalidateQueries({ queryKey });
     }
+  };
+}
+
+/**
+ * Returns a function for a member about whom a request answered `not_found`. A stranger's block
+ * sends no event, because that would announce it, so such an answer is the first sign of one.
+ */
+export function useRemoveUnavailableMember(): (memberId: string) => void {
+  const queryClient = useQueryClient();
+  const persister = useQueryPersister();
+  const removeMemberFromCaches = useRemoveMemberFromCaches();
+
+  return memberId => {
+    const queryKey = MEMBER_CARDS_KEY;
+    removeCachedItems<MemberCard>(
+      queryClient,
+      queryKey,
+      card => card.id === memberId,
+    );
+    persister.removeQueries({ queryKey });
+    queryClient.invalidateQueries({ queryKey });
+    removeMemberFromCaches(memberId);
   };
 }
