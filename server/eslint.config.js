@@ -1,11 +1,15 @@
+import { readdirSync } from 'node:fs';
 import { defineConfig } from 'eslint/config';
+import importPlugin from 'eslint-plugin-import';
 import typescript from 'typescript-eslint';
 
-// A module imports only from modules on an earlier line.
+// A module imports only from modules on an earlier line, so modules form no cycle.
 const MODULE_LAYERS = [
-  ['database', 'storage', 'realtime'],
-  ['jobs', 'rate-limits', 'catalog', 'avatar-art'],
-  ['accounts', 'members', 'legal'],
+  ['configuration', 'logging', 'mail', 'storage', 'time'],
+  ['database', 'http', 'security'],
+  ['jobs', 'rate-limits', 'realtime', 'receipts', 'reviews', 'sms', 'text'],
+  ['avatar-art', 'catalog', 'images', 'legal'],
+  ['accounts', 'members'],
   ['auth', 'notifications', 'wallet', 'inventory'],
   ['avatars', 'profiles', 'photos', 'verification', 'relationships'],
   ['blocks', 'chat', 'community', 'search', 'shop', 'registration'],
@@ -16,10 +20,20 @@ const MODULE_LAYERS = [
     'favorites',
     'friend-requests',
     'member-profiles',
+    'identifier-change',
   ],
   ['moderation', 'account-deletion', 'data-export'],
-  ['public-pages', 'retention', 'operations'],
+  ['commands', 'public-pages', 'retention', 'operations'],
 ];
+
+const unlistedModule = readdirSync(new URL('src', import.meta.url), {
+  withFileTypes: true,
+}).find(
+  entry => entry.isDirectory() && !MODULE_LAYERS.flat().includes(entry.name),
+);
+if (unlistedModule) {
+  throw new Error(`Add "${unlistedModule.name}" to MODULE_LAYERS.`);
+}
 
 const DEV_IMPORTS = {
   group: ['**/dev/**', '**/test/**', '**/bench/**'],
@@ -64,7 +78,18 @@ export default defineConfig(
       ],
     },
   },
-  { rules: { eqeqeq: 'error', curly: 'error' } },
+  {
+    plugins: { import: importPlugin },
+    settings: {
+      'import/extensions': ['.ts'],
+      'import/parsers': { '@typescript-eslint/parser': ['.ts'] },
+    },
+    rules: {
+      eqeqeq: 'error',
+      curly: 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
   restrictImports('src', [DEV_IMPORTS]),
   MODULE_LAYERS.flatMap(restrictLayer),
 );
