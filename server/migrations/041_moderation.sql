@@ -50,7 +50,7 @@ CREATE TABLE audit_log (
   reason text,
   note text,
   suspended_until timestamptz(3),
-  -- Chosen by the app, so that a retried account action is applied once.
+  -- Chosen by the app, so that a retried account action or case note is applied once.
   client_id text,
   created_at timestamptz(3) NOT NULL
 );

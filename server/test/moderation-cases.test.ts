@@ -13,10 +13,15 @@ async function findMembers(body: object) {
   return response.body;
 }
 
-function addNote(moderator: TestAccount, member: { id: string }, note: string) {
+function addNote(
+  moderator: TestAccount,
+  member: { id: string },
+  note: string,
+  clientId?: string,
+) {
   return server.request('POST', `/moderation/members/${member.id}/notes`, {
     as: moderator,
-    body: { note },
+    body: { note, client_id: clientId },
   });
 }
 
@@ -70,11 +75,8 @@ describe('lookup', () => {
 });
 
 describe('audit log', () => {
-  test('a case note appears in the history of that member only', async () => {
-    const [member, otherMember] = [
-      await createMember(server),
-      await createMember(server),
-    ];
+  test('a case note appears in the member’s history', async () => {
+    const member = await createMember(server);
     const moderator = await createModerator(server);
 
     await addNote(moderator, member, 'Asked about <b>money</b>.');
@@ -86,8 +88,38 @@ describe('audit log', () => {
         moderator_email: moderator.identifier,
       },
     ]);
-    expect(await listHistory(server, moderator, otherMember)).toEqual([]);
   });
+
+  test('a case note is absent from another member’s history', async () => {
+    const moderator = await createModerator(server);
+
+    await addNote(moderator, await createMember(server), 'Checked.');
+
+    expect(
+      await listHistory(server, moderator, await createMember(server)),
+    ).toEqual([]);
+  });
+
+  test.each([
+    [['first', 'first'], 1],
+    [['first', 'second'], 2],
+  ])(
+    'concurrent notes with the client ids %j give %i entries',
+    async (clientIds, expectedCount) => {
+      const member = await createMember(server);
+      const moderator = await createModerator(server);
+
+      await Promise.all(
+        clientIds.map(clientId =>
+          addNote(moderator, member, 'Checked.', clientId),
+        ),
+      );
+
+      expect(await listHistory(server, moderator, member)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   test('the log pages from the newest entry', async () => {
     const member = await createMember(server);

@@ -91,15 +91,12 @@ export function useMemberCase(id: string): UseQueryResult<MemberCase> {
 
 export function useAddCaseNote(
   id: string,
-): UseMutationResult<undefined, Error, string> {
+): UseMutationResult<undefined, Error, Schemas['CaseNote']> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: note =>
-      api.post('/moderation/members/{id}/notes', {
-        path: { id },
-        body: { note },
-      }),
+    mutationFn: body =>
+      api.post('/moderation/members/{id}/notes', { path: { id }, body }),
     onSuccess: () => refetchModerationQueries(queryClient),
   });
 }

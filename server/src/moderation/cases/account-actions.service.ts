@@ -2,7 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { AccountStatus } from '../../accounts/accounts.schemas.ts';
 import { AccountsService } from '../../accounts/accounts.service.ts';
 import { Database, type Transaction } from '../../database/database.ts';
-import { ApiError, NotFoundError } from '../../http/api-error.ts';
+import { ApiError } from '../../http/api-error.ts';
 import { JobsService } from '../../jobs/jobs.service.ts';
 import { RelationshipsService } from '../../relationships/relationships.service.ts';
 import { Clock } from '../../time/clock.ts';
@@ -12,6 +12,7 @@ import type { AuditContext } from '../audit-log/audit-log.repository.ts';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { CasesRepository } from './cases.repository.ts';
 import type { AccountAction } from './cases.schemas.ts';
+import { CasesService } from './cases.service.ts';
 
 type ActionOfType<Type extends AccountAction['type']> = Extract<
   AccountAction,
@@ -42,6 +43,7 @@ export class AccountActionsService implements OnModuleInit {
     private readonly repository: CasesRepository,
     private readonly accounts: AccountsService,
     private readonly auditLog: AuditLogService,
+    private readonly cases: CasesService,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
     private readonly relationships: RelationshipsService,
@@ -70,24 +72,18 @@ export class AccountActionsService implements OnModuleInit {
     context: AuditContext,
     action: AccountAction,
   ): Promise<void> {
-    const member = await this.repository.lockMemberStatus(
-      transaction,
-      context.memberId,
-    );
-    if (!member) {
-      throw new NotFoundError();
-    }
+    const status = await this.cases.lockMember(transaction, context.memberId);
     if (
-      isAlreadyApplied(action, member.status) ||
+      isAlreadyApplied(action, status) ||
       (await this.auditLog.hasEntry(transaction, context))
     ) {
       return;
     }
-    if (!ALLOWED_STATUSES[action.type].includes(member.status)) {
+    if (!ALLOWED_STATUSES[action.type].includes(status)) {
       throw new ApiError(
         409,
         'action_not_applicable',
-        `"${action.type}" does not apply to an account with status "${member.status}".`,
+        `"${action.type}" does not apply to an account with status "${status}".`,
       );
     }
     switch (action.type) {

@@ -65,8 +65,11 @@ export class CasesController {
   addNote(
     @CurrentUser() user: AuthenticatedUser,
     @Param('id', { schema: idSchema }) memberId: string,
-    @Body({ schema: caseNoteSchema }) { note }: CaseNote,
+    @Body({ schema: caseNoteSchema }) { note, client_id }: CaseNote,
   ): Promise<void> {
-    return this.cases.addNote({ moderatorId: user.id, memberId }, note);
+    return this.cases.addNote(
+      { moderatorId: user.id, memberId, clientId: client_id },
+      note,
+    );
   }
 }

@@ -68,7 +68,6 @@ export class CasesRepository {
     );
   }
 
-  /** Serializes status changes of the member until the transaction ends. */
   lockMemberStatus(
     queryable: Queryable,
     memberId: string,

@@ -77,15 +77,15 @@ export const memberLookupSchema = pageQuerySchema
   })
   .meta({ id: 'MemberLookup' });
 
-export const caseNoteSchema = z
-  .object({ note: noteSchema })
-  .meta({ id: 'CaseNote' });
-
 const actionSchema = z.object({
   client_id: clientIdSchema
     .optional()
-    .describe('An action that repeats a client_id has no effect.'),
+    .describe('A request that repeats a client_id has no effect.'),
 });
+
+export const caseNoteSchema = actionSchema
+  .extend({ note: noteSchema })
+  .meta({ id: 'CaseNote' });
 
 const sanctionSchema = actionSchema.extend({
   reason: violationSchema,

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
+import type { AccountStatus } from '../../accounts/accounts.schemas.ts';
 import { AccountsService } from '../../accounts/accounts.service.ts';
 import { parseIdentifier } from '../../accounts/identifier.ts';
-import { Database } from '../../database/database.ts';
+import { Database, type Transaction } from '../../database/database.ts';
 import type { Queryable } from '../../database/queryable.ts';
 import { NotFoundError } from '../../http/api-error.ts';
 import { idSchema } from '../../http/common.schemas.ts';
@@ -92,12 +93,29 @@ export class CasesService {
   /** A case note is an audit entry, so it cannot be edited or deleted. */
   addNote(context: AuditContext, note: string): Promise<void> {
     return this.database.runTransaction(async transaction => {
-      await this.getSummary(context.memberId, transaction);
-      await this.auditLog.recordAction(transaction, context, {
-        action: 'note_added',
-        note,
-      });
+      await this.lockMember(transaction, context.memberId);
+      if (!(await this.auditLog.hasEntry(transaction, context))) {
+        await this.auditLog.recordAction(transaction, context, {
+          action: 'note_added',
+          note,
+        });
+      }
     });
+  }
+
+  /** Serializes actions on the member until the transaction ends, and returns the status. */
+  async lockMember(
+    transaction: Transaction,
+    memberId: string,
+  ): Promise<AccountStatus> {
+    const member = await this.repository.lockMemberStatus(
+      transaction,
+      memberId,
+    );
+    if (!member) {
+      throw new NotFoundError();
+    }
+    return member.status;
   }
 
   private async findExactMatch(text: string): Promise<string | undefined> {

@@ -9,6 +9,7 @@ import Button from '../../../components/Button';
 import TextField from '../../../components/TextField';
 import TextLink from '../../../components/TextLink';
 import { translateError } from '../../../i18n/translateError';
+import { createClientId } from '../../../utils/clientId';
 import { caseNoteSchema, MAX_NOTE_LENGTH } from '../commands/formSchemas';
 
 type Props = { memberId: string };
@@ -16,6 +17,8 @@ type Props = { memberId: string };
 export default function CaseNoteAction({ memberId }: Props): ReactElement {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // One id per text, so that saving it again after a lost response stores it once.
+  const [clientId, setClientId] = useState(createClientId);
   const addition = useAddCaseNote(memberId);
   const { control, handleSubmit, reset } = useForm({
     resolver: yupResolver(caseNoteSchema),
@@ -24,13 +27,21 @@ export default function CaseNoteAction({ memberId }: Props): ReactElement {
   const { field, fieldState } = useController({ control, name: 'note' });
   const error = fieldState.error?.message ?? addition.error;
 
+  function changeNote(text: string): void {
+    field.onChange(text);
+    setClientId(createClientId());
+  }
+
   const saveNote = handleSubmit(({ note }) =>
-    addition.mutate(note, {
-      onSuccess() {
-        setIsSheetVisible(false);
-        reset();
+    addition.mutate(
+      { note, client_id: clientId },
+      {
+        onSuccess() {
+          setIsSheetVisible(false);
+          reset();
+        },
       },
-    }),
+    ),
   );
 
   return (
@@ -56,7 +67,7 @@ export default function CaseNoteAction({ memberId }: Props): ReactElement {
           label={t('moderation.note.label')}
           hint={t('moderation.note.hint')}
           value={field.value}
-          onChangeText={field.onChange}
+          onChangeText={changeNote}
           error={error && translateError(error, 'moderation')}
           characterLimit={MAX_NOTE_LENGTH}
           multiline
