@@ -4,6 +4,7 @@ import {
   type AuthenticatedUser,
   CurrentUser,
 } from '../http/access.decorator.ts';
+import { ApiError } from '../http/api-error.ts';
 import {
   type Page,
   type PageQuery,
@@ -40,6 +41,14 @@ export class SupportController {
     @CurrentUser() user: AuthenticatedUser,
     @Body({ schema: newSupportRequestSchema }) request: NewSupportRequest,
   ): Promise<SupportRequest> {
+    // The console lists only members' items, so nobody could answer this one.
+    if (user.role !== 'member') {
+      throw new ApiError(
+        403,
+        'forbidden',
+        'The route requires the role member.',
+      );
+    }
     return this.support.createRequest(user.id, request);
   }
 }

@@ -73,7 +73,7 @@ export class SupportService {
   async answerRequest(
     transaction: Transaction,
     answer: SupportAnswer,
-  ): Promise<{ user_id: string }> {
+  ): Promise<void> {
     const request = await this.repository.recordAnswer(
       transaction,
       answer,
@@ -87,7 +87,6 @@ export class SupportService {
       kind: 'support_answered',
       targetId: answer.requestId,
     });
-    return request;
   }
 
   deleteRequests(transaction: Transaction, userId: string): Promise<void> {

@@ -29,16 +29,11 @@ const AUDIENCES: { kinds: AccountKind[]; routes: string[] }[] = [
   // A restricted account can only read its status, appeal, sign out and delete itself.
   {
     kinds: [...ACTIVE_ACCOUNTS, 'suspended', 'removed'],
-    routes: [
-      'GET /me',
-      'GET /me/support-requests',
-      'POST /me/support-requests',
-      'DELETE /auth/session',
-    ],
+    routes: ['GET /me', 'GET /me/support-requests', 'DELETE /auth/session'],
   },
   {
     kinds: [...MEMBERS, 'unregistered', 'suspended', 'removed'],
-    routes: ['DELETE /me'],
+    routes: ['POST /me/support-requests', 'DELETE /me'],
   },
   {
     kinds: ACTIVE_ACCOUNTS,
