@@ -21,8 +21,9 @@ CREATE TABLE reports (
   CHECK (reporter <> target_user)
 );
 
--- A repeated request files one report.
-CREATE UNIQUE INDEX reports_open_duplicates ON reports (reporter, target_ref, reason, md5(note)) WHERE status = 'open';
+-- A repeated request files one report, unless it brings new evidence.
+CREATE UNIQUE INDEX reports_open_duplicates ON reports (reporter, target_ref, reason, md5(note), md5(snapshot::text))
+  WHERE status = 'open';
 CREATE INDEX reports_queue ON reports ((reason = 'suspected_minor') DESC, created_at, id) WHERE status = 'open';
 CREATE INDEX reports_target ON reports (target_user, created_at);
 CREATE INDEX reports_reporter ON reports (reporter, created_at);

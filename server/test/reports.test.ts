@@ -158,6 +158,22 @@ test('a repeated request files one report', async () => {
   ).toHaveLength(1);
 });
 
+test('a repeated report keeps the messages that were sent since the first', async () => {
+  const { sender, recipient, conversationId } = await createChat(server);
+  await submitReport(recipient, 'profile', sender, { includes_messages: true });
+  await createMessage(server, conversationId, sender, 'A threat');
+
+  await submitReport(recipient, 'profile', sender, { includes_messages: true });
+
+  const reports = await server.database.query<Report>(
+    'SELECT snapshot FROM reports WHERE reporter = $1',
+    [recipient.id],
+  );
+  expect(reports.flatMap(({ snapshot }) => snapshot.messages)).toMatchObject([
+    { body: 'A threat' },
+  ]);
+});
+
 test('resolving a report notifies the reporter', async () => {
   const [reporter, target] = await createPair(server);
   await submitReport(reporter, 'profile', target);
