@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { AccountsService } from '../src/accounts/accounts.service.ts';
 import type { AccountStatus } from '../src/accounts/accounts.schemas.ts';
+import { RealtimeService } from '../src/realtime/realtime.service.ts';
 import { DAY_MS } from '../src/time/durations.ts';
 import { createMember, type TestMember } from './factories/accounts.ts';
 import { createMessage } from './factories/chat.ts';
@@ -104,6 +105,62 @@ describe('the blocked list', () => {
   });
 });
 
+test('a blocked stranger’s socket receives no event', async () => {
+  const [blocker, blocked] = await createPair(server);
+  const socket = await server.connectSocket(blocked);
+  const eventNames: string[] = [];
+  socket.onAny(name => eventNames.push(name));
+
+  await blockMember(blocker, blocked);
+
+  // Events arrive in order, so this one follows any that the block caused.
+  server.get(RealtimeService).publish([blocked.id], 'marker');
+  await expect.poll(() => eventNames).toEqual(['marker']);
+});
+
+describe('an inherited block', () => {
+  async function createInheritedBlock() {
+    const [blocker, blocked] = await createPair(server, 'friend');
+    const earlierAccount = await createMember(server);
+    await blockMember(blocker, earlierAccount);
+    await blockMember(blocker, blocked);
+    await server.database.query(
+      'UPDATE blocks SET inherited_from = $2 WHERE blocked = $1',
+      [blocked.id, earlierAccount.id],
+    );
+    return { blocker, blocked };
+  }
+
+  test('is not marked among the ended connections', async () => {
+    const { blocker } = await createInheritedBlock();
+
+    expect(await listItems(blocker, '/ended-connections')).toMatchObject([
+      { is_blocked: false },
+    ]);
+  });
+
+  test('is not lifted through the new account’s id', async () => {
+    const { blocker, blocked } = await createInheritedBlock();
+
+    await server.request('DELETE', `/blocks/${blocked.id}`, { as: blocker });
+
+    expect(
+      (await server.request('GET', `/members/${blocked.id}`, { as: blocker }))
+        .status,
+    ).toBe(404);
+  });
+
+  test('appears in the blocked list once the member blocks the new account', async () => {
+    const { blocker, blocked } = await createInheritedBlock();
+
+    await blockMember(blocker, blocked);
+
+    expect(await listItems(blocker, '/blocks')).toContainEqual(
+      expect.objectContaining({ member_id: blocked.id }),
+    );
+  });
+});
+
 test('unblocking does not restore the relationship', async () => {
   const [blocker, blocked] = await createPair(server, 'special');
   await blockMember(blocker, blocked);
@@ -115,26 +172,26 @@ test('unblocking does not restore the relationship', async () => {
 
 describe('ended connections', () => {
   describe.each<
-    [string, (leaver: TestMember, member: TestMember) => Promise<unknown>]
+    [string, (partner: TestMember, member: TestMember) => Promise<unknown>]
   >([
     [
       'unfriending',
-      (leaver, member) =>
-        postRelationshipAction(server, leaver, member, 'unfriend'),
+      (partner, member) =>
+        postRelationshipAction(server, partner, member, 'unfriend'),
     ],
     ['a block', blockMember],
-    ['a suspension', leaver => setStatus(leaver, 'suspended')],
-    ['a deletion', leaver => setStatus(leaver, 'deleted')],
+    ['a suspension', partner => setStatus(partner, 'suspended')],
+    ['a deletion', partner => setStatus(partner, 'deleted')],
   ])('after %s', (_cause, endConnection) => {
     test('list the friend without the cause', async () => {
-      const [member, leaver] = await createPair(server, 'friend');
+      const [member, partner] = await createPair(server, 'friend');
 
-      await endConnection(leaver, member);
+      await endConnection(partner, member);
 
       expect(await listItems(member, '/ended-connections')).toEqual([
         {
-          member_id: leaver.id,
-          nickname: leaver.nickname,
+          member_id: partner.id,
+          nickname: partner.nickname,
           ended_at: expect.any(String),
           is_blocked: false,
         },
@@ -142,17 +199,17 @@ describe('ended connections', () => {
     });
 
     test('can be blocked', async () => {
-      const [member, leaver] = await createPair(server, 'friend');
-      await endConnection(leaver, member);
+      const [member, partner] = await createPair(server, 'friend');
+      await endConnection(partner, member);
 
-      expect((await blockMember(member, leaver)).status).toBe(204);
+      expect((await blockMember(member, partner)).status).toBe(204);
     });
   });
 
   test('omit a request that was never approved', async () => {
-    const [member, leaver] = await createPair(server, 'requested');
+    const [member, partner] = await createPair(server, 'requested');
 
-    await blockMember(leaver, member);
+    await blockMember(partner, member);
 
     expect(await listItems(member, '/ended-connections')).toEqual([]);
   });
@@ -167,8 +224,8 @@ describe('ended connections', () => {
   });
 
   test('expire after 30 days', async () => {
-    const [member, leaver] = await createPair(server, 'friend');
-    await blockMember(leaver, member);
+    const [member, partner] = await createPair(server, 'friend');
+    await blockMember(partner, member);
 
     server.clock.advanceTime(30 * DAY_MS);
 

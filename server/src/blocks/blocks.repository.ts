@@ -35,6 +35,7 @@ export class BlocksRepository {
     );
   }
 
+  /** An inherited block becomes the blocker's own, so that it appears in their list. */
   async insertBlock(
     queryable: Queryable,
     blockerId: string,
@@ -42,7 +43,8 @@ export class BlocksRepository {
   ): Promise<void> {
     await queryable.query(
       `INSERT INTO blocks (blocker, blocked, nickname, created_at) VALUES ($1, $2, $3, $4)
-       ON CONFLICT DO NOTHING`,
+       ON CONFLICT (blocker, blocked) DO UPDATE SET inherited_from = NULL, nickname = $3, created_at = $4
+       WHERE blocks.inherited_from IS NOT NULL`,
       [blockerId, member.member_id, member.nickname, member.blocked_at],
     );
   }
@@ -53,7 +55,7 @@ export class BlocksRepository {
     blockedId: string,
   ): Promise<void> {
     await queryable.query(
-      'DELETE FROM blocks WHERE blocker = $1 AND blocked = $2',
+      'DELETE FROM blocks WHERE blocker = $1 AND blocked = $2 AND inherited_from IS NULL',
       [blockerId, blockedId],
     );
   }
@@ -80,7 +82,7 @@ export class BlocksRepository {
   ): Promise<EndedConnection[]> {
     return queryable.query(
       `SELECT partner_id AS member_id, nickname, ended_at,
-              EXISTS (SELECT FROM blocks WHERE blocker = $1 AND blocked = partner_id) AS is_blocked
+              EXISTS (SELECT FROM blocks WHERE blocker = $1 AND blocked = partner_id AND inherited_from IS NULL) AS is_blocked
        FROM ended_connections
        WHERE user_id = $1 AND ended_at > $2 AND ($3::timestamptz IS NULL OR (ended_at, partner_id) < ($3, $4))
        ORDER BY ended_at DESC, partner_id DESC
