@@ -1,3 +1,4 @@
+import { checkStorageDirectory } from './configuration/check-storage-directory.ts';
 import { Configuration } from './configuration/configuration.ts';
 import { runEntryPoint } from './configuration/startup-error.ts';
 import { createApplication } from './create-application.ts';
@@ -6,6 +7,7 @@ import { handleUnhandledRejection } from './operations/handle-unhandled-rejectio
 
 await runEntryPoint(async () => {
   const configuration = new Configuration(process.env);
+  await checkStorageDirectory(configuration.settings.STORAGE_DIRECTORY);
   const application = await createApplication({
     configuration,
     adapters: createProductionAdapters(configuration),

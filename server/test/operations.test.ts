@@ -5,9 +5,10 @@ import {
   replaceDatabaseName,
 } from '../dev/database-admin.ts';
 import { DEV_DATABASE_URL } from '../dev/dev-configuration.ts';
-import { runMigrations } from '../src/database/run-migrations.ts';
-import { createMember } from './factories/accounts.ts';
 import { findFreePort } from '../dev/find-free-port.ts';
+import { runMigrations } from '../src/database/run-migrations.ts';
+import { MAX_SOCKET_PAYLOAD_BYTES } from '../src/realtime/socket-adapter.ts';
+import { createMember } from './factories/accounts.ts';
 import { type TestAccount, useTestServer } from './support/test-server.ts';
 
 const metricsPort = await findFreePort();
@@ -35,6 +36,32 @@ describe('a running server', () => {
       'strict-transport-security': expect.stringContaining('max-age'),
       'cache-control': 'no-store',
     });
+  });
+
+  test('does not serve the metrics on the public port', async () => {
+    expect((await fetch(`${server.url}/metrics`)).status).toBe(404);
+  });
+
+  test('refuses a page of more than 50 items', async () => {
+    const response = await server.request('GET', '/blocks?limit=51', {
+      as: await createMember(server),
+    });
+
+    expect(response.body).toMatchObject({
+      code: 'validation_failed',
+      fields: { limit: 'too_big' },
+    });
+  });
+
+  test('closes a socket with code 1009 after an oversized payload', async () => {
+    const socket = await server.connectSocket(await createMember(server));
+    const closing = new Promise(resolve =>
+      socket.once('disconnect', (_reason, details) => resolve(details)),
+    );
+
+    socket.emit('typing', 'a'.repeat(MAX_SOCKET_PAYLOAD_BYTES));
+
+    expect(await closing).toMatchObject({ context: { code: 1009 } });
   });
 
   test('counts requests by route on the metrics port', async () => {
@@ -74,6 +101,35 @@ describe('with a limit of two requests per minute', () => {
     });
 
     expect(response.status).toBe(200);
+  });
+
+  test('health probes are never refused', async () => {
+    const responses = await Promise.all(
+      [1, 2, 3].map(() => server.request('GET', '/health/ready')),
+    );
+
+    expect(responses.map(({ status }) => status)).toEqual([204, 204, 204]);
+  });
+});
+
+describe.each([
+  ['127.0.0.1', 'separates', 200],
+  ['10.0.0.0/8', 'does not separate', 429],
+])('with TRUSTED_PROXIES=%s', (proxies, outcome, expectedStatus) => {
+  const server = useTestServer({
+    environment: { REQUESTS_PER_MINUTE: '1', TRUSTED_PROXIES: proxies },
+  });
+
+  function requestFrom(address: string) {
+    return server.request('GET', '/catalog', {
+      headers: { 'x-forwarded-for': address },
+    });
+  }
+
+  test(`X-Forwarded-For from the loopback address ${outcome} two clients`, async () => {
+    await requestFrom('192.0.2.1');
+
+    expect((await requestFrom('192.0.2.2')).status).toBe(expectedStatus);
   });
 });
 

@@ -19,3 +19,23 @@ test('a short secret is refused', () => {
 
   expect(() => new Configuration(environment)).toThrow('openssl rand -hex 32');
 });
+
+test('TRUSTED_PROXIES takes addresses and ranges, with spaces', () => {
+  const environment = createDevEnvironment({
+    TRUSTED_PROXIES: '10.0.0.0/8, ::1',
+  });
+
+  expect(new Configuration(environment).settings.TRUSTED_PROXIES).toEqual([
+    '10.0.0.0/8',
+    '::1',
+  ]);
+});
+
+test.each(['true', '10.0.0.0/33', 'proxy.example.com'])(
+  'TRUSTED_PROXIES=%s is refused by name',
+  value => {
+    const environment = createDevEnvironment({ TRUSTED_PROXIES: value });
+
+    expect(() => new Configuration(environment)).toThrow('TRUSTED_PROXIES: ');
+  },
+);

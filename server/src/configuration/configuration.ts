@@ -11,6 +11,17 @@ const secretSchema = z
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 const countSchema = z.coerce.number().int().positive();
 const gatewayUrlSchema = z.url({ protocol: /^https?$/ });
+const addressListSchema = z
+  .string()
+  .transform(text => text.split(',').map(address => address.trim()))
+  .pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+        'expected an IP address or a CIDR range',
+      ),
+    ),
+  );
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -20,7 +31,7 @@ const environmentSchema = z.object({
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
   REQUESTS_PER_MINUTE: countSchema.default(1200),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: addressListSchema.optional(),
   IS_MULTI_PROCESS: z.stringbool().default(false),
   LOG_LEVEL: z.enum(['info', 'error', 'silent']).default('info'),
   JWT_SECRET: secretSchema,
@@ -61,7 +72,7 @@ export class Configuration {
     });
     if (!result.success) {
       const lines = result.error.issues.map(
-        issue => `  ${issue.path.join('.')}: ${issue.message}`,
+        issue => `  ${String(issue.path[0])}: ${issue.message}`,
       );
       throw new StartupError(`Invalid configuration:\n${lines.join('\n')}`);
     }

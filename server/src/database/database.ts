@@ -6,6 +6,10 @@ import { Queryable } from './queryable.ts';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 15_000;
+// PostgreSQL enforces the statement timeout, so it does not apply when PostgreSQL stops answering.
+const RESPONSE_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 2000;
+// Releases the locks of a server process that has hung or lost its network.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 const types = new pg.TypeOverrides();
 // A date stays YYYY-MM-DD: parsing it would attach the process's time zone.
@@ -44,6 +48,8 @@ export class Database extends Queryable implements OnApplicationShutdown {
       max: settings.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       statement_timeout: STATEMENT_TIMEOUT_MS,
+      query_timeout: RESPONSE_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
       // JIT compilation takes longer than any statement that this server runs.
       options: '-c jit=off',
       types,

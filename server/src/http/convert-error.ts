@@ -15,7 +15,7 @@ const UNAVAILABLE_CODE_PATTERN =
 
 // pg reports these conditions without a code.
 const UNAVAILABLE_MESSAGE_PATTERN =
-  /^(timeout exceeded when trying to connect|Connection terminated|Client has encountered a connection error)/;
+  /^(timeout exceeded when trying to connect|Query read timeout|Connection terminated|Client has encountered a connection error)/;
 
 function getFrameworkStatus(error: Error): number {
   if (error instanceof HttpException) {
