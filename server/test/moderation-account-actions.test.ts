@@ -231,12 +231,16 @@ test.each([
   },
 );
 
-test('a moderator cannot act on a moderator or an unknown id', async () => {
-  const moderator = await createModerator(server);
+test.each([
+  ['a moderator', () => createModerator(server)],
+  ['an unknown id', async () => ({ id: randomUUID() })],
+])('a moderator cannot act on %s', async (_name, createTarget) => {
+  const response = await postAccountAction(
+    server,
+    await createModerator(server),
+    await createTarget(),
+    REMOVAL,
+  );
 
-  for (const target of [await createModerator(server), { id: randomUUID() }]) {
-    expect(
-      (await postAccountAction(server, moderator, target, REMOVAL)).status,
-    ).toBe(404);
-  }
+  expect(response.status).toBe(404);
 });

@@ -84,8 +84,8 @@ test('a queue item does not name the reporter', async () => {
   expect(JSON.stringify(response.body)).not.toContain(reporter.id);
 });
 
-test('the moderator reads the messages up to the reported one, and the view is logged', async () => {
-  const { sender, report } = await reportMessage(3);
+test('the moderator reads the messages up to the reported one', async () => {
+  const { report } = await reportMessage(3);
 
   const response = await requestAs(
     moderator,
@@ -93,6 +93,13 @@ test('the moderator reads the messages up to the reported one, and the view is l
   );
 
   expect(response.body.messages).toMatchObject([{ body: '1' }, { body: '2' }]);
+});
+
+test('a view of a report’s evidence is logged', async () => {
+  const { sender, report } = await reportMessage(3);
+
+  await requestAs(moderator, `/moderation/reports/${report.id}/snapshot`);
+
   expect(await listHistory(server, moderator, sender)).toMatchObject([
     { action: 'evidence_viewed', item_id: report.id },
   ]);
@@ -124,17 +131,42 @@ test.each([
   },
 );
 
-test('hiding a photo refuses it to others and shows its owner a reason', async () => {
+async function hidePhoto() {
   const photo = await createPhoto(server, author, { kind: 'sub' });
   const report = await createReport(server, reporter, 'photo', photo);
-
   await postDecision(server, moderator, report, HIDING);
+  return photo;
+}
+
+test('a hidden photo is refused to others', async () => {
+  const photo = await hidePhoto();
 
   expect((await requestAs(reporter, `/photos/${photo.id}`)).status).toBe(404);
+});
+
+test('the owner of a hidden photo reads a reason', async () => {
+  await hidePhoto();
+
   expect((await requestAs(author, '/me/photos')).body.items).toMatchObject([
     { reason: 'inappropriate' },
   ]);
 });
+
+test.each([
+  ['post', '/posts', () => createPost(server, author)],
+  ['photo', '/me/photos', () => createPhoto(server, author, { kind: 'sub' })],
+])(
+  'hiding a %s that its owner has deleted resolves the report',
+  async (kind, path, createTarget) => {
+    const target = await createTarget();
+    const report = await createReport(server, reporter, kind, target);
+    await server.request('DELETE', `${path}/${target.id}`, { as: author });
+
+    await postDecision(server, moderator, report, HIDING);
+
+    expect(await claimItems(server, moderator, 'reports')).toEqual([]);
+  },
+);
 
 test('a reported photo can be viewed after its owner has deleted it', async () => {
   const photo = await createPhoto(server, author, { kind: 'sub' });

@@ -44,14 +44,21 @@ describe('verifications', () => {
     });
   });
 
-  test('an approval saves a corrected birth date and logs the correction', async () => {
-    const { member, moderator, decide } = await submitVerification();
+  test('an approval saves a corrected birth date', async () => {
+    const { member, decide } = await submitVerification();
 
     await decide({ review: 'approved', birth_date: '1996-12-04' });
 
     expect(await readAsMember(member, '/me')).toMatchObject({
       birth_date: '1996-12-04',
     });
+  });
+
+  test('the correction of a birth date is logged', async () => {
+    const { member, moderator, decide } = await submitVerification();
+
+    await decide({ review: 'approved', birth_date: '1996-12-04' });
+
     expect(await listHistory(server, moderator, member)).toMatchObject([
       { action: 'verification_approved' },
       { action: 'birth_date_corrected' },

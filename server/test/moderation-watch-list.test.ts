@@ -9,7 +9,7 @@ import { type TestAccount, useTestServer } from './support/test-server.ts';
 
 const server = useTestServer();
 
-const SCRIPT = 'I can teach you to double your savings';
+const REPEATED_TEXT = 'I can teach you to double your savings';
 
 async function detectSignals(member: TestAccount) {
   await server.get(WatchListService).detectSignals();
@@ -108,7 +108,7 @@ test('twenty requests in an hour give a signal', async () => {
 
 test('the same text in five chats gives a signal, whatever its case', async () => {
   const member = await createSender(index =>
-    index % 2 ? SCRIPT.toUpperCase() : SCRIPT,
+    index % 2 ? REPEATED_TEXT.toUpperCase() : REPEATED_TEXT,
   );
 
   expect(await detectSignals(member)).toEqual(['repeated_text']);
@@ -116,7 +116,7 @@ test('the same text in five chats gives a signal, whatever its case', async () =
 
 test.each([
   ['a short greeting', () => 'Nice to meet you!'],
-  ['different texts', (index: number) => `${SCRIPT} ${index}`],
+  ['different texts', (index: number) => `${REPEATED_TEXT} ${index}`],
 ])('sending %s to five members gives no signal', async (_name, getText) => {
   expect(await detectSignals(await createSender(getText))).toEqual([]);
 });

@@ -36,12 +36,19 @@ test('a created moderator reaches the console', async () => {
   expect(await getConsoleStatus(account)).toBe(200);
 });
 
-test('a revoked moderator is signed out, and refused after signing in again', async () => {
+test('a revoked moderator is signed out', async () => {
   const moderator = await createModerator(server);
 
   await runCommand('revoke', moderator.identifier);
 
   expect(await getConsoleStatus(moderator)).toBe(401);
+});
+
+test('a revoked moderator who signs in again is refused', async () => {
+  const moderator = await createModerator(server);
+
+  await runCommand('revoke', moderator.identifier);
+
   expect(await getConsoleStatus(await openSession(server, moderator))).toBe(
     403,
   );

@@ -29,14 +29,16 @@ export interface Probe {
   reveals?: Partial<Record<FactName, ViewerName[]>>;
 }
 
-const nameSubject: Probe['createRequest'] = ({ subject }) => ({
+const createSubjectRequest: Probe['createRequest'] = ({ subject }) => ({
   path: { id: subject.id, member_id: subject.id },
 });
-const nameConversation: Probe['createRequest'] = ({ conversationId }) => ({
+const createConversationRequest: Probe['createRequest'] = ({
+  conversationId,
+}) => ({
   path: { id: conversationId },
 });
 
-function probeResource(
+function createResourceProbe(
   route: string,
   variant: ResourceName,
   existsFor: ViewerName[],
@@ -52,7 +54,7 @@ function probeResource(
   };
 }
 
-function probeReport(
+function createReportProbe(
   kind: string,
   variant: ResourceName,
   existsFor: ViewerName[],
@@ -75,7 +77,7 @@ const PROFILE_PROBES: Probe[] = [
   },
   {
     route: 'GET /members/{id}',
-    createRequest: nameSubject,
+    createRequest: createSubjectRequest,
     existsFor: SEEING,
     reveals: {
       nickname: SEEING,
@@ -87,13 +89,13 @@ const PROFILE_PROBES: Probe[] = [
   },
   {
     route: 'GET /members/{id}/avatar',
-    createRequest: nameSubject,
+    createRequest: createSubjectRequest,
     existsFor: SEEING,
   },
-  probeResource('GET /photos/{id}', 'subPhoto', SEEING),
-  probeResource('GET /photos/{id}', 'facePhoto', TRUSTED),
-  probeResource('GET /photos/{id}', 'pendingPhoto', NOBODY),
-  probeResource('GET /photos/{id}', 'rejectedPhoto', NOBODY),
+  createResourceProbe('GET /photos/{id}', 'subPhoto', SEEING),
+  createResourceProbe('GET /photos/{id}', 'facePhoto', TRUSTED),
+  createResourceProbe('GET /photos/{id}', 'pendingPhoto', NOBODY),
+  createResourceProbe('GET /photos/{id}', 'rejectedPhoto', NOBODY),
   {
     route: 'GET /photos/{id}',
     variant: 'facePhoto thumbnail',
@@ -106,7 +108,7 @@ const PROFILE_PROBES: Probe[] = [
   { route: 'GET /favorites', reveals: { nickname: SEEING } },
   {
     route: 'PUT /favorites/{member_id}',
-    createRequest: nameSubject,
+    createRequest: createSubjectRequest,
     existsFor: SEEING,
   },
 ];
@@ -114,7 +116,7 @@ const PROFILE_PROBES: Probe[] = [
 const RELATIONSHIP_PROBES: Probe[] = [
   {
     route: 'GET /relationships/{member_id}',
-    createRequest: nameSubject,
+    createRequest: createSubjectRequest,
     existsFor: SEEING,
   },
   {
@@ -158,31 +160,35 @@ const CHAT_PROBES: Probe[] = [
   },
   {
     route: 'GET /conversations/{id}',
-    createRequest: nameConversation,
+    createRequest: createConversationRequest,
     existsFor: CONNECTED,
     reveals: { nickname: CONNECTED, message: CHATTING },
   },
   {
     route: 'GET /conversations/{id}/messages',
-    createRequest: nameConversation,
+    createRequest: createConversationRequest,
     existsFor: CONNECTED,
     reveals: { message: CHATTING, facePhoto: TRUSTED },
   },
   {
     route: 'PATCH /conversations/{id}',
     createRequest: scenario => ({
-      ...nameConversation(scenario),
+      ...createConversationRequest(scenario),
       body: { is_muted: true },
     }),
     existsFor: CONNECTED,
   },
-  probeResource('GET /conversations/{id}', 'thirdMemberConversation', NOBODY),
-  probeResource(
+  createResourceProbe(
+    'GET /conversations/{id}',
+    'thirdMemberConversation',
+    NOBODY,
+  ),
+  createResourceProbe(
     'GET /conversations/{id}/messages',
     'thirdMemberConversation',
     NOBODY,
   ),
-  probeResource(
+  createResourceProbe(
     'PATCH /conversations/{id}',
     'thirdMemberConversation',
     NOBODY,
@@ -193,29 +199,29 @@ const CHAT_PROBES: Probe[] = [
 
 const COMMUNITY_PROBES: Probe[] = [
   { route: 'GET /posts', reveals: { nickname: SEEING, post: SEEING } },
-  probeResource('GET /posts/{id}', 'post', SEEING, {
+  createResourceProbe('GET /posts/{id}', 'post', SEEING, {
     nickname: SEEING,
     post: SEEING,
   }),
-  probeResource('GET /posts/{id}', 'repliedPost', EVERYONE, {
+  createResourceProbe('GET /posts/{id}', 'repliedPost', EVERYONE, {
     nickname: SEEING,
   }),
-  probeResource('GET /posts/{id}', 'flaggedPost', NOBODY),
-  probeResource('GET /posts/{id}', 'hiddenPost', NOBODY),
-  probeResource('GET /posts/{id}/replies', 'repliedPost', EVERYONE, {
+  createResourceProbe('GET /posts/{id}', 'flaggedPost', NOBODY),
+  createResourceProbe('GET /posts/{id}', 'hiddenPost', NOBODY),
+  createResourceProbe('GET /posts/{id}/replies', 'repliedPost', EVERYONE, {
     nickname: SEEING,
     reply: SEEING,
   }),
-  probeResource('GET /posts/{id}/replies', 'post', SEEING),
-  probeResource('GET /posts/{id}/replies', 'flaggedPost', NOBODY),
-  probeResource(
+  createResourceProbe('GET /posts/{id}/replies', 'post', SEEING),
+  createResourceProbe('GET /posts/{id}/replies', 'flaggedPost', NOBODY),
+  createResourceProbe(
     'POST /posts/{id}/replies',
     'post',
     SEEING,
     {},
     { body: 'Hello' },
   ),
-  probeResource(
+  createResourceProbe(
     'POST /posts/{id}/replies',
     'hiddenPost',
     NOBODY,
@@ -233,12 +239,12 @@ const REPORT_PROBES: Probe[] = [
     }),
     existsFor: [...SEEING, ...ENDED],
   },
-  probeReport('message', 'message', [...CONNECTED, ...ENDED]),
-  probeReport('message', 'thirdMemberMessage', NOBODY),
-  probeReport('photo', 'facePhoto', TRUSTED),
-  probeReport('photo', 'pendingPhoto', NOBODY),
-  probeReport('post', 'post', SEEING),
-  probeReport('reply', 'flaggedReply', NOBODY),
+  createReportProbe('message', 'message', [...CONNECTED, ...ENDED]),
+  createReportProbe('message', 'thirdMemberMessage', NOBODY),
+  createReportProbe('photo', 'facePhoto', TRUSTED),
+  createReportProbe('photo', 'pendingPhoto', NOBODY),
+  createReportProbe('post', 'post', SEEING),
+  createReportProbe('reply', 'flaggedReply', NOBODY),
 ];
 
 // A moderator sees private content only while it waits in a queue, and no unreported message.
@@ -250,12 +256,12 @@ const MODERATION_PROBES: Probe[] = [
   },
   {
     route: 'GET /moderation/members/{id}',
-    createRequest: nameSubject,
+    createRequest: createSubjectRequest,
     reveals: { nickname: MODERATOR, intro: MODERATOR },
   },
   {
     route: 'GET /moderation/members/{id}/queue-items',
-    createRequest: nameSubject,
+    createRequest: createSubjectRequest,
     reveals: {
       nickname: MODERATOR,
       pendingIntro: MODERATOR,
@@ -266,17 +272,26 @@ const MODERATION_PROBES: Probe[] = [
       supportRequest: MODERATOR,
     },
   },
-  probeResource(
+  createResourceProbe(
     'GET /moderation/queue-items/{id}/image',
     'pendingPhoto',
     MODERATOR,
   ),
-  probeResource('GET /moderation/queue-items/{id}/image', 'facePhoto', NOBODY),
-  probeResource('GET /moderation/reports/{id}/snapshot', 'report', MODERATOR, {
-    nickname: MODERATOR,
-    intro: MODERATOR,
-    job: MODERATOR,
-  }),
+  createResourceProbe(
+    'GET /moderation/queue-items/{id}/image',
+    'facePhoto',
+    NOBODY,
+  ),
+  createResourceProbe(
+    'GET /moderation/reports/{id}/snapshot',
+    'report',
+    MODERATOR,
+    {
+      nickname: MODERATOR,
+      intro: MODERATOR,
+      job: MODERATOR,
+    },
+  ),
   {
     route: 'GET /moderation/audit-log',
     reveals: {

@@ -12,7 +12,7 @@ import {
 
 export interface Pair {
   api: ApiDriver;
-  /** The member whose data is at stake. */
+  /** The member whose data the probes request. */
   subject: SignedInAccount;
   viewer: SignedInAccount;
 }
@@ -39,7 +39,7 @@ function actOnMember(
   });
 }
 
-// Whoever loses access starts as a special friend, who has the most to lose.
+// A viewer who loses access starts as a special friend, the stage with access to every fact.
 const DEFINITIONS = {
   'signed out': { kind: 'signed out' },
   moderator: { kind: 'moderator' },

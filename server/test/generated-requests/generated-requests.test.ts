@@ -44,11 +44,11 @@ function findResponseError(
     : undefined;
 }
 
-function nameRoutes(routes: Route[]) {
+function createTestCases(routes: Route[]) {
   return routes.map(route => [route.name, route] as const);
 }
 
-test.each(nameRoutes(ROUTES))(
+test.each(createTestCases(ROUTES))(
   '%s answers a valid request with its declared 2xx response',
   async (_name, route) => {
     const request = await createValidRequest(sharedContext, route);
@@ -61,7 +61,7 @@ test.each(nameRoutes(ROUTES))(
 );
 
 test.each(
-  nameRoutes(
+  createTestCases(
     ROUTES.filter(route => route.requestBody || route.parameters.length > 0),
   ),
 )(
