@@ -24,6 +24,7 @@ export type ModeratorCommand =
   | { member: QueueItem['member']; itemId: string; decision: Decision }
   | { member: QueueItem['member']; action: AccountAction };
 
+const STATUSES_KEY = [...MODERATION_KEY, 'queues'] as const;
 const QUEUE_ITEMS_KEY = [...MODERATION_KEY, 'queueItems'] as const;
 // Outside MODERATION_KEY: the server logs each read, so nothing may refetch these.
 const EVIDENCE_KEY = ['moderationEvidence'] as const;
@@ -36,7 +37,7 @@ const CLAIM_RENEWAL_INTERVAL_MS = 15_000;
 export function useQueueStatuses(): UseQueryResult<QueueStatus[]> {
   const api = useApiClient();
   return useQuery({
-    queryKey: [...MODERATION_KEY, 'queues'],
+    queryKey: STATUSES_KEY,
     queryFn: async () => (await api.get('/moderation/queues')).items,
     refetchInterval: STATUS_INTERVAL_MS,
     staleTime: 0,
@@ -112,12 +113,21 @@ export function sendCommand(
       });
 }
 
+/** Removes a decided item from the cached lists and from its queue's count. */
 export function removeCachedItem(
   queryClient: QueryClient,
   itemId: string,
+  queue: QueueName,
 ): void {
   queryClient.setQueriesData<QueueItem[]>(
     { queryKey: QUEUE_ITEMS_KEY },
     items => items?.filter(({ id }) => id !== itemId),
+  );
+  queryClient.setQueryData<QueueStatus[]>(STATUSES_KEY, statuses =>
+    statuses?.map(status =>
+      status.queue === queue
+        ? { ...status, item_count: status.item_count - 1 }
+        : status,
+    ),
   );
 }

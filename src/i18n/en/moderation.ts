@@ -140,6 +140,8 @@ export default {
     message: 'Message to the member',
     messageHint: 'They see the reason and this message, not your name.',
     period: 'Period',
+    replacesSuspension:
+      'This replaces the current suspension, which lasts until {{time}}.',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
   },

@@ -142,6 +142,8 @@ export default {
     messageHint:
       '理由とメッセージは本人に表示されます。担当者名は表示されません。',
     period: '期間',
+    replacesSuspension:
+      '現在の利用停止（{{time}}まで）は、この期間に置き換わります。',
     days_one: '{{count}}日間',
     days_other: '{{count}}日間',
   },
@@ -269,7 +271,7 @@ export default {
   },
   errors: {
     review_outdated:
-      'この案件はすでに対応済みか、変更または取り下げされています。',
+      'この案件はすでに対応済みか、内容の変更・取り下げがありました。',
     action_not_applicable:
       'アカウントの状態が変わったため、実行されませんでした。',
     unsent_decisions: '未送信の対応を再送するか、取り消してください。',

@@ -8,6 +8,7 @@ import { UNDO_DELAY_MS } from '../../services/UndoQueue';
 const TIME = '2026-01-10T09:00:00.000Z';
 const DECISION_ROUTE = 'POST /moderation/queue-items/leo/decision';
 const ACTION_ROUTE = 'POST /moderation/members/member-leo/actions';
+const NOTE_ROUTE = 'POST /moderation/members/member-leo/notes';
 const MESSAGE = 'Please remove the link.';
 
 beforeEach(() => jest.useFakeTimers());
@@ -104,20 +105,40 @@ function getOpenItem() {
   return within(screen.getByTestId('queue-item'));
 }
 
-test('a decision opens the next item at once and is sent after the undo period', async () => {
-  const { server } = await openQueue(/^Text/, [
-    createItem('Leo'),
-    createItem('Aoi'),
-  ]);
+test('a decision opens the next item at once', async () => {
+  await openQueue(/^Text/, [createItem('Leo'), createItem('Aoi')]);
 
   await pressButton('Approve');
 
   expect(getOpenItem().getByText('Intro of Aoi')).toBeOnTheScreen();
+});
+
+test('a decision is sent only after the undo period', async () => {
+  const { server } = await openQueue(/^Text/, [createItem('Leo')]);
+
+  await pressButton('Approve');
+
   expect(server.getRequests(DECISION_ROUTE)).toEqual([]);
   await advanceTime(UNDO_DELAY_MS);
   expect(server.getRequests(DECISION_ROUTE)).toMatchObject([
     { body: { queue: 'texts', verdict: { review: 'approved' } } },
   ]);
+});
+
+test('a sent decision is subtracted from the count once while the claims load', async () => {
+  const items = [createItem('Leo'), createItem('Aoi'), createItem('Riku')];
+  const { server } = await openQueue(/^Text/, items);
+  server.setResponse(DECISION_ROUTE, () => {
+    items.shift();
+    server.setResponse('PUT /moderation/claims', () => new Promise(() => {}));
+  });
+
+  await pressButton('Approve');
+  await advanceTime(UNDO_DELAY_MS);
+
+  expect(
+    screen.getByRole('tab', { name: /^Text, 2 waiting/ }),
+  ).toBeOnTheScreen();
 });
 
 test('undo brings the item back and sends nothing', async () => {
@@ -225,6 +246,76 @@ test('the next sanction starts without the message of a sent warning', async () 
   await pressButton('Suspend');
 
   expect(screen.getByLabelText('Message to the member')).toHaveDisplayValue('');
+});
+
+test('suspending a suspended member says which period it replaces', async () => {
+  const item = createItem('Leo');
+  item.member = { ...item.member, status: 'suspended', suspended_until: TIME };
+  await openQueue(/^Text/, [item]);
+
+  await pressButton('Suspend');
+
+  expect(
+    screen.getByText(/^This replaces the current suspension/),
+  ).toBeOnTheScreen();
+});
+
+test('a report cannot be dismissed unless its evidence has loaded', async () => {
+  await openQueue(/^Reports/, [
+    createItem('Leo', {
+      queue: 'reports',
+      content: {
+        kind: 'report',
+        target_kind: 'post',
+        reason: 'other',
+        text: '',
+      },
+    }),
+  ]);
+
+  expect(screen.getByRole('button', { name: 'Dismiss' })).toBeDisabled();
+});
+
+describe('a case note whose request failed', () => {
+  async function saveNote(text: string) {
+    fireEvent.changeText(screen.getByLabelText('Case note'), text);
+    await pressButton('Save');
+  }
+
+  async function failNote() {
+    const item = createItem('Leo');
+    const { server } = await openQueue(/^Text/, [item]);
+    server.setResponse('GET /moderation/members/member-leo', {
+      ...item.member,
+      intro: '',
+      resolved_reports: [],
+    });
+    server.setError(NOTE_ROUTE, 503, 'service_unavailable');
+    await pressButton('Open the history of Leo');
+    await pressButton('Add note');
+    await saveNote('Checked.');
+    return () =>
+      server
+        .getRequests(NOTE_ROUTE)
+        .map(({ body }) => (body as { client_id: string }).client_id);
+  }
+
+  test('repeats its client_id when it is saved again', async () => {
+    const listClientIds = await failNote();
+
+    await pressButton('Save');
+
+    const [first, retry] = listClientIds();
+    expect([first, retry]).toEqual([expect.any(String), first]);
+  });
+
+  test('gets a new client_id when its text is edited', async () => {
+    const listClientIds = await failNote();
+
+    await saveNote('Checked twice.');
+
+    expect(new Set(listClientIds()).size).toBe(2);
+  });
 });
 
 test('undoing an answer keeps its text', async () => {

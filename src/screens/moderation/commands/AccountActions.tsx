@@ -13,9 +13,11 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Chip from '../../../components/Chip';
 import ChipGroup from '../../../components/ChipGroup';
+import Notice from '../../../components/Notice';
 import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../theme';
 import { createClientId } from '../../../utils/clientId';
+import { formatDateTime } from '../../../utils/format';
 import { getMemberName } from '../members/getMemberName';
 import { useCommands, useUndoEntries } from './CommandsProvider';
 import ExplanationSheet, { type Explanation } from './ExplanationSheet';
@@ -150,6 +152,14 @@ export default function AccountActions({
                 />
               ))}
             </ChipGroup>
+            {member.suspended_until && (
+              <Notice
+                tone="warning"
+                message={t('moderation.form.replacesSuspension', {
+                  time: formatDateTime(member.suspended_until),
+                })}
+              />
+            )}
           </View>
         )}
       </ExplanationSheet>

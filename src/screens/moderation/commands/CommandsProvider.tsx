@@ -49,11 +49,17 @@ export default function CommandsProvider({
           await sendCommand(api, command);
           if ('itemId' in command) {
             drafts.delete(command.itemId);
-            removeCachedItem(queryClient, command.itemId);
+            removeCachedItem(
+              queryClient,
+              command.itemId,
+              command.decision.queue,
+            );
+            // Not awaited: an entry that outlived the new count would be subtracted from it again.
+            refetchModerationQueries(queryClient);
           } else {
             drafts.delete(command.member.id);
+            await refetchModerationQueries(queryClient);
           }
-          await refetchModerationQueries(queryClient);
         },
         onRefusal(error) {
           showErrorToast(error, 'moderation');

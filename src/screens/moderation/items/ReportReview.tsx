@@ -4,12 +4,14 @@ import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccountAction } from '../../../api/moderation';
+import { useReportSnapshot } from '../../../api/moderationQueues';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Checkbox from '../../../components/Checkbox';
 import Notice from '../../../components/Notice';
 import AccountActions from '../commands/AccountActions';
 import MemberFlags from '../members/MemberFlags';
+import RestrictionNotice from '../members/RestrictionNotice';
 import CardDivider from './CardDivider';
 import { getItemTitle } from './describeItem';
 import type { ItemReviewProps } from './itemReview';
@@ -21,6 +23,7 @@ export default function ReportReview({
   onDecide,
 }: ItemReviewProps<'report'>): ReactElement {
   const { t } = useTranslation();
+  const hasEvidence = useReportSnapshot(item.id).isSuccess;
   // Only its recipient can read a message, so there is nothing to hide.
   const canHide =
     content.target_kind !== 'message' && item.member.status !== 'deleted';
@@ -48,12 +51,14 @@ export default function ReportReview({
         message={content.text || t('moderation.report.noNote')}
       />
       <ReportSnapshotView reportId={item.id} targetKind={content.target_kind} />
+      <RestrictionNotice member={item.member} />
       <MemberFlags member={item.member} />
       <ButtonRow>
         <Button
           label={t('moderation.report.dismiss')}
           variant="neutral"
           size="small"
+          isDisabled={!hasEvidence}
           onPress={() =>
             onDecide({ queue: 'reports', verdict: { status: 'dismissed' } })
           }
@@ -67,6 +72,7 @@ export default function ReportReview({
           icon={canHide ? EyeOff : Check}
           variant="outlined"
           size="small"
+          isDisabled={!hasEvidence}
           onPress={() => takeAction(canHide)}
         />
       </ButtonRow>
