@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { drawFacePicture } from '../server/dev/demo/sample-images/face-picture';
 import { callApi, createMember, createModerator } from './support/api';
-import { selectReportReason } from './support/community';
 import { openTab, pickDate } from './support/device';
 import { expect, type OpenApp, test } from './support/fixtures';
 import { ID_PICTURE } from './support/images';
@@ -10,6 +9,7 @@ import {
   openCase,
   openMemberItem,
   openQueue,
+  selectReportReason,
   skipUntilOpen,
   uploadPicture,
   waitUntilDecisionSent,

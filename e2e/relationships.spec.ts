@@ -5,7 +5,7 @@ import { createFriends, openChat } from './support/chat';
 import { openTab } from './support/device';
 import { expect, test } from './support/fixtures';
 import { advanceStage, openMemberProfile } from './support/members';
-import { decideItem, uploadPicture } from './support/moderation';
+import { decideItems, uploadPicture } from './support/moderation';
 
 // Tests share the database. A pair with tags of its own heads each other's search results.
 
@@ -22,7 +22,7 @@ async function addPrivateProfile(page: Page, member: TestMember) {
     drawFacePicture(0, false),
     { kind: 'face' },
   );
-  await decideItem(member, 'photos', { review: 'approved' });
+  await decideItems(member, 'photos', { review: 'approved' });
 }
 
 test('acceptance 5: face photos and details appear only after both accept special friends', async ({

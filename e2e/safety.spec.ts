@@ -1,18 +1,17 @@
 import type { Page } from '@playwright/test';
 import { callApi, createMember, createModerator } from './support/api';
 import { createFriends, openChat, sendText } from './support/chat';
-import {
-  createPost,
-  decideQueueItems,
-  getPostCard,
-  listQueueItems,
-  pressButton,
-  selectReportReason,
-} from './support/community';
+import { createPost, getPostCard, pressButton } from './support/community';
 import { openTab } from './support/device';
 import { expect, test } from './support/fixtures';
 import { HOBBY_PICTURE } from './support/images';
-import { openMemberItem, uploadPicture } from './support/moderation';
+import {
+  decideItems,
+  listQueueItems,
+  openMemberItem,
+  selectReportReason,
+  uploadPicture,
+} from './support/moderation';
 
 /** Attributes that no other test uses, so that two members rank first in each other's search. */
 async function getRareAttributes() {
@@ -168,7 +167,7 @@ test('a reported reply that a moderator hides leaves the thread', async ({
   await submitReport(page);
   await pressButton(page, 'Not now');
 
-  await decideQueueItems(replier, 'reports', {
+  await decideItems(replier, 'reports', {
     status: 'actioned',
     hides_content: true,
   });
@@ -192,7 +191,7 @@ test('a photo is reported from the viewer of a profile that a post opened', asyn
     HOBBY_PICTURE,
     { kind: 'sub' },
   );
-  await decideQueueItems(owner, 'photos', { review: 'approved' });
+  await decideItems(owner, 'photos', { review: 'approved' });
   await openTab(page, 'Community');
   await pressButton(page, 'View Fumi’s profile');
 

@@ -1,11 +1,8 @@
 import { callApi, createMember, signIn } from '../support/api';
-import {
-  createPost,
-  decideQueueItems,
-  pressButton,
-} from '../support/community';
+import { createPost, pressButton } from '../support/community';
 import { openTab } from '../support/device';
 import { test } from '../support/fixtures';
+import { decideItems } from '../support/moderation';
 import {
   captureLoadingAndError,
   captureOffline,
@@ -70,7 +67,7 @@ test('an unverified member', async ({ openApp }) => {
 
 test('unpublished, deleted and unavailable posts', async ({ openApp }) => {
   const author = await createMember({ nickname: '週末は山にいるパン職人' });
-  await decideQueueItems(author, 'texts', { review: 'approved' });
+  await decideItems(author, 'texts', { review: 'approved' });
   const reporter = await signIn('ren@example.com');
   const hiddenPost = await createPost(author, 'Nobody here has any taste.');
   await callApi(reporter, 'POST /reports', {
@@ -78,12 +75,12 @@ test('unpublished, deleted and unavailable posts', async ({ openApp }) => {
     target_ref: hiddenPost.id,
     reason: 'harassment',
   });
-  await decideQueueItems(author, 'reports', {
+  await decideItems(author, 'reports', {
     status: 'actioned',
     hides_content: true,
   });
   await createPost(author, 'Cheap tours at https://example.com/tours');
-  await decideQueueItems(author, 'texts', {
+  await decideItems(author, 'texts', {
     review: 'rejected',
     reason: 'solicitation',
   });

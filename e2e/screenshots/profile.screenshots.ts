@@ -8,7 +8,7 @@ import {
   HOBBY_PICTURE,
   ID_PICTURE,
 } from '../support/images';
-import { decideItem, uploadPicture } from '../support/moderation';
+import { decideItems, uploadPicture } from '../support/moderation';
 import {
   captureLoadingAndError,
   captureOffline,
@@ -164,16 +164,16 @@ test('rejected content', async ({ openApp }) => {
     review: 'rejected',
     note: 'Please try once more.',
   } as const;
-  await decideItem(member, 'texts', { ...rejection, reason: 'real_name' });
+  await decideItems(member, 'texts', { ...rejection, reason: 'real_name' });
   await uploadPicture(page, member, 'POST /me/photos', HOBBY_PICTURE, {
     kind: 'face',
   });
-  await decideItem(member, 'photos', {
+  await decideItems(member, 'photos', {
     ...rejection,
     reason: 'face_not_visible',
   });
   await uploadPicture(page, member, 'POST /me/verification', ID_PICTURE);
-  await decideItem(member, 'verifications', {
+  await decideItems(member, 'verifications', {
     ...rejection,
     reason: 'unreadable',
   });

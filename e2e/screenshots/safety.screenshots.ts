@@ -1,8 +1,9 @@
 import { callApi, createMember, signIn } from '../support/api';
 import { createFriends, openChat } from '../support/chat';
-import { pressButton, selectReportReason } from '../support/community';
+import { pressButton } from '../support/community';
 import { openTab, setSwitch } from '../support/device';
 import { test } from '../support/fixtures';
+import { selectReportReason } from '../support/moderation';
 import {
   captureLoadingAndError,
   captureScreen,

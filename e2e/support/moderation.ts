@@ -1,6 +1,9 @@
 import { expect, type Page } from '@playwright/test';
+import type { Schemas } from '../../src/api/types';
 import { callApi, createModerator, type TestAccount } from './api';
 import { renderPicture } from './images';
+
+type QueueName = Schemas['QueueName'];
 
 // The console sends a decision 10 seconds after it is made.
 const DECISION_TIMEOUT_MS = 25_000;
@@ -23,22 +26,38 @@ export async function uploadPicture(
   return callApi(member, route, form);
 }
 
-/** Decides the member's first item in `queue` through the API. */
-export async function decideItem(
-  member: TestAccount,
-  queue: 'verifications' | 'photos' | 'texts',
-  verdict: { review: 'approved' | 'rejected'; reason?: string; note?: string },
+export async function selectReportReason(
+  page: Page,
+  reason: string,
 ): Promise<void> {
-  const moderator = await createModerator();
-  const { items } = await callApi<{ items: { id: string; queue: string }[] }>(
-    moderator,
+  await page.getByRole('radio', { name: reason }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+}
+
+export async function listQueueItems(
+  member: TestAccount,
+  queue: QueueName,
+): Promise<Schemas['QueueItem'][]> {
+  const { items } = await callApi<Schemas['QueueItemList']>(
+    await createModerator(),
     `GET /moderation/members/${member.id}/queue-items`,
   );
-  const itemId = items.find(item => item.queue === queue)?.id;
-  await callApi(moderator, `POST /moderation/queue-items/${itemId}/decision`, {
-    queue,
-    verdict,
-  });
+  return items.filter(item => item.queue === queue);
+}
+
+/** Decides the member's items in `queue` through the API. */
+export async function decideItems(
+  member: TestAccount,
+  queue: QueueName,
+  verdict: object,
+): Promise<void> {
+  const moderator = await createModerator();
+  for (const { id } of await listQueueItems(member, queue)) {
+    await callApi(moderator, `POST /moderation/queue-items/${id}/decision`, {
+      queue,
+      verdict,
+    });
+  }
 }
 
 export async function openQueue(
