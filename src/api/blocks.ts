@@ -6,9 +6,10 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
+import { hasErrorCode } from './ApiError';
 import { COMMUNITY_KEY } from './community';
-import { MEMBER_CARDS_KEY, type MemberCard } from './memberCards';
-import { useRemoveMemberFromCaches } from './memberRemoval';
+import { MEMBER_CARDS_KEY } from './memberCards';
+import { useRemoveUnavailableMember } from './memberRemoval';
 import { getMemberKey } from './members';
 import { NOTIFICATIONS_KEY } from './notifications';
 import { flattenPages, removeCachedItems } from './pages';
@@ -55,20 +56,17 @@ export function useBlockMember(): UseMutationResult<unknown, Error, string> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   const applyStageChange = useApplyStageChange();
-  const removeMemberFromCaches = useRemoveMemberFromCaches();
+  const removeUnavailableMember = useRemoveUnavailableMember();
   return useMutation({
     mutationFn: memberId =>
       api.put('/blocks/{member_id}', { path: { member_id: memberId } }),
-    // `relationship.updated` follows, but the socket may be disconnected.
-    onSuccess(_response, memberId) {
-      removeCachedItems<MemberCard>(
-        queryClient,
-        MEMBER_CARDS_KEY,
-        card => card.id === memberId,
-      );
-      applyStageChange(memberId, null);
-      removeMemberFromCaches(memberId);
-      queryClient.invalidateQueries({ queryKey: SAFETY_KEY });
+    // `relationship.updated` follows a block, but the socket may be disconnected.
+    onSettled(_response, error, memberId) {
+      if (error === null || hasErrorCode(error, 'not_found')) {
+        removeUnavailableMember(memberId);
+        applyStageChange(memberId, null);
+        queryClient.invalidateQueries({ queryKey: SAFETY_KEY });
+      }
     },
   });
 }

@@ -62,8 +62,8 @@ export function useRemoveMemberFromCaches(): (memberId: string) => void {
 }
 
 /**
- * Returns a function for a member about whom a request answered `not_found`. A stranger's block
- * sends no event, because that would announce it, so such an answer is the first sign of one.
+ * Like `useRemoveMemberFromCaches`, with the member's cards. Call its function after a `not_found`
+ * about the member: a stranger's block sends no event, because that would announce it.
  */
 export function useRemoveUnavailableMember(): (memberId: string) => void {
   const queryClient = useQueryClient();

@@ -5,6 +5,7 @@ import { useLocalNotifications } from '../hooks/useLocalNotifications';
 import { useNotificationSync } from '../hooks/useNotificationSync';
 import { usePhotoSync } from '../hooks/usePhotoSync';
 import { useRelationshipSync } from '../hooks/useRelationshipSync';
+import { useSafetySync } from '../hooks/useSafetySync';
 import { useShopRecovery } from '../hooks/useShopRecovery';
 import { useWarningPrompt } from '../hooks/useWarningPrompt';
 
@@ -16,6 +17,7 @@ export default function RealtimeSubscriptions(): null {
   useNotificationSync();
   usePhotoSync();
   useRelationshipSync();
+  useSafetySync();
   useLocalNotifications();
   useShopRecovery();
   useWarningPrompt();

@@ -20,6 +20,7 @@ import {
   signInRoutes,
 } from './routes/onboardingRoutes';
 import { profileRoutes } from './routes/profileRoutes';
+import { safetyRoutes } from './routes/safetyRoutes';
 import { accountSupportRoutes, settingsRoutes } from './routes/settingsRoutes';
 import { shopRoutes } from './routes/shopRoutes';
 import { socialRoutes } from './routes/socialRoutes';
@@ -46,6 +47,7 @@ const ROUTES: Record<AccountState, ReactElement> = {
       {avatarRoutes}
       {shopRoutes}
       {communityRoutes}
+      {safetyRoutes}
       {settingsRoutes}
       {warningRoutes}
       {accountSupportRoutes}

@@ -13,6 +13,7 @@ import type { CommunityRouteParams } from './routes/communityRoutes';
 import type { ModerationRouteParams } from './routes/moderationRoutes';
 import type { OnboardingRouteParams } from './routes/onboardingRoutes';
 import type { ProfileRouteParams } from './routes/profileRoutes';
+import type { SafetyRouteParams } from './routes/safetyRoutes';
 import type { SettingsRouteParams } from './routes/settingsRoutes';
 import type { ShopRouteParams } from './routes/shopRoutes';
 import type { SocialRouteParams } from './routes/socialRoutes';
@@ -33,6 +34,7 @@ export type RootStackParamList = {
   ModerationRouteParams &
   OnboardingRouteParams &
   ProfileRouteParams &
+  SafetyRouteParams &
   SettingsRouteParams &
   ShopRouteParams &
   SocialRouteParams;

@@ -28,6 +28,10 @@ export default {
     submit: 'Send report',
     discardTitle: 'Discard this report?',
     discardMessage: 'It hasn’t been sent, and your note will be lost.',
+    unavailableTitle: 'This is no longer available',
+    unavailableMessage:
+      'We couldn’t send your report. You can still tell our staff what happened, and your note goes with you.',
+    contactStaff: 'Contact us',
     sentTitle: 'Thank you for telling us',
     sentMessage:
       'Your report is with our staff. We’ll notify you once they’ve looked into it.',
@@ -39,6 +43,7 @@ export default {
     action: 'Block {{nickname}}',
     confirm: 'Block',
     done: '{{nickname}} is blocked',
+    unavailable: '{{nickname}} is no longer available',
     unblockHint: 'You can unblock later in Me › Blocked members.',
     effects: {
       visibility: 'You won’t see each other in search or on the boards.',

@@ -31,6 +31,10 @@ export default {
     submit: '通報する',
     discardTitle: '通報をやめますか？',
     discardMessage: 'まだ送信されていません。入力した内容は消去されます。',
+    unavailableTitle: 'この内容は表示できなくなりました',
+    unavailableMessage:
+      '通報を送信できませんでした。お問い合わせから運営にご相談いただけます。入力した内容は引き継がれます。',
+    contactStaff: '問い合わせる',
     sentTitle: 'ご報告ありがとうございます',
     sentMessage:
       '通報を受け付けました。運営の確認が終わりましたらお知らせします。',
@@ -42,6 +46,7 @@ export default {
     action: '{{nickname}}さんをブロック',
     confirm: 'ブロック',
     done: '{{nickname}}さんをブロックしました',
+    unavailable: '{{nickname}}さんは表示できなくなりました',
     unblockHint: 'マイページの「ブロックリスト」で解除できます。',
     effects: {
       visibility: '検索や掲示板で、お互いに表示されなくなります。',

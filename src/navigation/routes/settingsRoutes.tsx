@@ -16,7 +16,7 @@ export type SettingsRouteParams = {
   SignedInDevices: undefined;
   Help: undefined;
   SupportRequest:
-    | { tab?: 'form' | 'history'; topic?: SupportTopic }
+    | { tab?: 'form' | 'history'; topic?: SupportTopic; body?: string }
     | undefined;
   AccountDeletion: undefined;
 };

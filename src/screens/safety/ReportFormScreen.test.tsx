@@ -17,7 +17,7 @@ const TARGET = {
   nickname: 'Ren',
 } as const;
 
-async function pressButton(name: string) {
+async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
 }
@@ -44,13 +44,12 @@ async function readAllValues(storage: KeyValueStorage) {
   return (await Promise.all(keys.map(key => storage.getItem(key)))).join();
 }
 
-test('a report sends its target, reason and note, then offers a block', async () => {
+test('a report sends its target, reason and note', async () => {
   const { server } = await startApp();
   await fillReport(' Insults in every reply. ');
 
   await pressButton('Send report');
 
-  expect(await screen.findByText('Block Ren as well?')).toBeOnTheScreen();
   expect(server.getRequests('POST /reports')).toMatchObject([
     {
       body: {
@@ -61,6 +60,15 @@ test('a report sends its target, reason and note, then offers a block', async ()
       },
     },
   ]);
+});
+
+test('a sent report offers a block', async () => {
+  await startApp();
+  await fillReport('');
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Block Ren as well?')).toBeOnTheScreen();
 });
 
 test('a report about a blocked member offers no block', async () => {
@@ -98,6 +106,19 @@ test('a failed report keeps its note', async () => {
 
   expect(await screen.findByText(/^We can’t reach Yuito/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Insults.')).toBeOnTheScreen();
+});
+
+test('the note about an unavailable target moves to a support request', async () => {
+  const { server } = await startApp();
+  server.setError('POST /reports', 404, 'not_found');
+  await fillReport('Insults.');
+  await pressButton('Send report');
+
+  await pressButton('Contact us');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue(
+    'Report Ren’s post\nInsults.',
+  );
 });
 
 test('a note above 1,000 code points is refused without a request', async () => {
@@ -153,4 +174,50 @@ test('a block removes the member from memory and storage although every refetch 
     ),
   );
   expect(screen.queryByText('Ren', { includeHiddenElements: true })).toBeNull();
+});
+
+describe('the stale card of a stranger who has blocked the member', () => {
+  async function showStaleCard() {
+    const server = new FakeServer();
+    server.setResponse('POST /search', {
+      ...createLastPage(createMemberCard()),
+      total_count: 1,
+    });
+    await renderApp({ server });
+    await screen.findByRole('button', { name: /^Ren,/ });
+    // Only the removal from the cache can hide the card. Routes without a response answer 404.
+    server.setError('POST /search', 429, 'rate_limited');
+  }
+
+  test.each([
+    ['opening the profile', () => pressButton(/^Ren,/)],
+    ['marking a favorite', () => pressButton(/favorites/)],
+    [
+      'reporting',
+      async () => {
+        await fillReport('');
+        await pressButton('Send report');
+      },
+    ],
+    [
+      'blocking',
+      async () => {
+        act(() => navigationRef.navigate('BlockConfirmation', TARGET));
+        await pressButton('Block');
+      },
+    ],
+  ])('is removed by %s', async (_name, performAction) => {
+    await showStaleCard();
+
+    await performAction();
+
+    await waitFor(() =>
+      expect(
+        screen.queryByRole('button', {
+          name: /^Ren,/,
+          includeHiddenElements: true,
+        }),
+      ).toBeNull(),
+    );
+  });
 });

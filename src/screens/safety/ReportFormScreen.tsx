@@ -16,7 +16,7 @@ import { useReportForm } from './useReportForm';
 import { useSafetySheet } from './useSafetySheet';
 
 /** The steps share one sheet, because iOS presents one modal at a time. */
-type Step = 'reason' | 'note' | 'discard' | 'sent';
+type Step = 'reason' | 'note' | 'discard' | 'sent' | 'unavailable';
 
 type StepContent = {
   title: string;
@@ -25,6 +25,7 @@ type StepContent = {
 };
 
 export default function ReportFormScreen({
+  navigation,
   route,
 }: RootScreenProps<'ReportForm'>): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +38,8 @@ export default function ReportFormScreen({
   } = route.params;
   const sheet = useSafetySheet(route.params);
   const form = useReportForm(targetKind, targetRef, memberId);
-  const [step, setStep] = useState<Step>('reason');
+  const [selectedStep, setStep] = useState<Step>('reason');
+  const step = form.isTargetUnavailable ? 'unavailable' : selectedStep;
   const closeSheet = sheet.sheetProps.onClose;
   const formTitle = t(`safety.report.titles.${targetKind}`, { nickname });
 
@@ -45,7 +47,7 @@ export default function ReportFormScreen({
     if (form.isPending) {
       return;
     }
-    if (step === 'sent' || isBlank(form.note)) {
+    if (step === 'sent' || step === 'unavailable' || isBlank(form.note)) {
       closeSheet();
     } else {
       setStep(step === 'discard' ? 'note' : 'discard');
@@ -105,6 +107,32 @@ export default function ReportFormScreen({
             onPress={() => setStep('note')}
           />
           <Button label={t('common.discard')} onPress={closeSheet} />
+        </ButtonRow>
+      ),
+    },
+    unavailable: {
+      title: t('safety.report.unavailableTitle'),
+      children: (
+        <AppText color="textSecondary">
+          {t('safety.report.unavailableMessage')}
+        </AppText>
+      ),
+      footer: (
+        <ButtonRow>
+          <Button
+            label={t('common.done')}
+            variant="neutral"
+            onPress={closeSheet}
+          />
+          <Button
+            label={t('safety.report.contactStaff')}
+            onPress={() =>
+              navigation.replace('SupportRequest', {
+                topic: 'safety',
+                body: `${formTitle}\n${form.note}`,
+              })
+            }
+          />
         </ButtonRow>
       ),
     },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ApiError } from '../../api/ApiError';
+import { ApiError, hasErrorCode } from '../../api/ApiError';
 import { useRelationship } from '../../api/relationships';
 import {
   type ReportReason,
@@ -19,6 +19,8 @@ export type ReportForm = {
   includesMessages: boolean;
   error: string | null;
   isPending: boolean;
+  /** The target was deleted or hidden from the reporter while it was on the screen. */
+  isTargetUnavailable: boolean;
   setReason: (reason: ReportReason) => void;
   setIncludesMessages: (includesMessages: boolean) => void;
   changeNote: (note: string) => void;
@@ -30,7 +32,7 @@ export function useReportForm(
   targetRef: string,
   memberId: string,
 ): ReportForm {
-  const filing = useFileReport();
+  const filing = useFileReport(memberId);
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [note, setNote] = useState('');
   const [includesMessages, setIncludesMessages] = useState(true);
@@ -71,6 +73,7 @@ export function useReportForm(
     includesMessages,
     error: error === null ? null : translateError(error, 'safety'),
     isPending: filing.isPending,
+    isTargetUnavailable: hasErrorCode(filing.error, 'not_found'),
     setReason,
     setIncludesMessages,
     changeNote(newNote) {

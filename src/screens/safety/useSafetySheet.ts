@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/ApiError';
 import { useBlockMember } from '../../api/blocks';
 import { getCachedPost } from '../../api/community';
 import { useToast } from '../../components/ToastProvider';
@@ -36,11 +37,13 @@ export function useSafetySheet({
   const { showToast } = useToast();
   const queryClient = useQueryClient();
   const block = useBlockMember();
-  const [isVisible, setIsVisible] = useState(true);
+  const [isClosed, setIsClosed] = useState(false);
+  const isMemberHidden =
+    block.isSuccess || hasErrorCode(block.error, 'not_found');
 
   function closeSheet(): void {
     if (!block.isPending) {
-      setIsVisible(false);
+      setIsClosed(true);
     }
   }
 
@@ -61,25 +64,31 @@ export function useSafetySheet({
   }
 
   function leaveRoute(): void {
-    if (!block.isSuccess) {
+    if (!isMemberHidden) {
       navigation.goBack();
       return;
     }
     const routesBelow = navigation.getState().routes.slice(0, -1).reverse();
     navigation.pop(1 + routesBelow.findIndex(route => !isAboutMember(route)));
-    showToast(t('safety.block.done', { nickname }));
+    showToast(
+      t(block.isSuccess ? 'safety.block.done' : 'safety.block.unavailable', {
+        nickname,
+      }),
+    );
   }
 
   return {
     sheetProps: {
       isInline: true,
-      isVisible,
+      isVisible: !isClosed && !isMemberHidden,
       onClose: closeSheet,
       onHidden: leaveRoute,
     },
-    blockMember: () =>
-      block.mutate(memberId, { onSuccess: () => setIsVisible(false) }),
-    isBlocking: block.isPending || block.isSuccess,
-    blockError: block.error && translateError(block.error, 'safety'),
+    blockMember: () => block.mutate(memberId),
+    isBlocking: block.isPending || isMemberHidden,
+    blockError:
+      block.isError && !isMemberHidden
+        ? translateError(block.error, 'safety')
+        : null,
   };
 }

@@ -14,6 +14,7 @@ import { useToast } from '../../components/ToastProvider';
 import { translateError } from '../../i18n/translateError';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import { isBlank } from '../../utils/text';
 import SupportFields from './support/SupportFields';
 import SupportHistory from './support/SupportHistory';
 import { supportSchema, type SupportValues } from './support/supportSchema';
@@ -26,15 +27,18 @@ export default function SupportRequestScreen({
   const submission = useSendSupportRequest();
   const [tab, setTab] = useState(route.params?.tab ?? 'form');
   // The form lives here, so its text survives a look at the history.
-  const { control, formState, handleSubmit, reset } = useForm<SupportValues>({
+  const { control, handleSubmit, reset, watch } = useForm<SupportValues>({
     resolver: yupResolver(supportSchema),
-    defaultValues: { topic: route.params?.topic, body: '' },
+    defaultValues: {
+      topic: route.params?.topic,
+      body: route.params?.body ?? '',
+    },
   });
 
   const submitForm = handleSubmit(values =>
     submission.mutate(values, {
       onSuccess() {
-        reset();
+        reset({ topic: route.params?.topic, body: '' });
         setTab('history');
         showToast(t('settings.support.sent'));
       },
@@ -88,7 +92,7 @@ export default function SupportRequestScreen({
         </Screen>
       )}
       <DiscardChangesDialog
-        hasChanges={formState.dirtyFields.body === true}
+        hasChanges={!isBlank(watch('body'))}
         title={t('settings.support.discardTitle')}
         message={t('settings.support.discardMessage')}
       />
