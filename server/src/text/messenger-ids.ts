@@ -70,6 +70,19 @@ const LOCATION_WORD =
 /** Follows an invitation that the author declines, as in LINE交換はしません. */
 const REFUSAL = '(?:は|しません|しない|できません|お断り|ng|と言|とい|って)';
 
+/** Service names that are also common English nouns, so that a plain word after them is prose. */
+const AMBIGUOUS_SERVICE = '(?:signal|zoom|threads|snap|messenger)\\b';
+/** Describes an account instead of naming it, as in "my Instagram is private". */
+const ENGLISH_PREDICATE =
+  '(?:private|public|secret|empty|dead|busy|quiet|locked|closed|deleted|inactive|boring|broken|gone)\\b';
+/** Adverbs and predicates occur in a statement about a service, as in ラインはあまりやってません, and rarely in a name. */
+const KANA_ADVERB =
+  '(?:あまり|あんまり|たまに|まだ|ほとんど|ほどほど|まったり|ゆっくり|のんびり|ちょっと)';
+const KANA_PREDICATE =
+  '(?:ません|ない|ます|ました|てる|ている|たら|から|だけ|ばかり|しい|ひみつ|ヒミツ|ナイショ|にがて|ニガテ|すき|きらい|むり|ムリ|だめ|ダメ|なし|ナシ|メイン)';
+/** A run of kana that ends its phrase: a kanji after it makes it part of a sentence. */
+const KANA_NAME = `(?!${KANA_ADVERB}|[ぁ-ー]{0,16}${KANA_PREDICATE})[ぁ-ヺー]{3,16}(?![ぁ-ー一-龠a-z\\d])`;
+
 const MESSENGER_ID_PATTERNS = [
   // A service with an id.
   `${SERVICE}.{0,24}${HANDLE}`,
@@ -77,9 +90,11 @@ const MESSENGER_ID_PATTERNS = [
   `${SERVICE}(?: me| live)?${LABEL_SEPARATOR}(?:[a-z][a-z\\d._]{3}|[ぁ-ー]{2,8}\\d{2,4}(?![\\d一-龠]))`,
   `${SERVICE} (?:[a-z]{3,30}\\d|\\d{6})`,
   `(?:${JAPANESE_SERVICE_NAMES})[ 、]?[a-z]{5}`,
-  `\\bmy ${SERVICE} (?:name |handle )?is [a-z]{4,30}(?! ?[a-z])`,
+  `\\bmy (?!${AMBIGUOUS_SERVICE} is)${SERVICE} (?:(?:user)?name |handle )?is (?!${ENGLISH_PREDICATE})[a-z]{4,30}(?! ?[a-z])`,
+  `(?:${SERVICE}|${ID_LABEL})(?:${LABEL_SEPARATOR}|[ 、])${KANA_NAME}`,
+  `${SERVICE}.{1,20}(?:で|って|[」』]を)(?:検索|けんさく|探して|さがして)(?!する|してい|い|しま)`,
   // A service and one word, outside any English sentence.
-  `(?<![a-z] )${SERVICE} (?!${JOB_WORD})[a-z][a-z-]{4,30}(?! ?[a-z])`,
+  `(?<![a-z] )(?!${AMBIGUOUS_SERVICE})${SERVICE} (?!${JOB_WORD})[a-z][a-z-]{4,30}(?! ?[a-z])`,
   // An invitation to a service.
   `${SERVICE} ?[のでを]? ?(?:id\\b|アイディー|交換|追加|検索|qr)(?!${REFUSAL})`,
   `${SERVICE} ?[にでを]?(?:教えて|送って|ください|しよ|しましょ|しませんか|してね|して下さい|してください)(?!${REFUSAL})`,
