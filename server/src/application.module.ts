@@ -1,5 +1,6 @@
 import { type DynamicModule, Module, type Type } from '@nestjs/common';
 import type { Configuration } from './configuration/configuration.ts';
+import { IdentifierChangeModule } from './identifier-change/identifier-change.module.ts';
 import { type Adapters, PlatformModule } from './platform.module.ts';
 import { AccountDeletionModule } from './account-deletion/account-deletion.module.ts';
 import { AccountsModule } from './accounts/accounts.module.ts';
@@ -48,6 +49,7 @@ export interface ApplicationOptions {
     DataExportModule,
     FavoritesModule,
     FriendRequestsModule,
+    IdentifierChangeModule,
     LegalModule,
     MemberProfilesModule,
     ModerationModule,

@@ -14,6 +14,7 @@ import {
   type TestMember,
 } from './factories/accounts.ts';
 import { postAccountAction, postDecision } from './factories/moderation.ts';
+import { createPair, getRelationship } from './factories/relationships.ts';
 import { useTestServer } from './support/test-server.ts';
 
 const server = useTestServer();
@@ -191,3 +192,21 @@ test('a block follows a replaced identifier to the account that adds it', async 
 
   expect(await canSee(secondAccount, blocker)).toBe(false);
 });
+
+test.each(['requested', 'couple'] as const)(
+  'an inherited block ends a relationship at stage %s',
+  async stage => {
+    const [blocker, partner] = await createPair(server, stage);
+    const deletedMember = await createMember(server);
+    await server.request('PUT', `/blocks/${deletedMember.id}`, { as: blocker });
+    await deleteAccount(server, deletedMember);
+    server.clock.advanceTime(31 * DAY_MS);
+
+    await changeIdentifier(server, partner, deletedMember.identifier);
+    await server.request('DELETE', `/blocks/${deletedMember.id}`, {
+      as: blocker,
+    });
+
+    expect((await getRelationship(server, blocker, partner)).stage).toBeNull();
+  },
+);

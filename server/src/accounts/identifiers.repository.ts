@@ -89,19 +89,21 @@ export class IdentifiersRepository {
     return rows.length > 0;
   }
 
-  /** Copies the blocks against the identifier's earlier owners to claimantId. */
+  /** Copies the blocks against the identifier's earlier owners to claimantId, and returns their blockers. */
   async inheritBlocks(
     queryable: Queryable,
     identifierHash: string,
     claimantId: string,
-  ): Promise<void> {
-    await queryable.query(
+  ): Promise<string[]> {
+    const rows = await queryable.query<{ blocker: string }>(
       `INSERT INTO blocks (blocker, blocked, inherited_from, created_at)
        SELECT blocker, $2, blocked, created_at
        FROM released_identifiers JOIN blocks ON blocked = user_id
        WHERE identifier_hash = $1 AND blocker <> $2
-       ON CONFLICT DO NOTHING`,
+       ON CONFLICT DO NOTHING
+       RETURNING blocker`,
       [identifierHash, claimantId],
     );
+    return rows.map(row => row.blocker);
   }
 }

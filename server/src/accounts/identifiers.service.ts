@@ -50,12 +50,15 @@ export class IdentifiersService {
     return this.repository.listIdentifiers(queryable, userId);
   }
 
-  /** Replaces the account's identifier of the same kind. Call lockOwnerId first. */
+  /**
+   * Replaces the account's identifier of the same kind. Call lockOwnerId first.
+   * Returns the members whose blocks the account has inherited.
+   */
   async assignIdentifier(
     transaction: Transaction,
     userId: string,
     identifier: Identifier,
-  ): Promise<void> {
+  ): Promise<{ blockerIds: string[] }> {
     const identifierHash = this.hashIdentifier(identifier);
     if (
       await this.repository.isReserved(
@@ -79,7 +82,12 @@ export class IdentifiersService {
     );
     await this.reserveIdentifiers(transaction, userId, replacedIdentifiers);
     await this.repository.insertIdentifier(transaction, userId, identifier);
-    await this.repository.inheritBlocks(transaction, identifierHash, userId);
+    const blockerIds = await this.repository.inheritBlocks(
+      transaction,
+      identifierHash,
+      userId,
+    );
+    return { blockerIds };
   }
 
   /** `account` is the state before its deletion. */

@@ -5,8 +5,7 @@ import { AccessTokensService } from './access-tokens.service.ts';
 import { AccessGuard } from './access.guard.ts';
 import { AccountMessageSender } from './account-message-sender.ts';
 import { AuthController } from './auth.controller.ts';
-import { CredentialsController } from './credentials.controller.ts';
-import { IdentifierChangeService } from './identifier-change.service.ts';
+import { SessionsController } from './sessions.controller.ts';
 import { SessionsRepository } from './sessions.repository.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInCodesRepository } from './sign-in-codes.repository.ts';
@@ -17,12 +16,11 @@ import { SocketSessionSweeper } from './socket-session-sweeper.ts';
 
 @Module({
   imports: [AccountsModule],
-  controllers: [AuthController, CredentialsController],
+  controllers: [AuthController, SessionsController],
   providers: [
     { provide: APP_GUARD, useClass: AccessGuard },
     AccessTokensService,
     AccountMessageSender,
-    IdentifierChangeService,
     SessionsRepository,
     SessionsService,
     SignInCodesRepository,
@@ -31,6 +29,6 @@ import { SocketSessionSweeper } from './socket-session-sweeper.ts';
     SocketAuthGateway,
     SocketSessionSweeper,
   ],
-  exports: [SessionsService, SignInCodesService],
+  exports: [AccountMessageSender, SessionsService, SignInCodesService],
 })
 export class AuthModule {}

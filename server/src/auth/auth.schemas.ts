@@ -8,7 +8,7 @@ import {
 import { createTextSchema } from '../text/text.schemas.ts';
 
 /** Accepts full-width digits and separators, as in "１２３ ４５６". */
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .max(32)
   .overwrite(text => text.normalize('NFKC').replace(/[\s-]/g, ''))

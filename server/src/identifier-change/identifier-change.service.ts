@@ -3,14 +3,15 @@ import type { Account } from '../accounts/accounts.schemas.ts';
 import { AccountsService } from '../accounts/accounts.service.ts';
 import { IdentifiersService } from '../accounts/identifiers.service.ts';
 import { PreferencesService } from '../accounts/preferences.service.ts';
+import { AccountMessageSender } from '../auth/account-message-sender.ts';
+import { createIdentifierChangeMessage } from '../auth/account-messages.ts';
+import type { IdentifierProof } from '../auth/auth.schemas.ts';
+import { SessionsService } from '../auth/sessions.service.ts';
+import { SignInCodesService } from '../auth/sign-in-codes.service.ts';
 import { Configuration } from '../configuration/configuration.ts';
 import { Database, type Transaction } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
-import { AccountMessageSender } from './account-message-sender.ts';
-import { createIdentifierChangeMessage } from './account-messages.ts';
-import type { IdentifierProof } from './auth.schemas.ts';
-import { SessionsService } from './sessions.service.ts';
-import { SignInCodesService } from './sign-in-codes.service.ts';
+import { RelationshipsService } from '../relationships/relationships.service.ts';
 
 @Injectable()
 export class IdentifierChangeService {
@@ -21,6 +22,7 @@ export class IdentifierChangeService {
     private readonly preferences: PreferencesService,
     private readonly codes: SignInCodesService,
     private readonly sessions: SessionsService,
+    private readonly relationships: RelationshipsService,
     private readonly messageSender: AccountMessageSender,
     private readonly configuration: Configuration,
   ) {}
@@ -52,7 +54,18 @@ export class IdentifierChangeService {
         await this.closeAbandonedAccount(transaction, ownerId);
       }
       await this.notifyCurrentIdentifiers(transaction, userId);
-      await this.identifiers.assignIdentifier(transaction, userId, identifier);
+      const { blockerIds } = await this.identifiers.assignIdentifier(
+        transaction,
+        userId,
+        identifier,
+      );
+      for (const blockerId of blockerIds) {
+        await this.relationships.endRelationshipBetween(transaction, {
+          actorId: blockerId,
+          otherId: userId,
+          cause: 'blocked',
+        });
+      }
       this.accounts.publishAccountUpdate(transaction, userId);
       return this.accounts.getAccount(userId, transaction);
     });

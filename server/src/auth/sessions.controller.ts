@@ -1,5 +1,4 @@
-import { Body, Controller, Delete, Get, Param, Put } from '@nestjs/common';
-import { type Account, accountSchema } from '../accounts/accounts.schemas.ts';
+import { Controller, Delete, Get, Param } from '@nestjs/common';
 import {
   Access,
   type AuthenticatedUser,
@@ -7,31 +6,13 @@ import {
 } from '../http/access.decorator.ts';
 import { idSchema } from '../http/common.schemas.ts';
 import { Responds } from '../http/responds.decorator.ts';
-import {
-  type IdentifierProof,
-  identifierProofSchema,
-  type Session,
-  sessionListSchema,
-} from './auth.schemas.ts';
-import { IdentifierChangeService } from './identifier-change.service.ts';
+import { type Session, sessionListSchema } from './auth.schemas.ts';
 import { SessionsService } from './sessions.service.ts';
 
 @Controller('me')
 @Access('member')
-export class CredentialsController {
-  constructor(
-    private readonly identifierChange: IdentifierChangeService,
-    private readonly sessions: SessionsService,
-  ) {}
-
-  @Put('identifier')
-  @Responds(200, accountSchema)
-  changeIdentifier(
-    @CurrentUser() user: AuthenticatedUser,
-    @Body({ schema: identifierProofSchema }) proof: IdentifierProof,
-  ): Promise<Account> {
-    return this.identifierChange.changeIdentifier(user.id, proof);
-  }
+export class SessionsController {
+  constructor(private readonly sessions: SessionsService) {}
 
   @Get('sessions')
   @Responds(200, sessionListSchema)
