@@ -19,4 +19,5 @@ CREATE INDEX notifications_actor ON notifications (actor_id) WHERE actor_id IS N
 
 -- The retention job's range scans.
 CREATE INDEX users_deletion_time ON users (status_changed_at) WHERE status = 'deleted';
+CREATE INDEX users_unregistered ON users (created_at) WHERE status = 'active' AND registered_at IS NULL;
 CREATE INDEX ended_connections_age ON ended_connections (ended_at);

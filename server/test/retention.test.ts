@@ -9,7 +9,11 @@ import {
   requestCode,
   runRetentionAfter,
 } from './factories/account-deletion.ts';
-import { createMember } from './factories/accounts.ts';
+import {
+  createMember,
+  createModerator,
+  createUnregisteredAccount,
+} from './factories/accounts.ts';
 import { createChat, createMessage, createMessages } from './factories/chat.ts';
 import { createPost, createReply } from './factories/community.ts';
 import { createSupportRequest } from './factories/moderation.ts';
@@ -128,7 +132,7 @@ test('an ended chat keeps only its last 50 messages', async () => {
   ).toEqual({ min: 4, max: 53 });
 });
 
-test('an ended chat and its ended connections are deleted after 30 days', async () => {
+test('an ended chat is deleted within 30 days', async () => {
   const { sender, recipient, conversationId } = await createChat(server);
   await createBlock(server, recipient, sender);
 
@@ -137,12 +141,57 @@ test('an ended chat and its ended connections are deleted after 30 days', async 
   expect(await countRows('conversations WHERE id = $1', [conversationId])).toBe(
     0,
   );
+});
+
+test('ended connections are deleted within 30 days', async () => {
+  const { sender, recipient } = await createChat(server);
+  await createBlock(server, recipient, sender);
+
+  await runRetentionAfter(server, 30);
+
   expect(
     await countRows('ended_connections WHERE $1 IN (user_id, partner_id)', [
       sender.id,
     ]),
   ).toBe(0);
 });
+
+test('a deleted member’s messages are erased by the last hourly run before day 30', async () => {
+  const { sender, conversationId } = await createChat(server);
+  await createMessage(server, conversationId, sender);
+  await deleteAccount(server, sender);
+
+  await runRetentionAfter(server, 30 - 1 / 24);
+
+  expect(
+    await countRows('messages WHERE conversation_id = $1', [conversationId]),
+  ).toBe(0);
+});
+
+test('the address of an abandoned sign-up is erased once its session has expired', async () => {
+  const { identifier } = await createUnregisteredAccount(server);
+
+  await runRetentionAfter(server, 90);
+
+  expect(await listTablesContaining(server, [identifier])).toEqual([]);
+});
+
+test.each([
+  ['an unfinished sign-up with a session', 89, createUnregisteredAccount],
+  ['an inactive member', 400, createMember],
+  ['an inactive moderator', 400, createModerator],
+])(
+  '%s keeps the account after %i days',
+  async (_description, dayCount, createAccount) => {
+    const { identifier } = await createAccount(server);
+
+    await runRetentionAfter(server, dayCount);
+
+    expect(await countRows('identifiers WHERE value = $1', [identifier])).toBe(
+      1,
+    );
+  },
+);
 
 test('a live chat keeps all its messages', async () => {
   const { sender, conversationId } = await createChat(server);

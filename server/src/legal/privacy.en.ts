@@ -42,9 +42,10 @@ export const PRIVACY_EN: LegalText = {
       heading: 'How long we keep it',
       paragraphs: [
         'An ID image is deleted when it is approved or rejected, or after 72 hours without a decision. It is never included in backups.',
-        'When a relationship ends, its chat disappears for both members. The last 50 messages are kept hidden for 30 days, so that either member can still report them.',
-        'When you delete your account, your profile, photos, posts, replies and devices are erased at once. The last 50 messages of each chat, and your nickname in other members’ lists of ended connections and blocks, are erased after 30 days.',
+        'When a relationship ends, its chat disappears for both members. The last 50 messages are kept hidden for up to 30 days, so that either member can still report them.',
+        'When you delete your account, your profile, photos, posts, replies and devices are erased at once. The last 50 messages of each chat, and your nickname in other members’ lists of ended connections and blocks, are erased within 30 days.',
         'After deletion we keep reports with their copies of the reported text, messages or photo, records of warnings and other staff decisions, the result of your age verification, your consents and settings, the dates of past relationships, points and purchase records, and a one-way fingerprint of your phone number or e-mail address. The fingerprint keeps blocks in force and stops removed members from returning.',
+        'If you never finish registering, we erase your phone number or e-mail address within about 90 days of your last use.',
         'Erased data can remain in our backups for up to 30 more days.',
       ],
     },
@@ -65,7 +66,7 @@ export const PRIVACY_EN: LegalText = {
     {
       heading: 'Your choices and rights',
       paragraphs: [
-        'In the app you can edit or pause your profile, choose your notifications, export your data and delete your account. The export lists your photos without the image files.',
+        'In the app you can edit or pause your profile, choose your notifications, export your data and delete your account. The export includes your photos.',
         'Under Japan’s Act on the Protection of Personal Information, you may ask us to disclose, correct, stop using or erase your data. Write to the address below, which also takes complaints. We will confirm that the request comes from you.',
       ],
     },

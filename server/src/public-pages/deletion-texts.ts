@@ -7,7 +7,7 @@ const DELETION_TEXTS_EN = {
     {
       heading: 'What is deleted',
       paragraphs: [
-        'Your profile, avatar, items, photos, posts and replies are erased at once, and all your friendships end. Your chats disappear at once and are erased after 30 days.',
+        'Your profile, avatar, items, photos, posts and replies are erased at once, and all your friendships end. Your chats disappear at once and are erased within 30 days.',
       ],
     },
     {
@@ -55,7 +55,7 @@ export const DELETION_TEXTS: Record<Language, typeof DELETION_TEXTS_EN> = {
       {
         heading: '削除されるもの',
         paragraphs: [
-          'プロフィール、アバター、アイテム、写真、投稿、返信はすぐに消去され、すべての友達関係が終了します。トークはすぐに非表示になり、30日後に消去されます。',
+          'プロフィール、アバター、アイテム、写真、投稿、返信はすぐに消去され、すべての友達関係が終了します。トークはすぐに非表示になり、30日以内に消去されます。',
         ],
       },
       {

@@ -1,7 +1,11 @@
 import { ENDED_CONNECTION_RETENTION_MS } from '../blocks/blocks.service.ts';
 import { FINAL_MESSAGE_COUNT } from '../chat/message-evidence.service.ts';
+import { DAY_MS, HOUR_MS } from '../time/durations.ts';
 
 export const BATCH_SIZE = 500;
+
+// The job runs hourly, so this margin meets the 30-day deadline even after a missed run.
+const ERASURE_AGE_MS = ENDED_CONNECTION_RETENTION_MS - 3 * HOUR_MS;
 
 export interface RetentionRule {
   retentionMs: number;
@@ -40,7 +44,7 @@ const earlyMessagesRule: RetentionRule = {
 };
 
 const endedConversationsRule: RetentionRule = {
-  retentionMs: ENDED_CONNECTION_RETENTION_MS,
+  retentionMs: ERASURE_AGE_MS,
   statement: `DELETE FROM conversations WHERE id IN (
       SELECT id FROM (${ENDED_CONVERSATIONS}) ended LIMIT ${BATCH_SIZE}
     ) RETURNING 1`,
@@ -48,7 +52,7 @@ const endedConversationsRule: RetentionRule = {
 
 /** The copy of a deleted member's nickname in other members' block lists. */
 const blockedNicknamesRule: RetentionRule = {
-  retentionMs: ENDED_CONNECTION_RETENTION_MS,
+  retentionMs: ERASURE_AGE_MS,
   statement: `UPDATE blocks SET nickname = NULL WHERE (blocker, blocked) IN (
       SELECT blocker, blocked FROM users JOIN blocks ON blocked = users.id
       WHERE status = 'deleted' AND status_changed_at <= $1 AND blocks.nickname IS NOT NULL
@@ -56,18 +60,29 @@ const blockedNicknamesRule: RetentionRule = {
     ) RETURNING 1`,
 };
 
+/** Deletes an account that never registered, with its identifier, once its last session has expired. */
+const abandonedAccountsRule: RetentionRule = {
+  retentionMs: 30 * DAY_MS,
+  statement: `WITH abandoned AS (
+      SELECT id FROM users
+      WHERE role = 'member' AND status = 'active' AND registered_at IS NULL AND created_at <= $1
+        AND NOT EXISTS (SELECT FROM sessions WHERE user_id = users.id)
+      LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED
+    ),
+    deleted_identifiers AS (DELETE FROM identifiers WHERE user_id IN (SELECT id FROM abandoned)),
+    deleted_requests AS (DELETE FROM support_requests WHERE user_id IN (SELECT id FROM abandoned))
+    UPDATE users SET status = 'deleted' WHERE id IN (SELECT id FROM abandoned) RETURNING 1`,
+};
+
 export const RETENTION_RULES: RetentionRule[] = [
   // It precedes endedConversationsRule, whose cascade it bounds.
   earlyMessagesRule,
   endedConversationsRule,
-  createExpiryRule(
-    'ended_connections',
-    'ended_at',
-    ENDED_CONNECTION_RETENTION_MS,
-  ),
+  createExpiryRule('ended_connections', 'ended_at', ERASURE_AGE_MS),
   blockedNicknamesRule,
   createExpiryRule('sign_in_codes', 'expires_at'),
   createExpiryRule('sessions', 'expires_at'),
+  abandonedAccountsRule,
   createExpiryRule('rate_limits', 'window_ends_at'),
   createExpiryRule('relationship_cooldowns', 'expires_at'),
 ];
