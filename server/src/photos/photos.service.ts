@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
+import { AccountsService } from '../accounts/accounts.service.ts';
 import { Database, type Transaction } from '../database/database.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
 import { ImageFilesService } from '../images/image-files.service.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { RateLimitService } from '../rate-limits/rate-limit.service.ts';
-import { RealtimeService } from '../realtime/realtime.service.ts';
 import { ReviewOutdatedError } from '../reviews/review.ts';
 import { Clock } from '../time/clock.ts';
 import { HOUR_MS } from '../time/durations.ts';
@@ -40,7 +40,7 @@ export class PhotosService {
     private readonly files: ImageFilesService,
     private readonly notifications: NotificationsService,
     private readonly rateLimits: RateLimitService,
-    private readonly realtime: RealtimeService,
+    private readonly accounts: AccountsService,
   ) {}
 
   listOwnPhotos(userId: string): Promise<OwnPhoto[]> {
@@ -147,9 +147,7 @@ export class PhotosService {
       kind: photo.review === 'approved' ? 'photo_approved' : 'photo_rejected',
       targetId: photo.id,
     });
-    transaction.afterCommit(() =>
-      this.realtime.publish([photo.user_id], 'account.updated'),
-    );
+    this.accounts.publishAccountUpdate(transaction, photo.user_id);
     return photo;
   }
 

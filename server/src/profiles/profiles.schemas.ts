@@ -37,7 +37,7 @@ const detailTextSchema = createPublicTextSchema({
   isSingleLine: true,
 });
 
-export const profileDetailSchema = z
+const profileDetailSchema = z
   .object({
     height: z.int().nullable().describe('In centimeters.'),
     job: z.string(),

@@ -4,7 +4,6 @@ import { Database, type Transaction } from '../database/database.ts';
 import type { Queryable } from '../database/queryable.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
-import { RealtimeService } from '../realtime/realtime.service.ts';
 import { ReviewOutdatedError } from '../reviews/review.ts';
 import { Clock } from '../time/clock.ts';
 import {
@@ -45,7 +44,6 @@ export class ProfilesService {
     private readonly accounts: AccountsService,
     private readonly clock: Clock,
     private readonly notifications: NotificationsService,
-    private readonly realtime: RealtimeService,
   ) {}
 
   /** Call after the member's columns in `users` are filled. */
@@ -161,9 +159,7 @@ export class ProfilesService {
       kind: isApproved ? 'text_approved' : 'text_rejected',
       targetId: revision.id,
     });
-    transaction.afterCommit(() =>
-      this.realtime.publish([userId], 'account.updated'),
-    );
+    this.accounts.publishAccountUpdate(transaction, userId);
     return revision;
   }
 
