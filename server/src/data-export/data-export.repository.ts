@@ -16,8 +16,6 @@ const RECORD_QUERIES = {
     'SELECT index, equipped FROM saved_outfits WHERE user_id = $1 ORDER BY index',
   items: `SELECT item_id, slot, slug, count, acquired_at FROM inventory JOIN items ON items.id = item_id
           WHERE user_id = $1 ORDER BY acquired_at`,
-  photos:
-    'SELECT id, kind, review, reason, note, created_at FROM photos WHERE user_id = $1 ORDER BY created_at',
   relationships: `SELECT users.id AS member_id, nickname, visible.stage, requested_at, friends_since,
                          conversations.id AS conversation_id
                   FROM relationships

@@ -3,6 +3,7 @@ import { accountSchema } from '../accounts/accounts.schemas.ts';
 import { preferencesSchema } from '../accounts/preferences.schemas.ts';
 import { messageSchema } from '../chat/chat.schemas.ts';
 import { timestampSchema } from '../http/common.schemas.ts';
+import { ownPhotoSchema } from '../photos/photos.schemas.ts';
 import { ownProfileSchema } from '../profiles/profiles.schemas.ts';
 import { ownVerificationSchema } from '../verification/verification.schemas.ts';
 import { walletSchema } from '../wallet/wallet.schemas.ts';
@@ -13,6 +14,9 @@ export const dataExportSchema = z
     account: accountSchema,
     preferences: preferencesSchema,
     profile: ownProfileSchema,
+    photos: z
+      .array(ownPhotoSchema)
+      .describe('GET /photos/{id} returns the file of each.'),
     verification: ownVerificationSchema,
     wallet: walletSchema,
     records: z

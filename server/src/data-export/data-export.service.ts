@@ -4,6 +4,7 @@ import { PreferencesService } from '../accounts/preferences.service.ts';
 import { presentMessage } from '../chat/present-message.ts';
 import { Database } from '../database/database.ts';
 import type { AuthenticatedUser } from '../http/access.decorator.ts';
+import { PhotosService } from '../photos/photos.service.ts';
 import { ProfilesService } from '../profiles/profiles.service.ts';
 import { RateLimitService } from '../rate-limits/rate-limit.service.ts';
 import { Clock } from '../time/clock.ts';
@@ -23,6 +24,7 @@ export class DataExportService {
     private readonly accounts: AccountsService,
     private readonly preferences: PreferencesService,
     private readonly profiles: ProfilesService,
+    private readonly photos: PhotosService,
     private readonly verification: VerificationService,
     private readonly wallets: WalletService,
     private readonly rateLimits: RateLimitService,
@@ -44,6 +46,7 @@ export class DataExportService {
       account: await this.accounts.getAccount(id),
       preferences: await this.preferences.getPreferences(id),
       profile: await this.profiles.getOwnProfile(id),
+      photos: await this.photos.listOwnPhotos(id),
       verification: await this.verification.getOwnVerification(id),
       wallet: await this.wallets.getWallet(id),
       records: await this.repository.listRecords(this.database, id),
