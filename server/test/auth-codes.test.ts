@@ -1,14 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../src/time/durations.ts';
+import { createEmailAddress } from './factories/account-deletion.ts';
 import { createMember } from './factories/accounts.ts';
 import { useTestServer } from './support/test-server.ts';
 
 const server = useTestServer();
-
-function createAddress() {
-  return `${randomUUID()}@example.com`;
-}
 
 function requestCode(identifier: string) {
   return server.request('POST', '/auth/codes', { body: { identifier } });
@@ -37,7 +33,7 @@ async function signIn(identifier: string) {
 
 describe('sign-in', () => {
   test('creates an unregistered account for a new identifier', async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
 
     expect(await signIn(email)).toMatchObject({ email, is_registered: false });
   });
@@ -49,7 +45,7 @@ describe('sign-in', () => {
   });
 
   test('accepts a code in full-width digits', async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     const code = await receiveCode(email);
     const fullWidthCode = code.replace(
       /\d/g,
@@ -62,7 +58,7 @@ describe('sign-in', () => {
 
 describe('a code', () => {
   test('is refused when it is wrong', async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     const code = await receiveCode(email);
 
     expect((await submitCode(email, createWrongCode(code))).body.code).toBe(
@@ -71,7 +67,7 @@ describe('a code', () => {
   });
 
   test('expires after 10 minutes', async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     const code = await receiveCode(email);
     server.clock.advanceTime(10 * MINUTE_MS);
 
@@ -79,7 +75,7 @@ describe('a code', () => {
   });
 
   test('works once under concurrent requests', async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     const code = await receiveCode(email);
 
     const responses = await Promise.all(
@@ -90,7 +86,7 @@ describe('a code', () => {
   });
 
   test('is refused after five wrong attempts', async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     const code = await receiveCode(email);
     await Promise.all(
       [1, 2, 3, 4, 5].map(() => submitCode(email, createWrongCode(code))),
@@ -102,7 +98,7 @@ describe('a code', () => {
   });
 
   test('is replaced by a newer one', async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     const firstCode = await receiveCode(email);
     server.clock.advanceTime(30 * SECOND_MS);
     await requestCode(email);
@@ -111,7 +107,7 @@ describe('a code', () => {
   });
 
   test('is stored with neither itself nor the identifier in clear', async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     const code = await receiveCode(email);
 
     const rows = await server.database.query('SELECT * FROM sign_in_codes');
@@ -125,7 +121,7 @@ describe('a code request', () => {
     const member = await createMember(server, { status: 'suspended' });
 
     const known = await requestCode(member.identifier);
-    const unknown = await requestCode(createAddress());
+    const unknown = await requestCode(createEmailAddress());
 
     expect([known.status, known.content]).toEqual([
       unknown.status,
@@ -134,7 +130,7 @@ describe('a code request', () => {
   });
 
   test('is refused within 30 seconds of the last', async () => {
-    const email = createAddress();
+    const email = createEmailAddress();
     await requestCode(email);
 
     expect((await requestCode(email)).body.code).toBe('resend_too_soon');
@@ -142,7 +138,7 @@ describe('a code request', () => {
 
   describe('after six in an hour', () => {
     async function exhaustLimit() {
-      const email = createAddress();
+      const email = createEmailAddress();
       for (let requestIndex = 0; requestIndex < 6; requestIndex++) {
         await requestCode(email);
         server.clock.advanceTime(MINUTE_MS);
@@ -171,11 +167,11 @@ describe('a code request', () => {
 
     test('is refused for a second identifier, whatever X-Forwarded-For says', async () => {
       await limitedServer.request('POST', '/auth/codes', {
-        body: { identifier: createAddress() },
+        body: { identifier: createEmailAddress() },
       });
 
       const response = await limitedServer.request('POST', '/auth/codes', {
-        body: { identifier: createAddress() },
+        body: { identifier: createEmailAddress() },
         headers: { 'x-forwarded-for': '192.0.2.1' },
       });
 

@@ -171,7 +171,19 @@ describe('signed-in devices', () => {
     ]);
   });
 
-  test('signing out all other devices closes their sockets and keeps this one', async () => {
+  test('signing out all other devices keeps only this one', async () => {
+    const member = await createMember(server);
+    const otherDevice = await openSession(server, member);
+
+    await server.request('DELETE', '/me/other-sessions', { as: member });
+
+    expect([await isSignedIn(member), await isSignedIn(otherDevice)]).toEqual([
+      true,
+      false,
+    ]);
+  });
+
+  test('signing out all other devices closes their sockets', async () => {
     const member = await createMember(server);
     const otherDevice = await openSession(server, member);
     const disconnection = waitForEvent(
@@ -181,11 +193,7 @@ describe('signed-in devices', () => {
 
     await server.request('DELETE', '/me/other-sessions', { as: member });
 
-    await disconnection;
-    expect([await isSignedIn(member), await isSignedIn(otherDevice)]).toEqual([
-      true,
-      false,
-    ]);
+    expect(await disconnection).toBe('io server disconnect');
   });
 
   test('another member’s session cannot be ended', async () => {

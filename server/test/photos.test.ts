@@ -195,16 +195,22 @@ describe('GET /photos/{id}', () => {
     },
   );
 
-  it('serves an approved sub photo to a stranger and forbids caching', async () => {
+  it('serves an approved sub photo to a stranger', async () => {
     const [viewer, owner] = await createPair(server);
-    const { headers } = await readPhoto(
-      viewer,
-      await createPhoto(server, owner, { kind: 'sub' }),
+    const photo = await createPhoto(server, owner, { kind: 'sub' });
+
+    expect((await readPhoto(viewer, photo)).headers['content-type']).toBe(
+      'image/jpeg',
     );
-    expect(headers).toMatchObject({
-      'content-type': 'image/jpeg',
-      'cache-control': 'no-store',
-    });
+  });
+
+  it('forbids caching', async () => {
+    const [viewer, owner] = await createPair(server);
+    const photo = await createPhoto(server, owner, { kind: 'sub' });
+
+    expect((await readPhoto(viewer, photo)).headers['cache-control']).toBe(
+      'no-store',
+    );
   });
 
   it.each(['pending', 'rejected'] as const)(

@@ -20,7 +20,7 @@ const REGISTRATION = {
   has_accepted_privacy: true,
 };
 
-async function register(changes = {}, account?: TestAccount) {
+async function registerMember(changes = {}, account?: TestAccount) {
   return server.request('POST', '/me', {
     as: account ?? (await createUnregisteredAccount(server)),
     body: { ...REGISTRATION, ...changes },
@@ -28,7 +28,7 @@ async function register(changes = {}, account?: TestAccount) {
 }
 
 test('registration returns the member', async () => {
-  const response = await register();
+  const response = await registerMember();
 
   expect(response).toMatchObject({
     status: 201,
@@ -42,7 +42,7 @@ test('registration returns the member', async () => {
 });
 
 test('each consent is stored with its document version', async () => {
-  const { body } = await register();
+  const { body } = await registerMember();
 
   const consents = await server.database.query(
     'SELECT document, version FROM consents WHERE user_id = $1 ORDER BY document',
@@ -58,7 +58,7 @@ test('each consent is stored with its document version', async () => {
 test('a person is refused on the day before their 18th birthday in Japan', async () => {
   server.clock.setTime(new Date('2030-03-31T23:00:00+09:00'));
 
-  expect((await register({ birth_date: '2012-04-01' })).body.code).toBe(
+  expect((await registerMember({ birth_date: '2012-04-01' })).body.code).toBe(
     'underage',
   );
 });
@@ -66,7 +66,9 @@ test('a person is refused on the day before their 18th birthday in Japan', async
 test('a person is accepted on their 18th birthday in Japan', async () => {
   server.clock.setTime(new Date('2030-04-01T00:00:00+09:00'));
 
-  expect((await register({ birth_date: '2012-04-01' })).body.age).toBe(18);
+  expect((await registerMember({ birth_date: '2012-04-01' })).body.age).toBe(
+    18,
+  );
 });
 
 test.each([
@@ -84,7 +86,7 @@ test.each([
   [{ has_accepted_terms: false }, { has_accepted_terms: 'required' }],
   [{ has_accepted_privacy: false }, { has_accepted_privacy: 'required' }],
 ])('%j is refused with %j', async (changes, expectedFields) => {
-  expect(await register(changes)).toMatchObject({
+  expect(await registerMember(changes)).toMatchObject({
     status: 400,
     body: { fields: expectedFields },
   });
@@ -94,13 +96,15 @@ test('two concurrent registrations of one account succeed once', async () => {
   const account = await createUnregisteredAccount(server);
 
   const responses = await Promise.all([
-    register({}, account),
-    register({}, account),
+    registerMember({}, account),
+    registerMember({}, account),
   ]);
 
   expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
 });
 
 test('a moderator cannot register a member profile', async () => {
-  expect((await register({}, await createModerator(server))).status).toBe(409);
+  expect((await registerMember({}, await createModerator(server))).status).toBe(
+    409,
+  );
 });

@@ -159,7 +159,15 @@ describe('readVerificationImage', () => {
 });
 
 describe('decideVerification', () => {
-  it('verifies the member and tells their app', async () => {
+  it('verifies the member', async () => {
+    const member = await createUnverifiedMember();
+
+    await decideSubmission(await createVerification(server, member));
+
+    expect((await getState(member)).status).toBe('approved');
+  });
+
+  it('publishes account.updated to the member', async () => {
     const member = await createUnverifiedMember();
     const verification = await createVerification(server, member);
     const accountUpdate = waitForEvent(
@@ -167,8 +175,7 @@ describe('decideVerification', () => {
       'account.updated',
     );
     await decideSubmission(verification);
-    await accountUpdate;
-    expect((await getState(member)).status).toBe('approved');
+    await expect(accountUpdate).resolves.toEqual({});
   });
 
   it('shows the member the reason of a rejection', async () => {
@@ -248,14 +255,26 @@ describe('expireVerifications', () => {
     expect((await getState(member)).status).toBe('pending');
   });
 
-  it('rejects a submission and deletes its image after 72 hours', async () => {
+  it('rejects a submission after 72 hours', async () => {
     const member = await createUnverifiedMember();
-    const { image_path } = await createVerification(server, member);
+    await createVerification(server, member);
+
     await expireAfterHours(72);
+
     expect(await getState(member)).toMatchObject({
       status: 'rejected',
       reason: 'expired',
     });
+  });
+
+  it('deletes the image after 72 hours', async () => {
+    const { image_path } = await createVerification(
+      server,
+      await createUnverifiedMember(),
+    );
+
+    await expireAfterHours(72);
+
     expect(
       await server.adapters.fileStorage.readFile(image_path),
     ).toBeUndefined();
