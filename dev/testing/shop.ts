@@ -46,6 +46,8 @@ export function serveShop(): FakeServer {
   const server = serveAvatarArt();
   server.setResponse('GET /shop', SHOP);
   server.setResponse('GET /shop/spending', { spent_yen: 0, limit_yen: null });
+  server.setResponse('POST /shop/reservations', undefined);
+  server.setResponse('DELETE /shop/reservations', undefined);
   server.setResponse('GET /me/wallet', createWallet(100));
   server.setResponse('GET /me/inventory', { items: [] });
   server.setResponse(`GET /members/${createCurrentUser().id}/avatar`, {

@@ -24,6 +24,16 @@ CREATE TABLE spending_limits (
   limit_yen integer CHECK (limit_yen >= 0)
 );
 
+-- The list price of the purchases that one device has started and that are not granted yet.
+-- session_id is not a foreign key: a store can complete a payment after the sign-out.
+CREATE TABLE spending_reservations (
+  user_id uuid NOT NULL REFERENCES wallets,
+  session_id uuid NOT NULL,
+  reserved_yen bigint NOT NULL CHECK (reserved_yen >= 0),
+  expires_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (user_id, session_id)
+);
+
 CREATE TABLE draws (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES wallets,

@@ -18,8 +18,6 @@ export type Spending = Schemas['Spending'];
 export type PurchaseOutcome =
   | { status: 'granted'; points: number }
   | { status: 'canceled' | 'pending' | 'failed' }
-  /** Not started: it exceeds the monthly limit, or an unfinished purchase might make it do so. */
-  | { status: 'over_limit' | 'earlier_purchase_unfinished' }
   /** Paid in the store and not yet confirmed by the server. */
   | { status: 'undelivered'; error: unknown };
 
@@ -89,6 +87,7 @@ function isUnfinished({ status }: PurchaseOutcome): boolean {
   return status === 'pending' || status === 'undelivered';
 }
 
+/** The store opens only after the server has reserved the price within the monthly limit. */
 export function useBuyPack(): UseMutationResult<
   PurchaseOutcome,
   Error,
@@ -102,20 +101,25 @@ export function useBuyPack(): UseMutationResult<
   const { refetch: deliverUnfinishedPurchases } = useUnfinishedPurchases();
   return useMutation({
     async mutationFn(pack): Promise<PurchaseOutcome> {
-      // The server's total includes a purchase only after its delivery.
       const { data: outcomes = [] } = await deliverUnfinishedPurchases({
         throwOnError: true,
       });
-      // Fetched anew, which also shows that the server is reachable before the store charges.
-      const { spent_yen, limit_yen } = await api.get('/shop/spending');
-      if (limit_yen !== null && spent_yen + pack.price_yen > limit_yen) {
-        return { status: 'over_limit' };
+      // A device has one reservation for all of its purchases, so it stays while any is unfinished.
+      const canReleaseReservation = !outcomes.some(isUnfinished);
+      if (canReleaseReservation) {
+        // An interrupted attempt may have left one.
+        await api.delete('/shop/reservations');
       }
-      if (limit_yen !== null && outcomes.some(isUnfinished)) {
-        return { status: 'earlier_purchase_unfinished' };
-      }
+      await api.post('/shop/reservations', { body: { pack_id: pack.id } });
       const result = await pointsStore.buy(pack.id, memberId);
-      return 'id' in result ? deliverPurchase(result) : result;
+      if ('id' in result) {
+        return deliverPurchase(result);
+      }
+      if (canReleaseReservation) {
+        // If this fails, the next attempt releases the reservation, or it expires.
+        await api.delete('/shop/reservations').catch(() => {});
+      }
+      return result;
     },
     onSettled: () =>
       queryClient.invalidateQueries({ queryKey: UNFINISHED_PURCHASES_KEY }),

@@ -53,7 +53,10 @@ export async function seedShop({
   async function buyPack(productId: string): Promise<void> {
     await services
       .get(PurchasesService)
-      .redeemReceipt(userId, createTestReceipt({ productId, buyerId: userId }));
+      .redeemReceipt(
+        { id: userId, sessionId: randomUUID() },
+        createTestReceipt({ productId, buyerId: userId }),
+      );
   }
   async function drawItems(count: 1 | 10): Promise<void> {
     await shop.drawItems(userId, {

@@ -36,6 +36,10 @@ export const SHOP_REQUESTS: RequestFactories = {
     as: await api.createMember(),
   }),
   'PUT /shop/spending/limit': () => ({ body: { limit_yen: 1_000_000 } }),
+  'POST /shop/reservations': async ({ api }) => ({
+    as: await api.createMember(),
+    body: { pack_id: 'points_300' },
+  }),
   'POST /shop/purchases': ({ member }) => ({
     body: {
       receipt: createTestReceipt({

@@ -14,6 +14,10 @@ export const POINT_PACKS: PointPack[] = [
   { id: 'points_3200', points: 3200, price_yen: 3000 },
 ];
 
+export function findPointPack(packId: string): PointPack | undefined {
+  return POINT_PACKS.find(({ id }) => id === packId);
+}
+
 export const POINTS_PER_DRAW = 100;
 
 export const TOKEN_PRICES: Record<Rarity, number> = {

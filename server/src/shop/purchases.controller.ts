@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Post, Put, Query } from '@nestjs/common';
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import {
   Access,
   type AuthenticatedUser,
@@ -14,10 +14,6 @@ import {
   purchaseRequestSchema,
   type PurchaseResult,
   purchaseResultSchema,
-  type Spending,
-  type SpendingLimit,
-  spendingLimitSchema,
-  spendingSchema,
 } from './shop.schemas.ts';
 
 @Controller('shop')
@@ -31,22 +27,7 @@ export class PurchasesController {
     @CurrentUser() user: AuthenticatedUser,
     @Body({ schema: purchaseRequestSchema }) body: PurchaseRequest,
   ): Promise<PurchaseResult> {
-    return this.purchases.redeemReceipt(user.id, body.receipt);
-  }
-
-  @Get('spending')
-  @Responds(200, spendingSchema)
-  getSpending(@CurrentUser() user: AuthenticatedUser): Promise<Spending> {
-    return this.purchases.getSpending(user.id);
-  }
-
-  @Put('spending/limit')
-  @Responds(200, spendingSchema)
-  setSpendingLimit(
-    @CurrentUser() user: AuthenticatedUser,
-    @Body({ schema: spendingLimitSchema }) body: SpendingLimit,
-  ): Promise<Spending> {
-    return this.purchases.setSpendingLimit(user.id, body.limit_yen);
+    return this.purchases.redeemReceipt(user, body.receipt);
   }
 
   @Get('history')

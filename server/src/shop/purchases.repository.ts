@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.ts';
 import type { Receipt } from '../receipts/receipt-verifier.ts';
-import type { PurchaseResult, Spending } from './shop.schemas.ts';
+import type { PurchaseResult } from './shop.schemas.ts';
 
 interface Purchase {
   id: string;
@@ -81,32 +81,5 @@ export class PurchasesRepository {
       [ledgerEntryIds],
     );
     return new Map(rows.map(row => [row.ledger_entry_id, row.price_yen]));
-  }
-
-  getSpending(
-    queryable: Queryable,
-    userId: string,
-    time: Date,
-  ): Promise<Spending> {
-    return queryable.getRow(
-      `SELECT
-         coalesce(sum(price_yen), 0) AS spent_yen,
-         (SELECT limit_yen FROM spending_limits WHERE user_id = $1) AS limit_yen
-       FROM purchases
-       WHERE user_id = $1 AND status = 'granted' AND updated_at >= date_trunc('month', $2::timestamptz, 'Asia/Tokyo')`,
-      [userId, time],
-    );
-  }
-
-  async upsertSpendingLimit(
-    queryable: Queryable,
-    userId: string,
-    limitYen: number | null,
-  ): Promise<void> {
-    await queryable.query(
-      `INSERT INTO spending_limits (user_id, limit_yen) VALUES ($1, $2)
-       ON CONFLICT (user_id) DO UPDATE SET limit_yen = excluded.limit_yen`,
-      [userId, limitYen],
-    );
   }
 }

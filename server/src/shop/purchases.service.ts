@@ -9,9 +9,11 @@ import {
 } from '../receipts/receipt-verifier.ts';
 import { Clock } from '../time/clock.ts';
 import { WalletService } from '../wallet/wallet.service.ts';
-import { POINT_PACKS } from './prices.ts';
+import { findPointPack } from './prices.ts';
 import { PurchasesRepository } from './purchases.repository.ts';
-import type { HistoryPage, PurchaseResult, Spending } from './shop.schemas.ts';
+import type { HistoryPage, PurchaseResult } from './shop.schemas.ts';
+import type { Buyer } from './spending.repository.ts';
+import { SpendingService } from './spending.service.ts';
 
 @Injectable()
 export class PurchasesService {
@@ -20,6 +22,7 @@ export class PurchasesService {
     private readonly repository: PurchasesRepository,
     private readonly verifier: ReceiptVerifier,
     private readonly wallets: WalletService,
+    private readonly spending: SpendingService,
     private readonly clock: Clock,
   ) {}
 
@@ -27,10 +30,8 @@ export class PurchasesService {
    * The store's transaction id is the idempotency key. The spending limit does
    * not apply here: a paid receipt means that the store has already charged.
    */
-  async redeemReceipt(
-    userId: string,
-    receipt: Receipt,
-  ): Promise<PurchaseResult> {
+  async redeemReceipt(buyer: Buyer, receipt: Receipt): Promise<PurchaseResult> {
+    const userId = buyer.id;
     const { transactionId, productId, buyerId, quantity, state } =
       this.verifier.verifyReceipt(receipt);
     if (buyerId !== userId) {
@@ -40,7 +41,7 @@ export class PurchasesService {
         'The receipt names a different buyer.',
       );
     }
-    const pack = POINT_PACKS.find(({ id }) => id === productId);
+    const pack = findPointPack(productId);
     if (!pack) {
       throw new InvalidReceiptError(
         `productId "${productId}" is not a point pack`,
@@ -49,32 +50,35 @@ export class PurchasesService {
     return this.database.runTransaction(async transaction => {
       await this.wallets.lockWallet(transaction, userId);
       const time = this.clock.getTime();
+      const priceYen = pack.price_yen * quantity;
       let purchase = await this.repository.findOrInsertPurchase(transaction, {
         userId,
         receipt,
         transactionId,
         packId: pack.id,
         points: pack.points * quantity,
-        priceYen: pack.price_yen * quantity,
+        priceYen,
         time,
       });
-      if (purchase.status === 'pending' && state === 'paid') {
-        const ledgerEntryId = await this.wallets.appendEntry(
-          transaction,
-          userId,
-          { kind: 'purchase', paid_points: purchase.points },
-        );
+      if (purchase.status === 'pending' && state !== 'pending') {
+        const isPaid = state === 'paid';
+        const ledgerEntryId = isPaid
+          ? await this.wallets.appendEntry(transaction, userId, {
+              kind: 'purchase',
+              paid_points: purchase.points,
+            })
+          : undefined;
         purchase = await this.repository.settlePurchase(
           transaction,
           purchase.id,
-          { status: 'granted', receipt, ledgerEntryId, time },
+          {
+            status: isPaid ? 'granted' : 'failed',
+            receipt,
+            ledgerEntryId,
+            time,
+          },
         );
-      } else if (purchase.status === 'pending' && state === 'revoked') {
-        purchase = await this.repository.settlePurchase(
-          transaction,
-          purchase.id,
-          { status: 'failed', receipt, time },
-        );
+        await this.spending.consumeReservation(transaction, buyer, priceYen);
       }
       return {
         status: purchase.status,
@@ -82,22 +86,6 @@ export class PurchasesService {
         wallet: await this.wallets.getWallet(userId, transaction),
       };
     });
-  }
-
-  getSpending(userId: string): Promise<Spending> {
-    return this.repository.getSpending(
-      this.database,
-      userId,
-      this.clock.getTime(),
-    );
-  }
-
-  async setSpendingLimit(
-    userId: string,
-    limitYen: number | null,
-  ): Promise<Spending> {
-    await this.repository.upsertSpendingLimit(this.database, userId, limitYen);
-    return this.getSpending(userId);
   }
 
   /** The ledger, with the price of each purchase. */

@@ -9,16 +9,21 @@ import { PurchasesService } from './purchases.service.ts';
 import { ShopController } from './shop.controller.ts';
 import { ShopRepository } from './shop.repository.ts';
 import { ShopService } from './shop.service.ts';
+import { SpendingController } from './spending.controller.ts';
+import { SpendingRepository } from './spending.repository.ts';
+import { SpendingService } from './spending.service.ts';
 
 @Module({
   imports: [AvatarsModule, InventoryModule, WalletModule],
-  controllers: [PurchasesController, ShopController],
+  controllers: [PurchasesController, ShopController, SpendingController],
   providers: [
     IdempotencyService,
     PurchasesRepository,
     PurchasesService,
     ShopRepository,
     ShopService,
+    SpendingRepository,
+    SpendingService,
   ],
   exports: [ShopService],
 })

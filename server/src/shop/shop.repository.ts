@@ -54,7 +54,8 @@ export class ShopRepository {
     await queryable.query(
       `WITH
          deleted_operations AS (DELETE FROM shop_operations WHERE user_id = $1),
-         deleted_draws AS (DELETE FROM draws WHERE user_id = $1)
+         deleted_draws AS (DELETE FROM draws WHERE user_id = $1),
+         deleted_reservations AS (DELETE FROM spending_reservations WHERE user_id = $1)
        DELETE FROM spending_limits WHERE user_id = $1`,
       [userId],
     );

@@ -98,6 +98,10 @@ export const purchaseResultSchema = z
   })
   .meta({ id: 'PurchaseResult' });
 
+export const reservationRequestSchema = z.object({
+  pack_id: z.string().max(64),
+});
+
 export const spendingLimitSchema = z.object({
   limit_yen: z.int().min(0).max(MAX_SPENDING_LIMIT_YEN).nullable(),
 });
@@ -123,6 +127,7 @@ export type OperationResult = z.output<typeof operationResultSchema>;
 export type OperationItem = OperationResult['items'][number];
 export type PurchaseRequest = z.output<typeof purchaseRequestSchema>;
 export type PurchaseResult = z.output<typeof purchaseResultSchema>;
+export type ReservationRequest = z.output<typeof reservationRequestSchema>;
 export type SpendingLimit = z.output<typeof spendingLimitSchema>;
 export type Spending = z.output<typeof spendingSchema>;
 export type HistoryPage = z.input<typeof historyPageSchema>;

@@ -77,6 +77,8 @@ const AUDIENCES: { kinds: AccountKind[]; routes: string[] }[] = [
       'GET /shop/history',
       'GET /shop/spending',
       'PUT /shop/spending/limit',
+      'POST /shop/reservations',
+      'DELETE /shop/reservations',
       'POST /shop/purchases',
       'POST /shop/draws',
       'POST /shop/recycles',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Item } from '../../../avatar/catalog.ts';
 import { type Balances, setDemoBalances } from '../../dev/demo/shop.ts';
+import { createTestReceipt } from '../../dev/fakes/fake-receipt-verifier.ts';
 import type { Receipt } from '../../src/receipts/receipt-verifier.ts';
 import type { TestAccount, TestServer } from '../support/test-server.ts';
 import { createMember } from './accounts.ts';
@@ -78,5 +79,25 @@ export function postReceipt(
   return server.request('POST', '/shop/purchases', {
     as: member,
     body: { receipt },
+  });
+}
+
+/** By default a paid receipt for the pack of 320 yen. */
+export function createReceipt(buyer: TestAccount, fields: object = {}) {
+  return createTestReceipt({
+    buyerId: buyer.id,
+    productId: 'points_300',
+    ...fields,
+  });
+}
+
+export function setSpendingLimit(
+  server: TestServer,
+  member: TestAccount,
+  limitYen: number | null,
+) {
+  return server.request('PUT', '/shop/spending/limit', {
+    as: member,
+    body: { limit_yen: limitYen },
   });
 }

@@ -161,7 +161,7 @@ export default {
     avatar_required: 'Create your avatar first.',
     spending_limit_reached: 'This pack would take you over your monthly limit.',
     earlier_purchase_unfinished:
-      'To keep you within your monthly limit, your last purchase has to finish first.',
+      'With a purchase that hasn’t finished, here or on another device, this pack would take you over your monthly limit.',
     purchase_failed:
       'The store couldn’t complete the purchase. You weren’t charged.',
     invalid_receipt:

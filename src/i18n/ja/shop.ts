@@ -164,7 +164,7 @@ export default {
     avatar_required: '先にアバターを作成してください。',
     spending_limit_reached: '月間の上限を超えるため購入できません。',
     earlier_purchase_unfinished:
-      '月間の上限を超えないよう、前回の購入が完了してからお試しください。',
+      '手続き中の購入（ほかの端末を含む）と合わせると、月間の上限を超えるため購入できません。',
     purchase_failed: 'ストアで購入を完了できませんでした。料金はかかりません。',
     invalid_receipt:
       '購入を確認できませんでした。サポートにお問い合わせください。',

@@ -52,10 +52,6 @@ export default function PointPacks({
       case 'failed':
         haptics.triggerHaptic('notificationError');
         return showErrorToast('purchase_failed', 'shop');
-      case 'over_limit':
-        return showErrorToast('spending_limit_reached', 'shop');
-      case 'earlier_purchase_unfinished':
-        return showErrorToast('earlier_purchase_unfinished', 'shop');
     }
   }
 
