@@ -67,7 +67,7 @@ async function runAction(
       return postRecycle(
         server,
         member,
-        ownedIds.map(id => ({ id })),
+        ownedIds.map(id => items.find(item => item.id === id)!),
       );
     }
     case 'exchange':

@@ -109,10 +109,10 @@ test('a starter item is neither recycled nor sold', async () => {
 
 test('a retried recycle removes one copy', async () => {
   const { member, item } = await createOwner(2);
-  const key = randomUUID();
+  const fields = { idempotency_key: randomUUID() };
 
-  await postRecycle(server, member, [item], key);
-  const retry = await postRecycle(server, member, [item], key);
+  await postRecycle(server, member, [item], fields);
+  const retry = await postRecycle(server, member, [item], fields);
 
   expect(retry.body.wallet.recycle_tokens).toBe(item.recycle_value);
   expect(await listOwnedCopies(server, member)).toEqual([item.id]);
@@ -165,12 +165,39 @@ test('concurrent exchanges for one item buy it once', async () => {
   expect(await listOwnedCopies(server, member)).toEqual([item.id]);
 });
 
+test('an exchange at an outdated price changes nothing', async () => {
+  const member = await createMemberWithBalances(server, {
+    recycle_tokens: 500,
+  });
+
+  const response = await postExchange(server, member, getShopItem(server), {
+    token_count: 1,
+  });
+
+  expect(response.body.code).toBe('price_changed');
+  expect(await listOwnedCopies(server, member)).toEqual([]);
+  expect((await getWallet(server, member)).recycle_tokens).toBe(500);
+});
+
+test('a recycle for an outdated amount keeps the item', async () => {
+  const { member, item } = await createOwner(1);
+
+  const response = await postRecycle(server, member, [item], {
+    token_count: item.recycle_value + 1,
+  });
+
+  expect(response.body.code).toBe('price_changed');
+  expect(await listOwnedCopies(server, member)).toEqual([item.id]);
+});
+
 test('an unknown item is not found', async () => {
-  expect(
-    (
-      await postExchange(server, await createMember(server), {
-        id: randomUUID(),
-      })
-    ).status,
-  ).toBe(404);
+  const unknownItem = { ...getShopItem(server), id: randomUUID() };
+
+  const response = await postExchange(
+    server,
+    await createMember(server),
+    unknownItem,
+  );
+
+  expect(response.status).toBe(404);
 });

@@ -27,7 +27,7 @@ export type OwnedItem = Schemas['OwnedItem'];
 export type SavedOutfit = Schemas['SavedOutfit'];
 
 export const INVENTORY_KEY = ['inventory'] as const;
-const AVATAR_CATALOG_KEY = ['avatarCatalog'] as const;
+export const AVATAR_CATALOG_KEY = ['avatarCatalog'] as const;
 const SAVED_OUTFITS_KEY = ['savedOutfits'] as const;
 
 const CATALOG_STALE_TIME_MS = 10 * 60 * 1000;

@@ -13,7 +13,7 @@ import { useAccountStorage } from '../context/AccountScope';
 import { useApiClient } from '../context/ServicesContext';
 import { IdempotentRequests } from '../services/IdempotentRequests';
 import { hasErrorCode } from './ApiError';
-import { INVENTORY_KEY } from './avatars';
+import { AVATAR_CATALOG_KEY, INVENTORY_KEY } from './avatars';
 import type { RequestBody, Schemas } from './types';
 import { HISTORY_KEY, useStoreWallet, WALLET_KEY } from './wallet';
 
@@ -90,10 +90,13 @@ function useOperation<Request extends object>(
         send({ ...request, idempotency_key: key }),
       ),
     onSuccess: useStoreResult(),
-    // A refusal means that the cached balances, odds or inventory were outdated.
-    onError() {
+    // A refusal means that the cached balances, odds, prices or inventory were outdated.
+    onError(error) {
       for (const queryKey of [WALLET_KEY, SHOP_KEY, INVENTORY_KEY]) {
         queryClient.invalidateQueries({ queryKey });
+      }
+      if (hasErrorCode(error, 'price_changed')) {
+        queryClient.invalidateQueries({ queryKey: AVATAR_CATALOG_KEY });
       }
     },
   });

@@ -77,10 +77,11 @@ export async function seedShop({
   const normalIds = items
     .filter(({ rarity }) => rarity === 'normal')
     .map(({ id }) => id);
-  const rareIds = items
-    .filter(({ rarity }) => rarity === 'rare')
-    .map(({ id }) => id);
-  const recycledIds = [...normalIds.slice(0, 5), ...rareIds.slice(0, 3)];
+  const recycledItems = [
+    ...items.filter(({ rarity }) => rarity === 'normal').slice(0, 5),
+    ...items.filter(({ rarity }) => rarity === 'rare').slice(0, 3),
+  ];
+  const recycledIds = recycledItems.map(({ id }) => id);
   const duplicateIds = normalIds.filter((_id, index) => index % 25 === 10);
 
   clock.advanceTime(-21 * DAY_MS);
@@ -106,6 +107,10 @@ export async function seedShop({
   await shop.recycleItems(userId, {
     idempotency_key: randomUUID(),
     item_ids: recycledIds,
+    token_count: recycledItems.reduce(
+      (sum, item) => sum + item.recycle_value,
+      0,
+    ),
   });
   await claimBonusNextDay();
   await buyPack('points_300');

@@ -1,28 +1,34 @@
 import { randomUUID } from 'node:crypto';
+import { getOption, type Item } from '../../../avatar/catalog.ts';
 import { InventoryService } from '../../src/inventory/inventory.service.ts';
+import { TOKEN_PRICES } from '../../src/shop/prices.ts';
+import type { ExchangeRequest } from '../../src/shop/shop.schemas.ts';
 import { setDemoBalances } from '../demo/shop.ts';
 import { createTestReceipt } from '../fakes/fake-receipt-verifier.ts';
 import type { RequestContext, RequestFactories } from './request-context.ts';
 
-type Exchange = { idempotency_key: string; item_id: string };
+function getTradedItem({ api }: RequestContext): Item {
+  return getOption(
+    api.services.get(InventoryService).listCatalogItems(),
+    'yukata_ecru',
+  );
+}
 
 // An exchange is refused for an item that the member owns.
-async function createExchange({
-  api,
-  member,
-}: RequestContext): Promise<Exchange> {
-  await setDemoBalances(api.services, member.id, { recycle_tokens: 500 });
+async function createExchange(
+  context: RequestContext,
+): Promise<ExchangeRequest> {
+  const { api, member } = context;
+  const { id, rarity } = getTradedItem(context);
+  const price = TOKEN_PRICES[rarity];
+  await setDemoBalances(api.services, member.id, { recycle_tokens: price });
   await api.database.query('DELETE FROM inventory WHERE user_id = $1', [
     member.id,
   ]);
-  const item = api.services
-    .get(InventoryService)
-    .listCatalogItems()
-    .find(({ is_starter }) => !is_starter);
-  return { idempotency_key: randomUUID(), item_id: item?.id ?? '' };
+  return { idempotency_key: randomUUID(), item_id: id, token_count: price };
 }
 
-async function exchangeItem(context: RequestContext): Promise<Exchange> {
+async function exchangeItem(context: RequestContext): Promise<ExchangeRequest> {
   const body = await createExchange(context);
   await context.api.callRoute('POST /shop/exchanges', {
     as: context.member,
@@ -63,6 +69,7 @@ export const SHOP_REQUESTS: RequestFactories = {
     body: {
       idempotency_key: randomUUID(),
       item_ids: [(await exchangeItem(context)).item_id],
+      token_count: getTradedItem(context).recycle_value,
     },
   }),
   'GET /shop/operations/{idempotency_key}': async context => ({

@@ -57,16 +57,23 @@ export const drawRequestSchema = operationRequestSchema.extend({
   pool_version: z.string().regex(/^\w{1,64}$/),
 });
 
+const tokenCountSchema = z
+  .int()
+  .min(0)
+  .describe('The amount that the member confirmed.');
+
 export const recycleRequestSchema = operationRequestSchema.extend({
   item_ids: z
     .array(idSchema)
     .min(1)
     .max(MAX_RECYCLE_COUNT)
     .describe('An id appears once per copy.'),
+  token_count: tokenCountSchema,
 });
 
 export const exchangeRequestSchema = operationRequestSchema.extend({
   item_id: idSchema,
+  token_count: tokenCountSchema,
 });
 
 export const operationResultSchema = z

@@ -33,6 +33,19 @@ const FEATURED_ITEMS: Shop['featured_items'] = [
   { frame: 'masculine', item_id: deriveItemId('set', 'wave_yukata_blue') },
 ];
 
+function assertConfirmedAmount(
+  confirmedCount: number,
+  tokenCount: number,
+): void {
+  if (confirmedCount !== tokenCount) {
+    throw new ApiError(
+      409,
+      'price_changed',
+      `token_count is ${confirmedCount} and the current amount is ${tokenCount}.`,
+    );
+  }
+}
+
 @Injectable()
 export class ShopService {
   private readonly pools: Record<Frame, DrawPool>;
@@ -114,6 +127,7 @@ export class ShopService {
           (sum, id) => sum + this.getTradableItem(id).recycle_value,
           0,
         );
+        assertConfirmedAmount(request.token_count, tokenCount);
         await this.inventory.removeItems(transaction, userId, itemIds);
         await this.wallets.appendEntry(transaction, userId, {
           kind: 'recycle',
@@ -142,6 +156,7 @@ export class ShopService {
             `The member already owns item ${id}.`,
           );
         }
+        assertConfirmedAmount(request.token_count, TOKEN_PRICES[rarity]);
         await this.wallets.spendTokens(transaction, userId, {
           kind: 'exchange',
           cost: TOKEN_PRICES[rarity],

@@ -3,6 +3,7 @@ import type { Item } from '../../../avatar/catalog.ts';
 import { type Balances, setDemoBalances } from '../../dev/demo/shop.ts';
 import { createTestReceipt } from '../../dev/fakes/fake-receipt-verifier.ts';
 import type { Receipt } from '../../src/receipts/receipt-verifier.ts';
+import { TOKEN_PRICES } from '../../src/shop/prices.ts';
 import type { TestAccount, TestServer } from '../support/test-server.ts';
 import { createMember } from './accounts.ts';
 
@@ -50,24 +51,34 @@ export async function postDraw(
 export function postRecycle(
   server: TestServer,
   member: TestAccount,
-  items: Pick<Item, 'id'>[],
-  key = randomUUID(),
+  items: Item[],
+  fields: object = {},
 ) {
   return server.request('POST', '/shop/recycles', {
     as: member,
-    body: { idempotency_key: key, item_ids: items.map(({ id }) => id) },
+    body: {
+      idempotency_key: randomUUID(),
+      item_ids: items.map(({ id }) => id),
+      token_count: items.reduce((sum, item) => sum + item.recycle_value, 0),
+      ...fields,
+    },
   });
 }
 
 export function postExchange(
   server: TestServer,
   member: TestAccount,
-  item: Pick<Item, 'id'>,
-  key = randomUUID(),
+  item: Item,
+  fields: object = {},
 ) {
   return server.request('POST', '/shop/exchanges', {
     as: member,
-    body: { idempotency_key: key, item_id: item.id },
+    body: {
+      idempotency_key: randomUUID(),
+      item_id: item.id,
+      token_count: TOKEN_PRICES[item.rarity],
+      ...fields,
+    },
   });
 }
 

@@ -156,6 +156,8 @@ export default {
     insufficient_tokens: 'You don’t have enough tokens.',
     pool_changed:
       'The items in the machine have changed. Nothing was charged. Please check the odds again.',
+    price_changed:
+      'The number of tokens has changed, so nothing was traded. Please check the new amount.',
     item_already_owned: 'You already own this item.',
     starter_item: 'Starter items can’t be traded.',
     avatar_required: 'Create your avatar first.',

@@ -159,6 +159,8 @@ export default {
     insufficient_tokens: 'トークンが足りません。',
     pool_changed:
       'ガチャの内容が更新されました。ポイントは消費されていません。提供割合をもう一度ご確認ください。',
+    price_changed:
+      'トークン数が変更されたため、交換を中止しました。新しいトークン数をご確認ください。',
     item_already_owned: 'このアイテムはすでに持っています。',
     starter_item: '初期アイテムは対象外です。',
     avatar_required: '先にアバターを作成してください。',

@@ -266,3 +266,37 @@ test('recycling the last copy of an item in a saved outfit warns first', async (
   ).toBeOnTheScreen();
   expect(server.getRequests('POST /shop/recycles')).toEqual([]);
 });
+
+describe('exchanges', () => {
+  async function openFirstSuggestion() {
+    server.setResponse('GET /me/wallet', createWallet(100, 50));
+    server.setError('POST /shop/exchanges', 409, 'price_changed');
+    await openShop('recycle');
+    fireEvent.press((await screen.findAllByTestId('item-card'))[0]!);
+  }
+
+  test('the request names the price on the button', async () => {
+    await openFirstSuggestion();
+
+    await press('Get it for 25 tokens');
+
+    await screen.findByText(/number of tokens has changed/);
+    expect(server.getRequests('POST /shop/exchanges')).toMatchObject([
+      { body: { token_count: 25 } },
+    ]);
+  });
+
+  test('a changed price replaces the one on the button', async () => {
+    await openFirstSuggestion();
+    server.setResponse('GET /shop', {
+      ...SHOP,
+      token_prices: { ...SHOP.token_prices, normal: 30 },
+    });
+
+    await press('Get it for 25 tokens');
+
+    expect(
+      await screen.findByLabelText('Get it for 30 tokens'),
+    ).toBeOnTheScreen();
+  });
+});

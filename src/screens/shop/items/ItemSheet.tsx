@@ -58,7 +58,7 @@ export default function ItemSheet({
 
   function exchangeTokens(): void {
     exchange.mutate(
-      { item_id: item.id },
+      { item_id: item.id, token_count: price },
       { onSuccess: () => haptics.triggerHaptic('notificationSuccess') },
     );
   }

@@ -2,6 +2,7 @@ import Recycle from 'lucide-react-native/icons/recycle';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../../api/ApiError';
 import { useRecycleItems } from '../../../api/shop';
 import ConfirmationDialog from '../../../components/ConfirmationDialog';
 import Notice from '../../../components/Notice';
@@ -31,6 +32,7 @@ export default function RecycleDialog({
   const recycle = useRecycleItems();
   const [isOpen, setIsOpen] = useState(true);
   const tokens = formatNumber(tokenCount);
+  const isAmountOutdated = hasErrorCode(recycle.error, 'price_changed');
   const outfitItemNames = depletedEntries
     .filter(({ owned }) => owned.is_in_saved_outfit)
     .map(({ item }) => item.name[language]);
@@ -41,19 +43,28 @@ export default function RecycleDialog({
     onRecycled();
   }
 
+  function recycleItems(): void {
+    recycle.mutate(
+      { item_ids: itemIds, token_count: tokenCount },
+      { onSuccess: reportSuccess },
+    );
+  }
+
+  function closeUnlessPending(): void {
+    setIsOpen(recycle.isPending);
+  }
+
   return (
     <ConfirmationDialog
       isVisible={isOpen && !recycle.isSuccess}
       icon={Recycle}
       title={t('shop.recycle.confirmTitle', { count: itemIds.length })}
       message={t('shop.recycle.confirmMessage', { tokens })}
-      confirmLabel={t('shop.recycle.confirm')}
+      confirmLabel={t(isAmountOutdated ? 'common.ok' : 'shop.recycle.confirm')}
       isPending={recycle.isPending}
       error={recycle.error && translateError(recycle.error, 'shop')}
-      onConfirm={() =>
-        recycle.mutate({ item_ids: itemIds }, { onSuccess: reportSuccess })
-      }
-      onCancel={() => setIsOpen(recycle.isPending)}
+      onConfirm={isAmountOutdated ? closeUnlessPending : recycleItems}
+      onCancel={closeUnlessPending}
       onHidden={onHidden}
     >
       {depletedEntries.length > 0 && (
