@@ -27,7 +27,7 @@ function requestArt(
   return server.request('GET', `/avatar-art/${version}/feminine/${path}`);
 }
 
-test.each(['card', 'portrait', 'full', 'wave'])(
+test.each(['card', 'portrait', 'wave'])(
   'the %s image is an immutable, transparent WebP',
   async variant => {
     const hash = await saveAvatar(await createMember(server), 'relaxed');
@@ -91,6 +91,38 @@ test('a replaced appearance is served for a week and then deleted', async () => 
 
   expect(before.status).toBe(200);
   expect((await server.request('GET', path)).status).toBe(404);
+});
+
+test('a retired image whose deletion failed is deleted by the next run', async () => {
+  const images = server.get(AvatarImagesService);
+  const member = await createMember(server);
+  const path = `/avatar-images/${await saveAvatar(member, 'laugh')}/card`;
+  await saveAvatar(member, 'relaxed');
+  server.clock.advanceTime(8 * DAY_MS);
+  const deleteFile = vi
+    .spyOn(server.adapters.fileStorage, 'deleteFile')
+    .mockRejectedValue(new Error('Simulated storage failure.'));
+  await expect(images.deleteRetiredImages()).rejects.toThrow();
+  deleteFile.mockRestore();
+
+  await images.deleteRetiredImages();
+
+  expect((await server.request('GET', path)).status).toBe(404);
+});
+
+test('only the thumbnails of the current art version are kept', async () => {
+  const { fileStorage } = server.adapters;
+  await requestArt('options/eyes/almond');
+  await fileStorage.writeFile(
+    `avatar-art/${UNKNOWN_HASH}/feminine/eyes-almond.webp`,
+    Buffer.from('outdated'),
+  );
+
+  await server.get(AvatarImagesService).deleteOutdatedThumbnails();
+
+  expect(await fileStorage.listDirectory('avatar-art')).toEqual([
+    server.get(AvatarArtService).version,
+  ]);
 });
 
 test('the catalog names the version under which parts are immutable', async () => {

@@ -24,6 +24,9 @@ import {
 // Other members' cached lists name a replaced appearance's hash for a while.
 const RETIRED_APPEARANCE_RETENTION_MS = 7 * DAY_MS;
 
+// Has one subdirectory per art version.
+const THUMBNAIL_DIRECTORY = 'avatar-art';
+
 export function getAvatarImageKey(
   avatarHash: string,
   variant: ImageVariant,
@@ -47,7 +50,10 @@ export class AvatarImagesService implements OnModuleInit {
     this.jobs.registerSchedule(
       'delete-retired-avatar-images',
       '20 4 * * *',
-      () => this.deleteRetiredImages(),
+      async () => {
+        await this.deleteRetiredImages();
+        await this.deleteOutdatedThumbnails();
+      },
     );
   }
 
@@ -74,14 +80,14 @@ export class AvatarImagesService implements OnModuleInit {
       throw new NotFoundError();
     }
     return this.cache.getImage(
-      `avatar-art/${version}/${frame}/${item.id}.webp`,
+      `${THUMBNAIL_DIRECTORY}/${version}/${frame}/${item.id}.webp`,
       () => specifyItemImage(art, frame, item),
     );
   }
 
   getOptionImage(params: OptionImageParams): Promise<Buffer> {
     const { art, version } = this.artService;
-    const key = `avatar-art/${version}/${params.frame}/${params.kind}-${params.slug}.webp`;
+    const key = `${THUMBNAIL_DIRECTORY}/${version}/${params.frame}/${params.kind}-${params.slug}.webp`;
     return this.cache.getImage(key, () => specifyOptionImage(art, params));
   }
 
@@ -91,7 +97,8 @@ export class AvatarImagesService implements OnModuleInit {
       this.clock.getTime(),
       -RETIRED_APPEARANCE_RETENTION_MS,
     );
-    for (const hash of await this.repository.deleteRetiredAppearances(
+    // The row goes last, so that the job's retry finds a file that could not be deleted.
+    for (const hash of await this.repository.listRetiredHashes(
       this.database,
       retiredBefore,
     )) {
@@ -100,6 +107,22 @@ export class AvatarImagesService implements OnModuleInit {
           this.storage.deleteFile(getAvatarImageKey(hash, variant)),
         ),
       );
+      await this.repository.deleteRetiredAppearance(
+        this.database,
+        hash,
+        retiredBefore,
+      );
+    }
+  }
+
+  /** Requests are always answered with the current art, so no other version is read. */
+  async deleteOutdatedThumbnails(): Promise<void> {
+    for (const version of await this.storage.listDirectory(
+      THUMBNAIL_DIRECTORY,
+    )) {
+      if (version !== this.artService.version) {
+        await this.storage.deleteDirectory(`${THUMBNAIL_DIRECTORY}/${version}`);
+      }
     }
   }
 }

@@ -82,15 +82,27 @@ export class AvatarsRepository {
     );
   }
 
-  async deleteRetiredAppearances(
+  async listRetiredHashes(
     queryable: Queryable,
     retiredBefore: Date,
   ): Promise<string[]> {
     const rows = await queryable.query<{ image_hash: string }>(
-      'DELETE FROM retired_appearances WHERE retired_at < $1 RETURNING image_hash',
+      'SELECT image_hash FROM retired_appearances WHERE retired_at < $1',
       [retiredBefore],
     );
     return rows.map(row => row.image_hash);
+  }
+
+  /** Keeps an appearance that was retired again since `retiredBefore`. */
+  async deleteRetiredAppearance(
+    queryable: Queryable,
+    imageHash: string,
+    retiredBefore: Date,
+  ): Promise<void> {
+    await queryable.query(
+      'DELETE FROM retired_appearances WHERE image_hash = $1 AND retired_at < $2',
+      [imageHash, retiredBefore],
+    );
   }
 
   async deleteAvatarAndOutfits(

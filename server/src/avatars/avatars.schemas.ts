@@ -93,12 +93,7 @@ export const avatarCatalogSchema = z
 
 export type AvatarCatalogResponse = z.output<typeof avatarCatalogSchema>;
 
-export const IMAGE_VARIANTS = [
-  'card',
-  'portrait',
-  'full',
-  ...MOTION_CODES,
-] as const;
+export const IMAGE_VARIANTS = ['card', 'portrait', ...MOTION_CODES] as const;
 
 export type ImageVariant = (typeof IMAGE_VARIANTS)[number];
 

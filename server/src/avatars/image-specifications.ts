@@ -88,13 +88,6 @@ export function specifyAvatarImage(
           width: 540,
         }),
       };
-    case 'full':
-      return {
-        svg: composeSvg(art, appearance, appearance.card_pose, {
-          crop: CROPS.full,
-          width: 480,
-        }),
-      };
     case 'portrait':
       return {
         svg: composeSvg(art, appearance, NEUTRAL_POSE_CODE, {

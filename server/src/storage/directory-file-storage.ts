@@ -58,9 +58,17 @@ export class DirectoryFileStorage extends FileStorage {
     await rm(this.resolvePath(key), { force: true });
   }
 
+  async listDirectory(key: string): Promise<string[]> {
+    return (await ignoreMissingPath(readdir(this.resolvePath(key)))) ?? [];
+  }
+
+  async deleteDirectory(key: string): Promise<void> {
+    await rm(this.resolvePath(key), { force: true, recursive: true });
+  }
+
   async deleteIncompleteFiles(cutoffTime: Date): Promise<void> {
     const directory = this.resolvePath(TEMPORARY_DIRECTORY);
-    for (const name of (await ignoreMissingPath(readdir(directory))) ?? []) {
+    for (const name of await this.listDirectory(TEMPORARY_DIRECTORY)) {
       const path = join(directory, name);
       const status = await ignoreMissingPath(stat(path));
       if (status && status.mtime < cutoffTime) {

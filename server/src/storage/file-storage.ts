@@ -6,6 +6,10 @@ export abstract class FileStorage {
   abstract readFile(key: string): Promise<Buffer | undefined>;
   /** Succeeds when no file has the key. */
   abstract deleteFile(key: string): Promise<void>;
+  /** Returns the names in the directory `key`, or none when it does not exist. */
+  abstract listDirectory(key: string): Promise<string[]>;
+  /** Deletes every file under `key`. Succeeds when there is none. */
+  abstract deleteDirectory(key: string): Promise<void>;
   /** Deletes the remains of writes that a crash interrupted before cutoffTime. */
   abstract deleteIncompleteFiles(cutoffTime: Date): Promise<void>;
 }
