@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { AvatarsService } from '../src/avatars/avatars.service.ts';
+import {
+  AvatarsService,
+  MAX_SAVES_PER_HOUR,
+} from '../src/avatars/avatars.service.ts';
 import { createMember } from './factories/accounts.ts';
 import {
   createAppearance,
@@ -53,6 +56,17 @@ describe('saving an avatar', () => {
     const after = await saveAvatar(member, createAppearance(server, item));
 
     expect(after.body.avatar_hash).not.toBe(before.body.avatar_hash);
+  });
+
+  test('a save beyond the hourly limit is refused', async () => {
+    const member = await createMember(server);
+    for (let saveIndex = 0; saveIndex < MAX_SAVES_PER_HOUR; saveIndex++) {
+      await saveAvatar(member, createAppearance(server));
+    }
+
+    expect((await saveAvatar(member, createAppearance(server))).status).toBe(
+      429,
+    );
   });
 
   test('an unowned item is refused and the avatar is unchanged', async () => {

@@ -1,34 +1,21 @@
 import { expect, test } from 'vitest';
-import type { Item } from '../../avatar/catalog.ts';
 import { InventoryService } from '../src/inventory/inventory.service.ts';
 import { createMember } from './factories/accounts.ts';
 import {
   createAppearance,
+  createItemOwner,
   getShopItem,
   grantItems,
+  saveAvatarWith,
 } from './factories/avatars.ts';
 import { type TestAccount, useTestServer } from './support/test-server.ts';
 
 const server = useTestServer();
 
-async function createOwner(copyCount: number) {
-  const member = await createMember(server);
-  const item = getShopItem(server);
-  await grantItems(server, member, ...Array<Item>(copyCount).fill(item));
-  return { member, item };
-}
-
 function removeItem(member: TestAccount, itemId: string) {
   return server.database.runTransaction(transaction =>
     server.get(InventoryService).removeItems(transaction, member.id, [itemId]),
   );
-}
-
-function equipItem(member: TestAccount, item: Item) {
-  return server.request('PUT', '/me/avatar', {
-    as: member,
-    body: createAppearance(server, item),
-  });
 }
 
 async function listItems(member: TestAccount) {
@@ -45,7 +32,7 @@ test('the items table holds the whole catalog', async () => {
 });
 
 test('granted copies add up', async () => {
-  const { member, item } = await createOwner(2);
+  const { member, item } = await createItemOwner(server, 2);
 
   await grantItems(server, member, item);
 
@@ -60,14 +47,14 @@ test('an item is new until the avatar is saved again', async () => {
   await grantItems(server, member, getShopItem(server));
   const before = await listItems(member);
 
-  await equipItem(member, getShopItem(server));
+  await saveAvatarWith(server, member, getShopItem(server));
 
   expect(before).toMatchObject([{ is_new: true }]);
   expect(await listItems(member)).toMatchObject([{ is_new: false }]);
 });
 
 test('an item in a saved outfit is marked', async () => {
-  const { member, item } = await createOwner(1);
+  const { member, item } = await createItemOwner(server, 1);
 
   await server.request('PUT', '/me/outfits/0', {
     as: member,
@@ -80,18 +67,27 @@ test('an item in a saved outfit is marked', async () => {
 });
 
 test('removing the last copy removes the row', async () => {
-  const { member, item } = await createOwner(1);
+  const { member, item } = await createItemOwner(server, 1);
 
   await removeItem(member, item.id);
 
   expect(await listItems(member)).toEqual([]);
 });
 
-test('a spare copy of an equipped item can be removed, the last cannot', async () => {
-  const { member, item } = await createOwner(2);
-  await equipItem(member, item);
+test('a spare copy of an equipped item can be removed', async () => {
+  const { member, item } = await createItemOwner(server, 2);
+  await saveAvatarWith(server, member, item);
 
   await removeItem(member, item.id);
+
+  expect(await listItems(member)).toMatchObject([
+    { count: 1, is_equipped: true },
+  ]);
+});
+
+test('the last copy of an equipped item cannot be removed', async () => {
+  const { member, item } = await createItemOwner(server, 1);
+  await saveAvatarWith(server, member, item);
 
   await expect(removeItem(member, item.id)).rejects.toMatchObject({
     code: 'item_equipped',
@@ -111,14 +107,14 @@ test('a starter item cannot be removed', async () => {
 });
 
 test('equipping waits for a concurrent removal and is then refused', async () => {
-  const { member, item } = await createOwner(1);
+  const { member, item } = await createItemOwner(server, 1);
 
   const { pendingSave } = await server.database.runTransaction(
     async transaction => {
       await server
         .get(InventoryService)
         .removeItems(transaction, member.id, [item.id]);
-      const request = equipItem(member, item);
+      const request = saveAvatarWith(server, member, item);
       await expect
         .poll(
           () =>

@@ -201,7 +201,21 @@ test.each([
       .map(({ id }) => id);
     const listedIds = getItemIds(shop.odds.flatMap(({ items }) => items));
     expect(listedIds.sort()).toEqual(expectedIds.sort());
-    expect(listedIds).toContain(
+  },
+);
+
+test.each([
+  ['female', 'feminine'],
+  ['male', 'masculine'],
+] as const)(
+  'a %s member can draw the featured %s item',
+  async (gender, frame) => {
+    const member = await createMember(server, { gender });
+
+    const shop: Shop = (await server.request('GET', '/shop', { as: member }))
+      .body;
+
+    expect(getItemIds(shop.odds.flatMap(({ items }) => items))).toContain(
       shop.featured_items.find(featured => featured.frame === frame)?.item_id,
     );
   },

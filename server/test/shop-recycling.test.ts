@@ -4,9 +4,9 @@ import type { Item } from '../../avatar/catalog.ts';
 import { InventoryService } from '../src/inventory/inventory.service.ts';
 import { createMember } from './factories/accounts.ts';
 import {
-  createAppearance,
+  createItemOwner,
   getShopItem,
-  grantItems,
+  saveAvatarWith,
 } from './factories/avatars.ts';
 import {
   createMemberWithBalances,
@@ -15,26 +15,12 @@ import {
   postExchange,
   postRecycle,
 } from './factories/shop.ts';
-import { type TestAccount, useTestServer } from './support/test-server.ts';
+import { useTestServer } from './support/test-server.ts';
 
 const server = useTestServer();
 
 function findItem(predicate: (item: Item) => boolean) {
   return server.get(InventoryService).listCatalogItems().find(predicate)!;
-}
-
-function equipItem(member: TestAccount, item: Item) {
-  return server.request('PUT', '/me/avatar', {
-    as: member,
-    body: createAppearance(server, item),
-  });
-}
-
-async function createOwner(copyCount: number) {
-  const member = await createMember(server);
-  const item = getShopItem(server);
-  await grantItems(server, member, ...Array(copyCount).fill(item));
-  return { member, item };
 }
 
 test.each([
@@ -62,8 +48,8 @@ test.each([
 );
 
 test('spare copies of an equipped item are recycled', async () => {
-  const { member, item } = await createOwner(3);
-  await equipItem(member, item);
+  const { member, item } = await createItemOwner(server, 3);
+  await saveAvatarWith(server, member, item);
 
   const { body } = await postRecycle(server, member, [item, item]);
 
@@ -72,8 +58,8 @@ test('spare copies of an equipped item are recycled', async () => {
 });
 
 test('the equipped copy is not recycled', async () => {
-  const { member, item } = await createOwner(1);
-  await equipItem(member, item);
+  const { member, item } = await createItemOwner(server, 1);
+  await saveAvatarWith(server, member, item);
 
   expect((await postRecycle(server, member, [item])).body.code).toBe(
     'item_equipped',
@@ -81,7 +67,7 @@ test('the equipped copy is not recycled', async () => {
 });
 
 test('a selection with one unowned item recycles nothing', async () => {
-  const { member, item } = await createOwner(1);
+  const { member, item } = await createItemOwner(server, 1);
 
   const response = await postRecycle(server, member, [
     item,
@@ -93,22 +79,29 @@ test('a selection with one unowned item recycles nothing', async () => {
   expect((await getWallet(server, member)).recycle_tokens).toBe(0);
 });
 
-test('a starter item is neither recycled nor sold', async () => {
+test('a starter item is not recycled', async () => {
+  const item = findItem(({ is_starter }) => is_starter);
+
+  const response = await postRecycle(server, await createMember(server), [
+    item,
+  ]);
+
+  expect(response.body.code).toBe('starter_item');
+});
+
+test('a starter item is not sold', async () => {
   const member = await createMemberWithBalances(server, {
     recycle_tokens: 500,
   });
   const item = findItem(({ is_starter }) => is_starter);
 
-  expect((await postRecycle(server, member, [item])).body.code).toBe(
-    'starter_item',
-  );
   expect((await postExchange(server, member, item)).body.code).toBe(
     'starter_item',
   );
 });
 
 test('a retried recycle removes one copy', async () => {
-  const { member, item } = await createOwner(2);
+  const { member, item } = await createItemOwner(server, 2);
   const fields = { idempotency_key: randomUUID() };
 
   await postRecycle(server, member, [item], fields);
@@ -120,11 +113,11 @@ test('a retried recycle removes one copy', async () => {
 
 test('recycling and equipping one item at once never leaves an unowned item equipped', async () => {
   for (let roundIndex = 0; roundIndex < 20; roundIndex++) {
-    const { member, item } = await createOwner(1);
+    const { member, item } = await createItemOwner(server, 1);
 
     const [recycle, equip] = await Promise.all([
       postRecycle(server, member, [item]),
-      equipItem(member, item),
+      saveAvatarWith(server, member, item),
     ]);
 
     const avatar = (
@@ -180,7 +173,7 @@ test('an exchange at an outdated price changes nothing', async () => {
 });
 
 test('a recycle for an outdated amount keeps the item', async () => {
-  const { member, item } = await createOwner(1);
+  const { member, item } = await createItemOwner(server, 1);
 
   const response = await postRecycle(server, member, [item], {
     token_count: item.recycle_value + 1,

@@ -6,10 +6,8 @@ import {
   createPoseTransition,
   interpolateJointTransforms,
 } from '../../../avatar/pose-transition.ts';
-import { AVATAR_ART_DIRECTORY } from './avatar-art.service.ts';
-import { loadAvatarArt } from './load-avatar-art.ts';
+import { catalog } from '../../test/support/avatar-art.ts';
 
-const { catalog } = loadAvatarArt(AVATAR_ART_DIRECTORY);
 const poses = MOTION_CODES.map(code =>
   getJointTransforms(resolvePose(catalog, code, 'feminine')),
 );

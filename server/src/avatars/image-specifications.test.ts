@@ -1,11 +1,9 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { FRAMES } from '../../../avatar/appearance.ts';
-import { AVATAR_ART_DIRECTORY } from '../avatar-art/avatar-art.service.ts';
-import { loadAvatarArt } from '../avatar-art/load-avatar-art.ts';
+import { art } from '../../test/support/avatar-art.ts';
 import { specifyItemImage } from './image-specifications.ts';
 
-const art = loadAvatarArt(AVATAR_ART_DIRECTORY);
 const accessories = art.catalog.items.filter(
   ({ slot }) => slot === 'accessory',
 );

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { FRAMES } from '../../../avatar/appearance.ts';
 import { createRandomSource } from '../../../avatar/random.ts';
-import { AvatarArtService } from '../avatar-art/avatar-art.service.ts';
+import { catalog } from '../../test/support/avatar-art.ts';
 import {
   calculateOdds,
   createDrawPool,
@@ -14,7 +14,7 @@ const DRAW_COUNT = 1_000_000;
 // A fair item exceeds this deviation with a probability of 7e-6.
 const MAX_STANDARD_DEVIATIONS = 4.5;
 
-const { items } = new AvatarArtService().art.catalog;
+const { items } = catalog;
 const normalIds = new Set(
   items.filter(({ rarity }) => rarity === 'normal').map(({ id }) => id),
 );

@@ -3,7 +3,8 @@ import type { Item } from '../../../avatar/catalog.ts';
 import { createDefaultAppearance, equipItem } from '../../../avatar/outfit.ts';
 import { AvatarArtService } from '../../src/avatar-art/avatar-art.service.ts';
 import { InventoryService } from '../../src/inventory/inventory.service.ts';
-import type { TestServer } from '../support/test-server.ts';
+import type { TestAccount, TestServer } from '../support/test-server.ts';
+import { createMember } from './accounts.ts';
 
 /** The default feminine appearance, wearing `items`. */
 export function createAppearance(
@@ -40,4 +41,23 @@ export function grantItems(
       items.map(({ id }) => id),
     ),
   );
+}
+
+/** A member who owns `copyCount` copies of one top. */
+export async function createItemOwner(server: TestServer, copyCount: number) {
+  const member = await createMember(server);
+  const item = getShopItem(server);
+  await grantItems(server, member, ...Array<Item>(copyCount).fill(item));
+  return { member, item };
+}
+
+export function saveAvatarWith(
+  server: TestServer,
+  member: TestAccount,
+  item: Item,
+) {
+  return server.request('PUT', '/me/avatar', {
+    as: member,
+    body: createAppearance(server, item),
+  });
 }
