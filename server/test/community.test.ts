@@ -170,22 +170,26 @@ describe('a flagged post', () => {
 });
 
 describe('replies', () => {
-  test('are paged oldest first', async () => {
+  test.each([
+    [{}, ['1', '2', '3']],
+    [{ order: 'newest_first' }, ['3', '2', '1']],
+  ])('with the query %j are paged as %j', async (query, expectedBodies) => {
     const post = await createPost(server, author);
+    const path = `/posts/${post.id}/replies`;
     for (const body of ['1', '2', '3']) {
       await createReply(server, reader, post, body);
       server.clock.advanceTime(SECOND_MS);
     }
 
-    const { next_cursor } = await getBody(author, `/posts/${post.id}/replies`, {
-      limit: '2',
+    const firstPage = await getBody(author, path, { ...query, limit: '2' });
+    const secondPage = await getBody(author, path, {
+      ...query,
+      cursor: firstPage.next_cursor,
     });
 
     expect(
-      await listBodies(author, `/posts/${post.id}/replies`, {
-        cursor: next_cursor,
-      }),
-    ).toEqual(['3']);
+      [...firstPage.items, ...secondPage.items].map(reply => reply.body),
+    ).toEqual(expectedBodies);
   });
 
   test('are summarized on their post', async () => {

@@ -8,6 +8,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useQueryPersister } from '../context/AccountScope';
 import { useApiClient } from '../context/ServicesContext';
 import { hasErrorCode } from './ApiError';
@@ -24,6 +25,7 @@ export type BoardId = Schemas['BoardId'];
 export type Post = Schemas['Post'];
 export type Reply = Schemas['Reply'];
 export type Entry = Post | Reply;
+export type ReplyOrder = 'oldest_first' | 'newest_first';
 
 export const COMMUNITY_KEY = ['community'] as const;
 const BOARDS_KEY = [...COMMUNITY_KEY, 'boards'];
@@ -43,14 +45,15 @@ function getPostListKey(board?: BoardId): string[] {
   return [...POST_LISTS_KEY, board ?? 'latest'];
 }
 
-/** A reply that was appended locally arrives again in a later page. */
-function flattenReplyPages(data: Pages<Reply>): Reply[] {
+/** A reply that was added locally can be out of order, and arrives again in a later page. */
+function flattenReplyPages(data: Pages<Reply>, order: ReplyOrder): Reply[] {
+  const sign = order === 'oldest_first' ? 1 : -1;
   const repliesById = new Map(
     flattenPages(data).map(reply => [reply.id, reply]),
   );
   return [...repliesById.values()].sort(
     (first, second) =>
-      Date.parse(first.created_at) - Date.parse(second.created_at),
+      sign * (Date.parse(first.created_at) - Date.parse(second.created_at)),
   );
 }
 
@@ -118,19 +121,24 @@ export function usePost(postId: string): UseQueryResult<Post> {
   });
 }
 
-/** Oldest first. */
-export function useReplies(postId: string): UseInfiniteQueryResult<Reply[]> {
+export function useReplies(
+  postId: string,
+  order: ReplyOrder,
+): UseInfiniteQueryResult<Reply[]> {
   const api = useApiClient();
   return useInfiniteQuery({
-    queryKey: [...REPLY_LISTS_KEY, postId],
+    queryKey: [...REPLY_LISTS_KEY, postId, order],
     queryFn: ({ pageParam }) =>
       api.get('/posts/{id}/replies', {
         path: { id: postId },
-        query: { cursor: pageParam || undefined },
+        query: { order, cursor: pageParam || undefined },
       }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
-    select: flattenReplyPages,
+    select: useCallback(
+      (data: Pages<Reply>) => flattenReplyPages(data, order),
+      [order],
+    ),
     staleTime: 0,
     meta: { persist: true },
   });
@@ -168,12 +176,8 @@ export function useCreateReply(
     mutationFn: body =>
       api.post('/posts/{id}/replies', { path: { id: postId }, body }),
     onSuccess(reply) {
-      // Appending shows the reply even if the pages before it have not loaded.
-      transformCachedPages<Reply>(
-        queryClient,
-        queryKey,
-        (replies, pageIndex, pageCount) =>
-          pageIndex === pageCount - 1 ? [...replies, reply] : replies,
+      transformCachedPages<Reply>(queryClient, queryKey, (replies, pageIndex) =>
+        pageIndex === 0 ? [...replies, reply] : replies,
       );
       // A response that is in flight would overwrite the appended reply.
       queryClient.refetchQueries({

@@ -14,11 +14,7 @@ export function flattenPages<Item>({ pages }: Pages<Item>): Item[] {
 export function transformCachedPages<Item>(
   queryClient: QueryClient,
   queryKey: QueryKey,
-  transformItems: (
-    items: Item[],
-    pageIndex: number,
-    pageCount: number,
-  ) => Item[],
+  transformItems: (items: Item[], pageIndex: number) => Item[],
 ): void {
   queryClient.setQueriesData<Pages<Item>>(
     { queryKey },
@@ -27,7 +23,7 @@ export function transformCachedPages<Item>(
         ...current,
         pages: current.pages.map((page, pageIndex) => ({
           ...page,
-          items: transformItems(page.items, pageIndex, current.pages.length),
+          items: transformItems(page.items, pageIndex),
         })),
       },
   );

@@ -13,11 +13,7 @@ import {
   CurrentUser,
 } from '../http/access.decorator.ts';
 import { idSchema } from '../http/common.schemas.ts';
-import {
-  type Page,
-  type PageQuery,
-  pageQuerySchema,
-} from '../http/pagination.ts';
+import type { Page } from '../http/pagination.ts';
 import { Responds } from '../http/responds.decorator.ts';
 import {
   type BoardList,
@@ -33,6 +29,8 @@ import {
   postSchema,
   type Reply,
   replyPageSchema,
+  type ReplyQuery,
+  replyQuerySchema,
   replySchema,
 } from './community.schemas.ts';
 import { EntriesService } from './entries.service.ts';
@@ -100,7 +98,7 @@ export class CommunityController {
   listReplies(
     @CurrentUser() user: AuthenticatedUser,
     @Param('id', { schema: idSchema }) postId: string,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @Query({ schema: replyQuerySchema }) query: ReplyQuery,
   ): Promise<Page<Reply>> {
     return this.replies.listReplies(user.id, postId, query);
   }

@@ -11,7 +11,7 @@ import { reviewStatusSchema } from '../reviews/review.ts';
 import { createPublicTextSchema } from '../text/public-text.schemas.ts';
 
 /** Counts depend on the viewer's blocks, so each is computed per request, up to this bound. */
-export const MAX_COUNT = 100;
+export const MAX_ENTRY_COUNT = 100;
 
 export const boardIdSchema = z
   .enum([
@@ -26,7 +26,7 @@ export const boardIdSchema = z
   ])
   .meta({ id: 'BoardId' });
 
-const countSchema = z.int().describe(`Stops at ${MAX_COUNT}.`);
+const countSchema = z.int().describe(`Stops at ${MAX_ENTRY_COUNT}.`);
 
 export const boardListSchema = z
   .object({
@@ -73,6 +73,10 @@ export const postQuerySchema = pageQuerySchema.extend({
   board: boardIdSchema.optional(),
 });
 
+export const replyQuerySchema = pageQuerySchema.extend({
+  order: z.enum(['oldest_first', 'newest_first']).default('oldest_first'),
+});
+
 const entryClientIdSchema = clientIdSchema
   .optional()
   .describe('A repeated value returns the first result.');
@@ -96,5 +100,6 @@ export type BoardList = z.input<typeof boardListSchema>;
 export type Post = z.input<typeof postSchema>;
 export type Reply = z.input<typeof replySchema>;
 export type PostQuery = z.output<typeof postQuerySchema>;
+export type ReplyQuery = z.output<typeof replyQuerySchema>;
 export type NewPost = z.output<typeof newPostSchema>;
 export type NewReply = z.output<typeof newReplySchema>;

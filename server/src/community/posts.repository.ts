@@ -5,7 +5,7 @@ import type { ReviewStatus } from '../reviews/review.ts';
 import {
   boardIdSchema,
   type BoardList,
-  MAX_COUNT,
+  MAX_ENTRY_COUNT,
   type NewPost,
   type Post,
 } from './community.schemas.ts';
@@ -15,7 +15,7 @@ export type PostRow = Omit<
   'author' | 'reply_count' | 'recent_repliers'
 > & {
   author: string;
-  /** The author of each of the latest MAX_COUNT replies, newest first. */
+  /** The author of each of the latest MAX_ENTRY_COUNT replies, newest first. */
   reply_authors: string[];
 };
 
@@ -24,7 +24,7 @@ const SELECT_POSTS = `
     SELECT author FROM visible_replies($1) replies
     WHERE post_id = posts.id
     ORDER BY replies.created_at DESC, replies.id DESC
-    LIMIT ${MAX_COUNT}
+    LIMIT ${MAX_ENTRY_COUNT}
   ) AS reply_authors
   FROM visible_posts($1) posts`;
 
@@ -37,7 +37,7 @@ export class PostsRepository {
     return queryable.query(
       `SELECT board_id AS id, (
          SELECT count(*) FROM (
-           SELECT FROM visible_posts($1) WHERE board = board_id ORDER BY created_at DESC LIMIT ${MAX_COUNT}
+           SELECT FROM visible_posts($1) WHERE board = board_id ORDER BY created_at DESC LIMIT ${MAX_ENTRY_COUNT}
          ) AS latest_posts
        ) AS post_count
        FROM unnest($2::text[]) AS board_id`,

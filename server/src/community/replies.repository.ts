@@ -2,9 +2,14 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.ts';
 import type { TimePosition } from '../http/pagination.ts';
 import type { ReviewStatus } from '../reviews/review.ts';
-import type { NewReply, Reply } from './community.schemas.ts';
+import type { NewReply, Reply, ReplyQuery } from './community.schemas.ts';
 
 export type ReplyRow = Omit<Reply, 'author'> & { author: string };
+
+const ORDER_CLAUSES = {
+  oldest_first: { operator: '>', direction: 'ASC' },
+  newest_first: { operator: '<', direction: 'DESC' },
+};
 
 @Injectable()
 export class RepliesRepository {
@@ -12,12 +17,17 @@ export class RepliesRepository {
     queryable: Queryable,
     viewerId: string,
     postId: string,
-    options: { after?: TimePosition; limit: number },
+    options: {
+      order: ReplyQuery['order'];
+      after?: TimePosition;
+      limit: number;
+    },
   ): Promise<ReplyRow[]> {
+    const { operator, direction } = ORDER_CLAUSES[options.order];
     return queryable.query(
       `SELECT * FROM visible_replies($1)
-       WHERE post_id = $2 AND ($3::timestamptz IS NULL OR (created_at, id) > ($3, $4))
-       ORDER BY created_at, id
+       WHERE post_id = $2 AND ($3::timestamptz IS NULL OR (created_at, id) ${operator} ($3, $4))
+       ORDER BY created_at ${direction}, id ${direction}
        LIMIT $5`,
       [viewerId, postId, options.after?.time, options.after?.id, options.limit],
     );

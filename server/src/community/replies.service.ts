@@ -5,12 +5,11 @@ import {
   getCreationPosition,
   loadTimePage,
   type Page,
-  type PageQuery,
 } from '../http/pagination.ts';
 import { MembersService } from '../members/members.service.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { Clock } from '../time/clock.ts';
-import type { NewReply, Reply } from './community.schemas.ts';
+import type { NewReply, Reply, ReplyQuery } from './community.schemas.ts';
 import { EntriesRepository, type Entry } from './entries.repository.ts';
 import { EntryAdmissionService } from './entry-admission.service.ts';
 import { RepliesRepository } from './replies.repository.ts';
@@ -30,7 +29,7 @@ export class RepliesService {
   async listReplies(
     viewerId: string,
     postId: string,
-    query: PageQuery,
+    query: ReplyQuery,
   ): Promise<Page<Reply>> {
     if (
       !(await this.entries.findVisibleEntry(
@@ -46,6 +45,7 @@ export class RepliesService {
       query,
       (after, limit) =>
         this.repository.listReplies(this.database, viewerId, postId, {
+          order: query.order,
           after,
           limit,
         }),

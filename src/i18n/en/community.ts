@@ -10,6 +10,8 @@ export default {
   sendReply: 'Send reply',
   noReplies: 'No replies yet',
   firstReply: 'No replies yet. A kind word is a good start.',
+  replyOrders: { oldest_first: 'Oldest first', newest_first: 'Newest first' },
+  reverseOrder: '{{order}}. Reverse the order',
   counts: {
     posts_one: '{{count}} post',
     posts_other: '{{count}} posts',

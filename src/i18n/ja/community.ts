@@ -12,6 +12,8 @@ export default {
   sendReply: '返信を送る',
   noReplies: 'まだ返信はありません',
   firstReply: 'まだ返信はありません。ひとこと送ってみませんか？',
+  replyOrders: { oldest_first: '古い順', newest_first: '新しい順' },
+  reverseOrder: '{{order}}。並び順を切り替える',
   counts: {
     posts_one: '投稿{{count}}件',
     posts_other: '投稿{{count}}件',

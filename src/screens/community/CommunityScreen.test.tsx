@@ -195,7 +195,40 @@ test('a double tap sends one reply and clears the input', async () => {
   expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('');
 });
 
-test('a deleted reply leaves the thread', async () => {
+describe('a post with unloaded pages of replies', () => {
+  async function openLongPost() {
+    const server = await openCommunity(createPost({ reply_count: 100 }));
+    server.setResponse('GET /posts/post/replies', ({ query }) => ({
+      items: [createReply({ body: `First of ${query.order}.` })],
+      next_cursor: 'cursor',
+    }));
+    await pressButton('Reply to Ren');
+    await screen.findByText('First of oldest_first.');
+    return server;
+  }
+
+  test('shows its newest replies when the order is reversed', async () => {
+    await openLongPost();
+
+    await pressButton(/^Oldest first/);
+
+    expect(await screen.findByText('First of newest_first.')).toBeOnTheScreen();
+  });
+
+  test('shows its newest replies after the member has replied', async () => {
+    const server = await openLongPost();
+    server.setResponse(
+      'POST /posts/post/replies',
+      createReply({ id: 'own', author: SELF }),
+    );
+
+    await submitReply('Udon.');
+
+    expect(await screen.findByText('First of newest_first.')).toBeOnTheScreen();
+  });
+});
+
+test('a deleted reply leaves the list', async () => {
   const server = await openCommunity();
   server.setResponse(
     'GET /posts/post/replies',

@@ -9,7 +9,7 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import type { RootScreenProps } from '../../navigation/types';
 import { useEntryActions } from './entries/useEntryActions';
-import PostThread from './PostThread';
+import PostWithReplies from './PostWithReplies';
 
 export default function PostDetailScreen({
   navigation,
@@ -46,7 +46,7 @@ export default function PostDetailScreen({
         ) : (
           <QueryContent query={query}>
             {post => (
-              <PostThread
+              <PostWithReplies
                 post={post}
                 shouldFocusReply={shouldFocusReply}
                 onOpenActions={openActions}

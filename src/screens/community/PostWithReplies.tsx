@@ -1,4 +1,5 @@
-import { type ReactElement, useRef } from 'react';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../api/account';
@@ -7,12 +8,14 @@ import {
   isPublished,
   type Post,
   type Reply,
+  type ReplyOrder,
   useReplies,
 } from '../../api/community';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import QueryContent from '../../components/QueryContent';
 import SectionHeader from '../../components/SectionHeader';
+import TextLink from '../../components/TextLink';
 import VerificationPrompt from '../../components/VerificationPrompt';
 import { usePagedListProps } from '../../hooks/usePagedListProps';
 import { spacing } from '../../theme';
@@ -28,43 +31,88 @@ type Props = {
   onOpenActions: (entry: Entry) => void;
 };
 
-export default function PostThread({
+export default function PostWithReplies({
   post,
   shouldFocusReply,
   onOpenActions,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { verification } = useCurrentUser();
-  const query = useReplies(post.id);
+  const [order, setOrder] = useState<ReplyOrder>('oldest_first');
+  const query = useReplies(post.id, order);
   const listProps = usePagedListProps(query);
   const listRef = useRef<FlatList<Reply>>(null);
+  const postHeight = useRef(0);
   const contentHeight = useRef(0);
-  // Reaching the end loads more pages, so the list follows it until the member scrolls.
-  const isFollowingEnd = useRef(false);
+  // Rows are measured after a reply is sent, so the list follows it as its height changes.
+  const isFollowingNewest = useRef(false);
 
-  function followEnd(): void {
-    isFollowingEnd.current = true;
-    listRef.current?.scrollToOffset({ offset: contentHeight.current });
+  // A pull refreshes the replies, but not the post with its count.
+  const replyCount =
+    query.data && !query.hasNextPage ? query.data.length : post.reply_count;
+
+  function scrollToNewestReply(): void {
+    listRef.current?.scrollToOffset({
+      offset:
+        order === 'oldest_first' ? contentHeight.current : postHeight.current,
+    });
+  }
+
+  function showSentReply(): void {
+    isFollowingNewest.current = true;
+    if (order === 'oldest_first' && query.hasNextPage) {
+      // Scrolling to the end would load every page.
+      setOrder('newest_first');
+    } else {
+      scrollToNewestReply();
+    }
   }
 
   function updateContentHeight(_width: number, height: number): void {
     contentHeight.current = height;
-    if (isFollowingEnd.current) {
-      followEnd();
+    if (isFollowingNewest.current) {
+      scrollToNewestReply();
+      // Newest first, later pages grow the list below the reply.
+      isFollowingNewest.current = order === 'oldest_first' || !query.data;
     }
+  }
+
+  function reverseOrder(): void {
+    isFollowingNewest.current = false;
+    setOrder(order === 'oldest_first' ? 'newest_first' : 'oldest_first');
   }
 
   const header = (
     <View style={styles.header}>
-      <Card style={styles.card}>
-        <EntryHeader entry={post} onOpenActions={onOpenActions} />
-        <AppText selectable style={styles.body}>
-          {post.body}
-        </AppText>
-        <EntryStatus entry={post} />
-      </Card>
-      {post.reply_count > 0 && (
-        <SectionHeader title={formatCount('replies', post.reply_count)} />
+      <View
+        onLayout={({ nativeEvent }) => {
+          postHeight.current = nativeEvent.layout.height;
+        }}
+      >
+        <Card style={styles.card}>
+          <EntryHeader entry={post} onOpenActions={onOpenActions} />
+          <AppText selectable style={styles.body}>
+            {post.body}
+          </AppText>
+          <EntryStatus entry={post} />
+        </Card>
+      </View>
+      {replyCount > 0 && (
+        <SectionHeader
+          title={formatCount('replies', replyCount)}
+          trailing={
+            replyCount > 1 && (
+              <TextLink
+                label={t(`community.replyOrders.${order}`)}
+                accessibilityLabel={t('community.reverseOrder', {
+                  order: t(`community.replyOrders.${order}`),
+                })}
+                icon={ArrowUpDown}
+                onPress={reverseOrder}
+              />
+            )
+          }
+        />
       )}
     </View>
   );
@@ -88,7 +136,7 @@ export default function PostThread({
       <ReplyComposer
         postId={post.id}
         hasAutoFocus={shouldFocusReply}
-        onSent={followEnd}
+        onSent={showSentReply}
       />
     ) : (
       <VerificationPrompt
@@ -112,7 +160,7 @@ export default function PostThread({
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={updateContentHeight}
         onScrollBeginDrag={() => {
-          isFollowingEnd.current = false;
+          isFollowingNewest.current = false;
         }}
         contentContainerStyle={styles.content}
         {...listProps}
