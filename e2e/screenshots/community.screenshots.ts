@@ -25,6 +25,7 @@ test('boards and posts', async ({ openApp }) => {
   await pressButton(page, 'Reply to Mio');
   await page.getByTestId('reply-row').first().waitFor();
   await captureVariants(page, 'community-post');
+  await captureOffline(page, 'community-post');
   await page
     .getByRole('textbox')
     .fill('Write to hana@example.com for the recipe.');
@@ -53,6 +54,54 @@ test('loading, failed and empty lists', async ({ openApp }) => {
   await pressButton(page, 'All boards');
   await pressButton(page, /^Pets/);
   await captureScreen(page, 'community-board-empty');
+});
+
+test('a loading and a failed post', async ({ openApp }) => {
+  const page = await openApp(await signIn('hana@example.com'));
+  // A post that is opened from a list is already cached.
+  await captureLoadingAndError(page, 'community-post', {
+    path: /^\/posts\/[^/]+$/,
+    async openScreen() {
+      await pressButton(page, /^Notifications/);
+      await page.getByText('Nina replied to your post.').click();
+    },
+  });
+  await captureLoadingAndError(page, 'community-replies', {
+    path: /\/replies$/,
+    async openScreen() {
+      await openTab(page, 'Community');
+      await pressButton(page, 'Reply to Mio');
+    },
+  });
+});
+
+test('a long post with many replies', async ({ openApp }) => {
+  const author = await signIn('shiori@example.com');
+  const post = await createPost(
+    author,
+    '三泊四日で東北の温泉をめぐる計画を立てています。一日目は鳴子、二日目は乳頭温泉郷、最後は酸ヶ湯の予定です。車がないので、バスの乗り継ぎや雪の時期の注意点を教えてください。'.repeat(
+      2,
+    ),
+  );
+  const page = await openApp(await signIn('hana@example.com'));
+  await openTab(page, 'Community');
+  await page.getByText(/^三泊四日/).waitFor();
+  await captureScreen(page, 'community-long-text');
+  await pressButton(page, /^三泊四日/);
+  await page.getByText(/^No replies yet\. /).waitFor();
+  await captureScreen(page, 'community-post-empty');
+  await pressButton(page, 'Back');
+
+  for (let number = 1; number <= 45; number++) {
+    await callApi(author, `POST /posts/${post.id}/replies`, {
+      body: `持ち物メモ その${number}：冬のバスは本数が少ないので、一本逃しても困らないように余裕をもって動きます。`,
+    });
+  }
+  await pressButton(page, /^三泊四日/);
+  await pressButton(page, /^Oldest first/);
+  await page.getByText('その45').waitFor();
+  await captureVariants(page, 'community-post-long-text');
+  await callApi(author, `DELETE /posts/${post.id}`);
 });
 
 test('an unverified member', async ({ openApp }) => {

@@ -107,6 +107,8 @@ export function usePost(postId: string): UseQueryResult<Post> {
             POST_LISTS_KEY,
             ({ id }) => id === postId,
           );
+          // After a block, the author's other posts are unavailable too.
+          queryClient.invalidateQueries({ queryKey: POST_LISTS_KEY });
         }
         throw error;
       }

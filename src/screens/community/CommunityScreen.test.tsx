@@ -254,3 +254,17 @@ test('a post that the server withholds replaces its cached copy', async () => {
     await screen.findByText('This post is no longer available'),
   ).toBeOnTheScreen();
 });
+
+test('an unavailable post refreshes the list behind it', async () => {
+  const server = await openCommunity();
+  server.setError('GET /posts/post', 404, 'not_found');
+  server.setResponse(
+    'GET /posts',
+    createLastPage(createPost({ id: 'other', body: 'Another post.' })),
+  );
+
+  await pressButton('What is for dinner?');
+  await pressButton('Go back');
+
+  expect(await screen.findByText('Another post.')).toBeOnTheScreen();
+});

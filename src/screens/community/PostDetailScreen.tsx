@@ -1,13 +1,17 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../api/ApiError';
 import { getEntryKind, usePost } from '../../api/community';
 import EmptyState from '../../components/EmptyState';
+import ListSkeleton from '../../components/ListSkeleton';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import Skeleton from '../../components/Skeleton';
 import type { RootScreenProps } from '../../navigation/types';
+import { radii, spacing } from '../../theme';
 import { useEntryActions } from './entries/useEntryActions';
 import PostWithReplies from './PostWithReplies';
 
@@ -44,7 +48,7 @@ export default function PostDetailScreen({
             }}
           />
         ) : (
-          <QueryContent query={query}>
+          <QueryContent query={query} skeleton={<PostSkeleton />}>
             {post => (
               <PostWithReplies
                 post={post}
@@ -59,3 +63,16 @@ export default function PostDetailScreen({
     </>
   );
 }
+
+function PostSkeleton(): ReactElement {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton height={130} radius={radii.card} />
+      <ListSkeleton rowCount={3} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

@@ -13,6 +13,7 @@ import {
 } from '../../api/community';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import ListSkeleton from '../../components/ListSkeleton';
 import QueryContent from '../../components/QueryContent';
 import SectionHeader from '../../components/SectionHeader';
 import TextLink from '../../components/TextLink';
@@ -24,6 +25,8 @@ import EntryStatus from './entries/EntryStatus';
 import ReplyRow from './entries/ReplyRow';
 import { formatCount } from './formatCount';
 import ReplyComposer from './ReplyComposer';
+
+const MAX_SKELETON_ROW_COUNT = 6;
 
 type Props = {
   post: Post;
@@ -117,7 +120,12 @@ export default function PostWithReplies({
     </View>
   );
   const placeholder = (
-    <QueryContent query={query}>
+    <QueryContent
+      query={query}
+      skeleton={
+        <ListSkeleton rowCount={Math.min(replyCount, MAX_SKELETON_ROW_COUNT)} />
+      }
+    >
       {() =>
         isPublished(post) && (
           <AppText

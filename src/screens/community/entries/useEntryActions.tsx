@@ -92,7 +92,7 @@ export function useEntryActions(
         isPending={deletion.isPending}
         error={deletion.error && translateError(deletion.error, 'community')}
         onConfirm={() => deletion.mutate(entry, { onSuccess: closeOverlay })}
-        onCancel={closeOverlay}
+        onCancel={() => setIsVisible(deletion.isPending)}
         onHidden={finishDeletion}
       />
     ) : (
