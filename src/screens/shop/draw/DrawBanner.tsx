@@ -1,15 +1,18 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Appearance, Frame, Slot } from '../../../../avatar/appearance';
+import type { SharedValue } from 'react-native-reanimated';
+import type { Appearance, Frame } from '../../../../avatar/appearance';
 import type { AvatarCatalog } from '../../../../avatar/catalog';
 import {
   createDefaultAppearance,
   equipItem,
+  OPTIONAL_SLOTS,
   removeSlots,
 } from '../../../../avatar/outfit';
 import AppText from '../../../components/AppText';
 import LiveAvatar from '../../../components/avatar/LiveAvatar';
+import { useIsScrolledPast } from '../../../components/avatar/useIsScrolledPast';
 import GradientBackground from '../../../components/GradientBackground';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useHeadlineFont } from '../../../hooks/useHeadlineFont';
@@ -20,7 +23,6 @@ import DrawMachine from './DrawMachine';
 import Lantern from './Lantern';
 import TwinklingSparkle from './TwinklingSparkle';
 
-const REMOVED_SLOTS: Slot[] = ['hat', 'accessory'];
 const MAX_SCENE_WIDTH = 420;
 
 /** The member models the item of their own frame, and a default avatar the other. */
@@ -34,22 +36,29 @@ function createModel(
     own.body.frame === frame ? own : createDefaultAppearance(catalog, frame);
   const model = {
     body: base.body,
-    equipped: removeSlots(base.equipped, REMOVED_SLOTS),
+    equipped: removeSlots(base.equipped, OPTIONAL_SLOTS),
     card_pose: 'smile',
   };
   const item = catalog.items.find(({ id }) => id === itemId);
   return item ? equipItem(catalog, model, item) : model;
 }
 
+type Props = {
+  data: ShopData;
+  /** Of the scroll view that starts with the banner. */
+  scrollOffset: SharedValue<number>;
+};
+
 export default function DrawBanner({
   data: { shop, catalog, avatar },
-}: {
-  data: ShopData;
-}): ReactElement {
+  scrollOffset,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const headlineFont = useHeadlineFont();
   const { haptics } = useAdapters();
   const [shakeCount, setShakeCount] = useState(0);
+  const [bannerHeight, setBannerHeight] = useState(Infinity);
+  const isOffScreen = useIsScrolledPast(scrollOffset, bannerHeight);
   const sceneWidth = Math.min(
     useWindowDimensions().width - 2 * spacing.lg,
     MAX_SCENE_WIDTH,
@@ -68,7 +77,11 @@ export default function DrawBanner({
   }
 
   return (
-    <View style={styles.banner}>
+    <View
+      testID="draw-banner"
+      style={styles.banner}
+      onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
+    >
       <GradientBackground colors={BANNER_GRADIENT} />
       <Lantern style={styles.leftLantern} />
       <Lantern style={styles.rightLantern} />
@@ -103,6 +116,7 @@ export default function DrawBanner({
             <LiveAvatar
               appearance={model}
               crop="knee_up"
+              isPaused={isOffScreen}
               height={Math.round(sceneWidth * 0.68)}
             />
           </View>

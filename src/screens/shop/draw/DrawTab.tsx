@@ -4,7 +4,11 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 import type { DrawCount } from '../../../api/shop';
 import AppText from '../../../components/AppText';
 import ListGroup from '../../../components/ListGroup';
@@ -25,10 +29,17 @@ export default function DrawTab({ data }: { data: ShopData }): ReactElement {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const [drawCount, setDrawCount] = useState<DrawCount | null>(null);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => {
+    scrollOffset.value = event.contentOffset.y;
+  });
   const { shop, wallet } = data;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <DrawBanner data={data} />
+    <Animated.ScrollView
+      onScroll={handleScroll}
+      contentContainerStyle={styles.content}
+    >
+      <DrawBanner data={data} scrollOffset={scrollOffset} />
       <OfflineReason />
       <View style={styles.buttons}>
         {DRAW_COUNTS.map(count => (
@@ -78,7 +89,7 @@ export default function DrawTab({ data }: { data: ShopData }): ReactElement {
           onHidden={() => setDrawCount(null)}
         />
       )}
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
 

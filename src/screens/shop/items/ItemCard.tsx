@@ -54,7 +54,7 @@ export default function ItemCard({
         </View>
       </View>
       <View style={styles.texts}>
-        <AppText variant="caption" font="semibold" numberOfLines={2}>
+        <AppText variant="caption" font="semibold">
           {name}
         </AppText>
         <View style={styles.status}>

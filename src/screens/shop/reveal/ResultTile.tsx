@@ -44,7 +44,6 @@ export default function ResultTile({
         variant="caption"
         font="semibold"
         align="center"
-        numberOfLines={2}
         style={styles.name}
       >
         {name}
