@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import {
   callApi,
@@ -74,7 +75,7 @@ test('odds and history', async ({ openApp }) => {
   await page.getByText('Spent this month').waitFor();
   await captureVariants(page, 'shop-history');
   await pressButton(page, /^Monthly limit/);
-  await captureScreen(page, 'shop-spending-limit');
+  await captureVariants(page, 'shop-spending-limit');
 });
 
 test('loading and error', async ({ openApp }) => {
@@ -140,7 +141,7 @@ test('recycle tab', async ({ openApp }) => {
   await captureVariants(page, 'shop-recycle');
   await page.getByRole('checkbox').first().click();
   await pressButton(page, /^Recycle \d+ items/);
-  await captureScreen(page, 'shop-recycle-confirmation');
+  await captureVariants(page, 'shop-recycle-confirmation');
   await pressButton(page, 'Cancel');
 
   await page.getByTestId('item-card').first().click();
@@ -153,11 +154,44 @@ test('recycle tab', async ({ openApp }) => {
   await captureVariants(page, 'shop-collection');
 });
 
+test('a large collection', async ({ openApp }) => {
+  const member = await createMemberWithBalances({
+    paid_points: 72_800,
+    recycle_tokens: 1250,
+  });
+  const { pool_version } = await callApi<{ pool_version: string }>(
+    member,
+    'GET /shop',
+  );
+  for (let drawIndex = 0; drawIndex < 60; drawIndex++) {
+    await callApi(member, 'POST /shop/draws', {
+      idempotency_key: randomUUID(),
+      count: 10,
+      pool_version,
+    });
+  }
+  const page = await openApp(member);
+  await openShop(page, 'recycle');
+  await pressButton(page, 'Select all duplicates');
+  await captureVariants(page, 'shop-recycle-large');
+  await captureOffline(page, 'shop-recycle');
+  await pressButton(page, /^Recycle \d+ items/);
+  await pressButton(page, /^Recycle$/);
+  await page.getByText(/^You got/).waitFor();
+  await pressButton(page, /Points and history$/);
+  await page.getByText('Recycled').waitFor();
+  await captureScreen(page, 'shop-history-large');
+});
+
 test('new member', async ({ openApp }) => {
   const page = await openApp(await createMember({ gender: 'male' }));
   await openShop(page, 'recycle');
   await page.getByText('Nothing to recycle yet').waitFor();
   await captureScreen(page, 'shop-recycle-empty');
+
+  await pressButton(page, 'See all');
+  await page.getByRole('tab', { name: 'Owned' }).click();
+  await captureScreen(page, 'shop-collection-empty');
 });
 
 test('short balance and a pending purchase', async ({ openApp }) => {

@@ -15,6 +15,7 @@ export default {
   balance: 'You have',
   balanceAfter: 'Left afterwards',
   shortfall: 'You still need',
+  allSlots: 'Everything',
   banner: {
     title: 'Lantern Night',
     subtitle: 'Featuring super rare yukata',
@@ -109,7 +110,6 @@ export default {
     description: 'What you own and what you’re missing',
     progress: '{{owned}} of {{total}} collected',
     filters: { all: 'All', missing: 'Missing', owned: 'Owned' },
-    allSlots: 'Everything',
     owned: 'Owned',
     emptyTitle: 'Nothing here',
     empty: 'No items match these filters.',

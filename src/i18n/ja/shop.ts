@@ -17,6 +17,7 @@ export default {
   balance: '所持',
   balanceAfter: '残り',
   shortfall: '不足',
+  allSlots: '全カテゴリ',
   banner: {
     title: '提灯の夜',
     subtitle: 'スーパーレアの浴衣が登場',
@@ -112,7 +113,6 @@ export default {
     description: '持っているアイテムと未所持のアイテム',
     progress: '{{total}}種中{{owned}}種を所持',
     filters: { all: 'すべて', missing: '未所持', owned: '所持' },
-    allSlots: '全カテゴリ',
     owned: '所持',
     emptyTitle: 'アイテムがありません',
     empty: 'この条件に合うアイテムはありません。',

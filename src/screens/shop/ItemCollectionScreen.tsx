@@ -1,11 +1,10 @@
 import Shirt from 'lucide-react-native/icons/shirt';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { type Slot, SLOTS } from '../../../avatar/appearance';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { Slot } from '../../../avatar/appearance';
 import type { Item } from '../../../avatar/catalog';
 import AppText from '../../components/AppText';
-import Chip from '../../components/Chip';
 import EmptyState from '../../components/EmptyState';
 import ProgressTrack from '../../components/ProgressTrack';
 import QueryContent from '../../components/QueryContent';
@@ -18,6 +17,7 @@ import { spacing } from '../../theme';
 import ItemCard from './items/ItemCard';
 import ItemSheet from './items/ItemSheet';
 import { listCollection } from './items/shopItems';
+import SlotFilter from './items/SlotFilter';
 import { COLUMN_COUNT, TILE_GAP } from './items/useTileWidth';
 import { type ShopData, useShopData } from './useShopData';
 
@@ -99,23 +99,7 @@ function Collection({
         value={ownership}
         onChange={setOwnership}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.chipScroller}
-        contentContainerStyle={styles.chips}
-      >
-        {[null, ...SLOTS].map(value => (
-          <Chip
-            key={value ?? 'all'}
-            label={
-              value ? t(`avatar.tabs.${value}`) : t('shop.collection.allSlots')
-            }
-            isSelected={value === slot}
-            onPress={() => setSlot(value)}
-          />
-        ))}
-      </ScrollView>
+      <SlotFilter value={slot} onChange={setSlot} />
       <AppText variant="chip" font="semibold">
         {progressText}
       </AppText>
@@ -177,11 +161,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   header: { gap: spacing.sm, paddingTop: 2, paddingBottom: spacing.lg },
-  chipScroller: { marginHorizontal: -spacing.lg },
-  chips: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
   row: { gap: TILE_GAP, paddingBottom: TILE_GAP },
 });

@@ -4,7 +4,7 @@ import {
   FakePointsStore,
   type PaymentChoice,
 } from '../../../dev/store/FakePointsStore';
-import { getItemBySlug } from '../../../dev/testing/avatarArt';
+import { avatarCatalog, getItemBySlug } from '../../../dev/testing/avatarArt';
 import { createCurrentUser } from '../../../dev/testing/createCurrentUser';
 import type { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderApp } from '../../../dev/testing/render';
@@ -45,13 +45,13 @@ async function openShop(
   await act(async () => navigationRef.navigate('Shop', { tab }));
 }
 
-async function press(label: string | RegExp) {
+async function pressByLabel(label: string | RegExp) {
   fireEvent.press(await screen.findByLabelText(label));
 }
 
 async function buyPack(choice: PaymentChoice) {
   await openShop();
-  await press('Buy 300 points for ¥320');
+  await pressByLabel('Buy 300 points for ¥320');
   await waitFor(() => expect(store.prompt.getValue()).not.toBeNull());
   await act(async () => store.prompt.getValue()?.choose(choice));
 }
@@ -91,7 +91,7 @@ describe('purchases', () => {
     expect(await listUnfinishedPurchases()).toHaveLength(1);
 
     server.setResponse('POST /shop/purchases', GRANTED_RESULT);
-    await press('Retry');
+    await pressByLabel('Retry');
 
     expect(await screen.findByText('300 points added')).toBeOnTheScreen();
   });
@@ -116,7 +116,7 @@ describe('purchases', () => {
       server.setError('POST /shop/reservations', 409, code);
       await openShop();
 
-      await press('Buy 300 points for ¥320');
+      await pressByLabel('Buy 300 points for ¥320');
 
       expect(await screen.findByText(expectedText)).toBeOnTheScreen();
       expect(store.prompt.getValue()).toBeNull();
@@ -172,7 +172,7 @@ describe('draws', () => {
       wallet: createWallet(0),
     });
     await openShop();
-    await press('1 draw, 100 points');
+    await pressByLabel('1 draw, 100 points');
     const button = await screen.findByLabelText('Draw');
 
     fireEvent.press(button);
@@ -185,9 +185,9 @@ describe('draws', () => {
   test('a changed pool offers the odds instead of another draw', async () => {
     server.setError('POST /shop/draws', 409, 'pool_changed');
     await openShop();
-    await press('1 draw, 100 points');
+    await pressByLabel('1 draw, 100 points');
 
-    await press('Draw');
+    await pressByLabel('Draw');
 
     expect(
       await screen.findByText(/items in the machine have changed/),
@@ -208,7 +208,7 @@ describe('draws', () => {
     });
     await openShop();
 
-    await press('See odds');
+    await pressByLabel('See odds');
 
     expect(
       await screen.findByLabelText(
@@ -225,7 +225,7 @@ describe('draws', () => {
       }),
     );
 
-    await press('Skip');
+    await pressByLabel('Skip');
 
     expect(screen.getByText(yukata.name.en)).toBeOnTheScreen();
     expect(screen.getByText('New')).toBeOnTheScreen();
@@ -242,7 +242,7 @@ test('the daily bonus is collected with one tap', async () => {
   });
   await openShop();
 
-  await press('Collect');
+  await pressByLabel('Collect');
 
   expect(
     await screen.findByLabelText('125 points, Points and history'),
@@ -256,8 +256,8 @@ test('recycling the last copy of an item in a saved outfit warns first', async (
   });
   await openShop('recycle');
 
-  await press(/0 of 1 selected/);
-  await press('Recycle 1 item for 100 tokens');
+  await pressByLabel(/0 of 1 selected/);
+  await pressByLabel('Recycle 1 item for 100 tokens');
 
   expect(
     await screen.findByText(
@@ -265,6 +265,26 @@ test('recycling the last copy of an item in a saved outfit warns first', async (
     ),
   ).toBeOnTheScreen();
   expect(server.getRequests('POST /shop/recycles')).toEqual([]);
+});
+
+test('with a slot chosen, selecting duplicates selects only those of that slot', async () => {
+  const hat = avatarCatalog.items.find(
+    item => item.slot === 'hat' && !item.is_starter,
+  )!;
+  server.setResponse('GET /me/inventory', {
+    items: [
+      createOwnedItem(yukata, { count: 3 }),
+      createOwnedItem(hat, { count: 2 }),
+    ],
+  });
+  await openShop('recycle');
+
+  await pressByLabel('Set');
+  await pressByLabel('Select all duplicates');
+
+  expect(
+    screen.getByLabelText('Recycle 2 items for 200 tokens'),
+  ).toBeOnTheScreen();
 });
 
 describe('exchanges', () => {
@@ -278,7 +298,7 @@ describe('exchanges', () => {
   test('the request names the price on the button', async () => {
     await openFirstSuggestion();
 
-    await press('Get it for 25 tokens');
+    await pressByLabel('Get it for 25 tokens');
 
     await screen.findByText(/number of tokens has changed/);
     expect(server.getRequests('POST /shop/exchanges')).toMatchObject([
@@ -293,7 +313,7 @@ describe('exchanges', () => {
       token_prices: { ...SHOP.token_prices, normal: 30 },
     });
 
-    await press('Get it for 25 tokens');
+    await pressByLabel('Get it for 25 tokens');
 
     expect(
       await screen.findByLabelText('Get it for 30 tokens'),

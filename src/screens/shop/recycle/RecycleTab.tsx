@@ -2,6 +2,7 @@ import Recycle from 'lucide-react-native/icons/recycle';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { type Slot, SLOTS } from '../../../../avatar/appearance';
 import ActionBar from '../../../components/ActionBar';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -11,6 +12,7 @@ import { useAdapters } from '../../../context/AdaptersContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing, useTheme } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
+import SlotFilter from '../items/SlotFilter';
 import { COLUMN_COUNT, TILE_GAP } from '../items/useTileWidth';
 import OfflineReason from '../OfflineReason';
 import ShopHeading from '../ShopHeading';
@@ -34,11 +36,20 @@ export default function RecycleTab({ data }: { data: ShopData }): ReactElement {
   const { haptics } = useAdapters();
   const isOnline = useIsOnline();
   const [selection, setSelection] = useState<RecycleSelection>({});
+  const [selectedSlot, setSelectedSlot] = useState<Slot | null>(null);
   // A snapshot, so that a retry repeats the request even if the inventory was refetched.
   const [summaryToConfirm, setSummaryToConfirm] =
     useState<RecycleSummary | null>(null);
 
   const entries = listRecycleEntries(data.catalog.items, data.ownedItems);
+  const ownedSlots = SLOTS.filter(slot =>
+    entries.some(({ item }) => item.slot === slot),
+  );
+  // Recycling can empty the selected slot.
+  const visibleSlot = ownedSlots.find(slot => slot === selectedSlot) ?? null;
+  const visibleEntries = entries.filter(
+    ({ item }) => visibleSlot === null || item.slot === visibleSlot,
+  );
   const summary = summarizeSelection(
     selection,
     entries,
@@ -61,11 +72,25 @@ export default function RecycleTab({ data }: { data: ShopData }): ReactElement {
           <AppText variant="secondary" color="textSecondary">
             {t('shop.recycle.hint')}
           </AppText>
+          {ownedSlots.length > 1 && (
+            <View style={styles.filter}>
+              <SlotFilter
+                slots={ownedSlots}
+                value={visibleSlot}
+                onChange={setSelectedSlot}
+              />
+            </View>
+          )}
           <View style={styles.links}>
-            {entries.some(({ owned }) => owned.count > 1) && (
+            {visibleEntries.some(({ owned }) => owned.count > 1) && (
               <TextLink
                 label={t('shop.recycle.selectDuplicates')}
-                onPress={() => changeSelection(selectDuplicates(entries))}
+                onPress={() =>
+                  changeSelection({
+                    ...selection,
+                    ...selectDuplicates(visibleEntries),
+                  })
+                }
               />
             )}
             {hasSelection && (
@@ -83,7 +108,7 @@ export default function RecycleTab({ data }: { data: ShopData }): ReactElement {
   return (
     <>
       <FlatList
-        data={entries}
+        data={visibleEntries}
         extraData={selection}
         numColumns={COLUMN_COUNT}
         initialNumToRender={4}
@@ -139,6 +164,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   header: { gap: spacing.md, paddingBottom: 14 },
   instructions: { gap: 2 },
+  filter: { paddingVertical: spacing.xs },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
