@@ -1,29 +1,34 @@
 import { QueryClient } from '@tanstack/react-query';
-import { createTestAdapters } from '../../dev/testing/createTestAdapters';
-import { FakeServer } from '../../dev/testing/FakeServer';
+import { createMemoryStorage } from '../../dev/adapters/memoryStorage';
+import type { KeyValueStorage } from '../device/adapters';
 import type { ApiClient } from './ApiClient';
 import { createPartQuery } from './avatarParts';
 
-test('a stored part of an older art version is replaced', async () => {
-  const storage = createTestAdapters(
-    new FakeServer().transport,
-  ).keyValueStorage;
+/** The server answers with one group, named after the requested version. */
+function fetchPart(storage: KeyValueStorage, version: string) {
   const api = {
-    get: jest
-      .fn()
-      .mockResolvedValueOnce({ groups: { old: [] } })
-      .mockResolvedValueOnce({ groups: { new: [] } }),
+    get: async () => ({ groups: { [version]: [] } }),
   } as unknown as ApiClient;
-  const fetchPart = (version: string) =>
-    new QueryClient().fetchQuery(
-      createPartQuery(api, storage, {
-        version,
-        frame: 'feminine',
-        partKey: 'top/knit',
-      }),
-    );
-  await fetchPart('1');
+  return new QueryClient().fetchQuery(
+    createPartQuery(api, storage, {
+      version,
+      frame: 'feminine',
+      partKey: 'top/knit',
+    }),
+  );
+}
 
-  expect(await fetchPart('2')).toEqual({ groups: { new: [] } });
+test('a stored part of an older art version is replaced', async () => {
+  const storage = createMemoryStorage();
+  await fetchPart(storage, 'old');
+
+  expect(await fetchPart(storage, 'new')).toEqual({ groups: { new: [] } });
   expect(await storage.listKeys()).toHaveLength(1);
+});
+
+test('a corrupt stored part is fetched again', async () => {
+  const storage = createMemoryStorage();
+  await storage.setItem('avatarPart:feminine:top/knit', '{"version":');
+
+  expect(await fetchPart(storage, 'new')).toEqual({ groups: { new: [] } });
 });

@@ -9,6 +9,15 @@ export const AVATAR_PART_KEY = ['avatarPart'] as const;
 type PartAddress = { version: string; frame: Frame; partKey: string };
 type StoredPart = { version: string; part: Part };
 
+function parseStoredPart(text: string | null): StoredPart | null {
+  try {
+    return JSON.parse(text ?? 'null') as StoredPart | null;
+  } catch {
+    // A corrupt entry is fetched again and overwritten.
+    return null;
+  }
+}
+
 /**
  * Parts bypass the query persister, where they would evict chats. The storage key has
  * no version, so new art overwrites old art and the total stays within the art's size.
@@ -19,8 +28,7 @@ async function loadPart(
   { version, frame, partKey }: PartAddress,
 ): Promise<Part> {
   const storageKey = `avatarPart:${frame}:${partKey}`;
-  const storedText = await storage.getItem(storageKey);
-  const stored = storedText ? (JSON.parse(storedText) as StoredPart) : null;
+  const stored = parseStoredPart(await storage.getItem(storageKey));
   if (stored?.version === version) {
     return stored.part;
   }

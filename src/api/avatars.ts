@@ -116,6 +116,7 @@ export function useSavedOutfits(): UseQueryResult<SavedOutfit[]> {
   return useQuery({
     queryKey: SAVED_OUTFITS_KEY,
     queryFn: async () => (await api.get('/me/outfits')).items,
+    meta: { persist: true },
   });
 }
 
