@@ -58,7 +58,7 @@ export interface Appearance {
   card_pose: string;
 }
 
-export interface FeatureReference {
+interface FeatureReference {
   kind: FeatureKind;
   slug: string;
 }

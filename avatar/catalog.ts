@@ -13,7 +13,7 @@ export interface LocalizedName {
   ja: string;
 }
 
-export interface NamedOption {
+interface NamedOption {
   slug: string;
   name: LocalizedName;
 }

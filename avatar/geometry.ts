@@ -28,7 +28,7 @@ export const CROPS = {
 
 export type CropName = keyof typeof CROPS;
 
-export function roundCoordinate(value: number): number {
+function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }
 

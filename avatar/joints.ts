@@ -109,7 +109,7 @@ export function getJointTransforms(pose: Pose): JointTransforms {
   };
 }
 
-export interface Shear {
+interface Shear {
   factor: number;
   offset: number;
 }

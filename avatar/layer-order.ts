@@ -5,7 +5,7 @@ import type { PartFlag } from './part.ts';
 import { SIDES, type Pose, type Side } from './pose.ts';
 
 /** Where a group of shapes attaches to the rig. */
-export interface Attachment {
+interface Attachment {
   /** From the root to the innermost joint. */
   joints: JointName[];
   warpRegion?: WarpRegion;

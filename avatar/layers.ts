@@ -98,7 +98,7 @@ export function areLayersEqual(first: Layer, second: Layer): boolean {
   );
 }
 
-export interface JointNode<Leaf extends Layer = Layer> {
+interface JointNode<Leaf extends Layer = Layer> {
   joint: JointName;
   children: LayerNode<Leaf>[];
 }

@@ -25,7 +25,7 @@ export type Paint =
   | RadialGradient
   | { type: 'soft'; token: string };
 
-export type Geometry =
+type Geometry =
   | { type: 'path'; d: string }
   | {
       type: 'ellipse';

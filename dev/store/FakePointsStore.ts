@@ -15,7 +15,7 @@ export type PaymentChoice =
   | 'fail'
   | 'cancel';
 
-export type PaymentPrompt = {
+type PaymentPrompt = {
   pack: StorePack;
   choose: (choice: PaymentChoice) => void;
 };
@@ -38,7 +38,7 @@ const PACKS: StorePack[] = [
 ];
 
 /** The receipt is unsigned JSON, which only the server's dev entry accepts. */
-function toPurchase({
+function createStorePurchase({
   paidAtMs,
   ...transaction
 }: FakeTransaction): StorePurchase {
@@ -90,13 +90,13 @@ export class FakePointsStore implements PointsStore {
     // An app that is closed during the payment never receives the result.
     return choice === 'interrupt'
       ? new Promise(() => {})
-      : toPurchase(transaction);
+      : createStorePurchase(transaction);
   }
 
   async listUnfinishedPurchases(memberId: string): Promise<StorePurchase[]> {
     return (await this.readTransactions())
       .filter(({ buyerId }) => buyerId === memberId)
-      .map(toPurchase);
+      .map(createStorePurchase);
   }
 
   async finishPurchase(purchaseId: string): Promise<void> {

@@ -14,6 +14,7 @@ import { useApiClient } from '../context/ServicesContext';
 import { IdempotentRequests } from '../services/IdempotentRequests';
 import { hasErrorCode } from './ApiError';
 import { AVATAR_CATALOG_KEY, INVENTORY_KEY } from './avatars';
+import { flattenPages } from './pages';
 import type { RequestBody, Schemas } from './types';
 import { HISTORY_KEY, useStoreWallet, WALLET_KEY } from './wallet';
 
@@ -56,7 +57,7 @@ export function useHistory(): UseInfiniteQueryResult<HistoryEntry[]> {
       api.get('/shop/history', { query: { cursor: pageParam || undefined } }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    select: flattenPages<HistoryEntry>,
     meta: { persist: true },
   });
 }
@@ -76,7 +77,7 @@ function useStoreResult(): (result: OperationResult) => void {
 }
 
 function useOperation<Request extends object>(
-  send: (
+  postRequest: (
     body: Request & { idempotency_key: string },
   ) => Promise<OperationResult>,
 ): UseMutationResult<OperationResult, Error, Request> {
@@ -87,7 +88,7 @@ function useOperation<Request extends object>(
     gcTime: OPERATION_GC_TIME_MS,
     mutationFn: request =>
       requests.sendRequest(request, key =>
-        send({ ...request, idempotency_key: key }),
+        postRequest({ ...request, idempotency_key: key }),
       ),
     onSuccess: useStoreResult(),
     // A refusal means that the cached balances, odds, prices or inventory were outdated.

@@ -40,7 +40,7 @@ function createMemberAppearance(
 }
 
 /** Grants the worn items and `spareItemIds`, except starter items, and saves the appearance. */
-async function dressMember(
+async function saveAppearance(
   services: ServiceLocator,
   memberId: string,
   appearance: Appearance,
@@ -70,7 +70,7 @@ export async function saveDemoAvatar(
     .get(InventoryService)
     .listCatalogItems()
     .filter(item => item.is_starter);
-  await dressMember(
+  await saveAppearance(
     services,
     member.id,
     createMemberAppearance(services, member, starterItems),
@@ -96,7 +96,7 @@ export async function seedAvatars({
     const appearance =
       findFeaturedAppearance(catalog, member.identifier.replace(/@.*/, '')) ??
       createMemberAppearance(services, member, everydayItems);
-    await dressMember(
+    await saveAppearance(
       services,
       member.id,
       appearance,

@@ -12,7 +12,7 @@ const namedOptionSchema = z.object({
 const genderFitSchema = z.enum(GENDER_FITS).meta({ id: 'GenderFit' });
 const colorMapSchema = z.record(z.string(), hexColorSchema);
 
-export const slotSchema = z.enum(SLOTS).meta({ id: 'Slot' });
+const slotSchema = z.enum(SLOTS).meta({ id: 'Slot' });
 export const raritySchema = z.enum(RARITIES).meta({ id: 'Rarity' });
 
 export const itemRowSchema = namedOptionSchema.extend({

@@ -19,7 +19,7 @@ import { idSchema } from '../http/common.schemas.ts';
 
 const hashSchema = z.string().regex(/^[0-9a-f]{32}$/);
 
-export const frameSchema = z.enum(FRAMES).meta({ id: 'AvatarFrame' });
+const frameSchema = z.enum(FRAMES).meta({ id: 'AvatarFrame' });
 
 const bodySchema = z
   .object({

@@ -17,7 +17,7 @@ const RARITY_WEIGHTS: Record<Rarity, number> = {
 };
 
 /** Returns a uniform integer in [0, exclusiveMax). */
-export type RandomIntegerSource = (exclusiveMax: number) => number;
+type RandomIntegerSource = (exclusiveMax: number) => number;
 
 /** The items of one tier are equally likely. */
 interface Tier {

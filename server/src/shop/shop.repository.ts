@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.ts';
 import type { OperationResult } from './shop.schemas.ts';
 
-export interface StoredOperation {
+interface StoredOperation {
   request: object;
   result: Omit<OperationResult, 'wallet'>;
 }

@@ -60,7 +60,7 @@ export default function AvatarScene({
     );
   }
 
-  const actors = [
+  const participants = [
     {
       memberId: partnerId,
       motion: partnerMotion,
@@ -70,10 +70,10 @@ export default function AvatarScene({
   ];
   return (
     <View testID="avatar-scene" style={styles.card}>
-      <View style={[styles.actors, { height: HEIGHTS[size] }]}>
+      <View style={[styles.participants, { height: HEIGHTS[size] }]}>
         <SceneBackdrop stage={stage} />
-        {actors.map(({ memberId, motion, label }) => (
-          <View key={memberId} style={styles.actor}>
+        {participants.map(({ memberId, motion, label }) => (
+          <View key={memberId} style={styles.participant}>
             <MemberAvatar
               memberId={memberId}
               crop="scene"
@@ -120,8 +120,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     minHeight: 44,
     paddingLeft: spacing.md,
   },
-  actors: { flexDirection: 'row', justifyContent: 'center' },
-  actor: { flex: 1, alignItems: 'center' },
+  participants: { flexDirection: 'row', justifyContent: 'center' },
+  participant: { flex: 1, alignItems: 'center' },
   collapseButton: {
     position: 'absolute',
     top: 0,

@@ -29,7 +29,7 @@ const COMPONENTS = {
   stop: Stop,
 } as Record<SvgTag, ComponentType<{ children?: ReactElement[] }>>;
 
-export type Viewport = {
+type Viewport = {
   /** Points per canvas unit. */
   scale: number;
   /** The lowest canvas y that any pose can move into view, arms excepted. */

@@ -33,13 +33,13 @@ export default function LiveAvatar({
   accessibilityLabel,
 }: LiveAvatarProps): ReactElement {
   const { t } = useTranslation();
-  const { loaded, hasFailed, retry } = useFigure(appearance);
+  const { loaded, hasFailed, retryLoading } = useFigure(appearance);
   if (!loaded || hasFailed) {
     return (
       <AvatarPlaceholder
         crop={crop}
         height={height}
-        onRetry={hasFailed ? retry : undefined}
+        onRetry={hasFailed ? retryLoading : undefined}
       />
     );
   }

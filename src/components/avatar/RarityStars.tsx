@@ -3,17 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RARITIES, type Rarity } from '../../../avatar/catalog';
-import { useTheme } from '../../theme';
+import { useRarityColor } from './useRarityColor';
 
-type Props = { rarity: Rarity; size?: number };
+type Props = { rarity: Rarity; size: number };
 
-export default function RarityStars({
-  rarity,
-  size = 12,
-}: Props): ReactElement {
+export default function RarityStars({ rarity, size }: Props): ReactElement {
   const { t } = useTranslation();
-  const color =
-    useTheme().rarity[rarity === 'super_rare' ? 'superRare' : rarity];
+  const color = useRarityColor(rarity);
   return (
     <View
       accessible

@@ -23,7 +23,7 @@ type FigureState = {
   /** The latest complete figure. It stays while the parts of a new appearance load. */
   loaded: LoadedFigure | undefined;
   hasFailed: boolean;
-  retry: () => void;
+  retryLoading: () => void;
 };
 
 export function useFigure(appearance: Appearance): FigureState {
@@ -80,7 +80,7 @@ export function useFigure(appearance: Appearance): FigureState {
   return {
     loaded,
     hasFailed: isCatalogUnusable || failedQueries.length > 0,
-    retry() {
+    retryLoading() {
       catalogQuery.refetch();
       failedQueries.forEach(query => query.refetch());
     },

@@ -14,7 +14,7 @@ const BLINK_DURATION_MS = 130;
 const MIN_BLINK_INTERVAL_MS = 2800;
 const BLINK_INTERVAL_RANGE_MS = 2200;
 
-export type IdleAnimation = {
+type IdleAnimation = {
   /** From 0 (exhaled) to 1 (inhaled). */
   breath: SharedValue<number>;
   /** 1 while the eyes are closed, otherwise 0. */

@@ -37,7 +37,6 @@ export default {
     title_other: 'Your {{count}} items',
     skip: 'Skip',
     drawing: 'What’s inside?',
-    new: 'New',
     duplicate: 'Spare copy',
     tryOn: 'Try it on',
   },

@@ -41,7 +41,6 @@ export default {
     title_other: '{{count}}回分の結果',
     skip: 'スキップ',
     drawing: '何が出るかな…',
-    new: 'NEW',
     duplicate: '所持済み',
     tryOn: '着てみる',
   },

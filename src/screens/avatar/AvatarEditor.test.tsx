@@ -44,22 +44,22 @@ async function renderEditor(tryOnItemId?: string) {
     />,
     { server },
   );
-  press('tab', 'Top');
+  pressByRole('tab', 'Top');
   await waitFor(() =>
     expect(screen.UNSAFE_queryAllByType(Image).length).toBeGreaterThan(0),
   );
   return server;
 }
 
-function press(role: string, name: string) {
+function pressByRole(role: string, name: string) {
   fireEvent.press(screen.getByRole(role, { name }));
 }
 
 test('saving sends the item that was tried on', async () => {
   const server = await renderEditor();
 
-  press('radio', hoodie.name.en);
-  press('button', 'Save');
+  pressByRole('radio', hoodie.name.en);
+  pressByRole('button', 'Save');
 
   await waitFor(() =>
     expect(server.getRequests('PUT /me/avatar')).toMatchObject([
@@ -72,8 +72,8 @@ test('a failed save shows the cause and keeps the changes', async () => {
   const server = await renderEditor();
   server.setError('PUT /me/avatar', 409, 'item_not_owned');
 
-  press('radio', hoodie.name.en);
-  press('button', 'Save');
+  pressByRole('radio', hoodie.name.en);
+  pressByRole('button', 'Save');
 
   expect(
     await screen.findByText('You don’t own one of these items.'),
@@ -83,9 +83,9 @@ test('a failed save shows the cause and keeps the changes', async () => {
 
 test('undo takes off the last item', async () => {
   await renderEditor();
-  press('radio', hoodie.name.en);
+  pressByRole('radio', hoodie.name.en);
 
-  press('button', 'Undo');
+  pressByRole('button', 'Undo');
 
   expect(screen.queryByLabelText(`Wearing ${hoodie.name.en}`)).toBeNull();
 });
@@ -129,7 +129,7 @@ test('wearing a saved outfit equips its items', async () => {
       { index: 2, equipped: { ...savedAppearance.equipped, top: hoodie.id } },
     ],
   });
-  press('tab', 'Outfits');
+  pressByRole('tab', 'Outfits');
 
   fireEvent.press(await screen.findByRole('radio', { name: 'Wear outfit 3' }));
 
@@ -144,7 +144,7 @@ test('a new outfit takes the first free index', async () => {
     ],
   });
   server.setResponse('PUT /me/outfits/1', { items: [] });
-  press('tab', 'Outfits');
+  pressByRole('tab', 'Outfits');
 
   fireEvent.press(
     await screen.findByRole('button', { name: 'Keep what I’m wearing' }),

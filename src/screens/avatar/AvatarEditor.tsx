@@ -61,15 +61,15 @@ export default function AvatarEditor({
   );
 
   const tryOnItem = catalog.items.find(({ id }) => id === tryOnItemId);
-  const { appearance, undoCount, setAppearance, undo } = useAppearanceHistory(
-    () =>
+  const { appearance, undoCount, setAppearance, undoChange } =
+    useAppearanceHistory(() =>
       tryOnItem
         ? {
             current: equipItem(catalog, savedAppearance, tryOnItem),
             past: [savedAppearance],
           }
         : { current: savedAppearance, past: [] },
-  );
+    );
   const [tab, setTab] = useState<EditorTab>(
     tryOnItem?.slot ?? (isFirstAvatar ? 'body' : 'top'),
   );
@@ -148,7 +148,7 @@ export default function AvatarEditor({
           (isCloseUpTab ? NEUTRAL_POSE_CODE : undefined)
         }
         canUndo={undoCount > 0}
-        onUndo={undo}
+        onUndo={undoChange}
         onShuffle={shuffleAppearance}
         onZoom={() => setIsZoomToggled(!isZoomToggled)}
         onPoseStep={step =>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Frame } from '../../../avatar/appearance';
 import AppText from '../../components/AppText';
+import NewBadge from '../../components/avatar/NewBadge';
 import RarityStars from '../../components/avatar/RarityStars';
 import { useLanguage } from '../../i18n';
 import { createThemedStyles } from '../../theme';
@@ -33,18 +34,7 @@ export default function ItemTile({ item, ...tileProps }: Props): ReactElement {
       isInset={item.slot !== 'hair'}
       {...tileProps}
     >
-      {item.isNew && (
-        <View style={[styles.badge, styles.newBadge]}>
-          <AppText
-            variant="tab"
-            font="semibold"
-            color="onPrimary"
-            maxFontSizeMultiplier={1.2}
-          >
-            {t('avatar.new')}
-          </AppText>
-        </View>
-      )}
+      {item.isNew && <NewBadge style={styles.newBadge} />}
       {item.rarity !== 'normal' && (
         <View style={[styles.badge, styles.rarityBadge]}>
           <RarityStars rarity={item.rarity} size={9} />
@@ -70,7 +60,7 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  newBadge: { top: 4, left: 4, backgroundColor: colors.primary },
+  newBadge: { position: 'absolute', top: 4, left: 4 },
   rarityBadge: { bottom: 4, left: 4 },
   countBadge: { right: 4, bottom: 4 },
 }));

@@ -10,7 +10,7 @@ type AppearanceHistory = {
   appearance: Appearance;
   undoCount: number;
   setAppearance: (appearance: Appearance) => void;
-  undo: () => void;
+  undoChange: () => void;
 };
 
 type State = { current: Appearance; past: Appearance[] };
@@ -35,7 +35,7 @@ export function useAppearanceHistory(
               ),
             },
       ),
-    undo: () =>
+    undoChange: () =>
       setState(({ current, past: [latest = current, ...past] }) => ({
         current: latest,
         past,

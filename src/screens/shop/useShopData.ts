@@ -22,7 +22,6 @@ export type ShopData = {
 type ShopQuery = {
   data: ShopData | undefined;
   error: unknown;
-  isPaused: boolean;
   isFetching: boolean;
   refetch: () => void;
 };
@@ -67,7 +66,6 @@ export function useShopData(): ShopQuery {
         ? { shop, wallet, catalog, ownedItems, avatar }
         : undefined,
     error: queries.find(query => query.error)?.error,
-    isPaused: queries.some(query => query.isPaused),
     isFetching: queries.some(query => query.isFetching),
     refetch: () => queries.forEach(query => query.refetch()),
   };

@@ -26,7 +26,7 @@ import TwinklingSparkle from './TwinklingSparkle';
 const MAX_SCENE_WIDTH = 420;
 
 /** The member models the item of their own frame, and a default avatar the other. */
-function createModel(
+function createFeaturedAppearance(
   catalog: AvatarCatalog,
   own: Appearance,
   frame: Frame,
@@ -66,7 +66,7 @@ export default function DrawBanner({
   const models = useMemo(
     () =>
       shop.featured_items.map(({ frame, item_id }) =>
-        createModel(catalog, avatar, frame, item_id),
+        createFeaturedAppearance(catalog, avatar, frame, item_id),
       ),
     [shop.featured_items, catalog, avatar],
   );

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Rarity } from '../../../../avatar/catalog';
 import AppText from '../../../components/AppText';
 import RarityStars from '../../../components/avatar/RarityStars';
-import { spacing, useTheme } from '../../../theme';
+import { useRarityColor } from '../../../components/avatar/useRarityColor';
+import { spacing } from '../../../theme';
 
 type Props = { rarity: Rarity; size?: 'small' | 'large' };
 
@@ -13,8 +14,7 @@ export default function RarityLabel({
   size = 'small',
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const color =
-    useTheme().rarity[rarity === 'super_rare' ? 'superRare' : rarity];
+  const color = useRarityColor(rarity);
   return (
     <View style={styles.row}>
       <View aria-hidden>

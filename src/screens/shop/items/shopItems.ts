@@ -1,7 +1,7 @@
 import { fitsFrame, type Item, RARITIES } from '../../../../avatar/catalog';
 import type { ShopData } from '../useShopData';
 
-export type CollectionEntry = { item: Item; ownedCount: number };
+type CollectionEntry = { item: Item; ownedCount: number };
 
 export function getRarityRank({ rarity }: Pick<Item, 'rarity'>): number {
   return RARITIES.indexOf(rarity);

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Rarity } from '../../../../avatar/catalog';
 import AppText from '../../../components/AppText';
 import ItemImage from '../../../components/avatar/ItemImage';
+import NewBadge from '../../../components/avatar/NewBadge';
 import GradientBackground from '../../../components/GradientBackground';
 import { useHeadlineFont } from '../../../hooks/useHeadlineFont';
 import { useLanguage } from '../../../i18n';
@@ -13,7 +14,6 @@ import RarityLabel from '../items/RarityLabel';
 import TryOnAvatar from '../items/TryOnAvatar';
 import { MACHINE_COLORS, RARITY_PALETTES } from '../palette';
 import type { ShopData } from '../useShopData';
-import NewBadge from './NewBadge';
 import Rays from './Rays';
 import type { DrawnItem } from './revealSteps';
 

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -18,16 +18,11 @@ const FLIP_INTERVAL_MS = 80;
 type Props = {
   /** The card's position in the order of flipping. */
   index: number;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
 /** Turns face up after mounting. With reduced motion, the back fades out instead. */
-export default function FlipCard({
-  index,
-  style,
-  children,
-}: Props): ReactElement {
+export default function FlipCard({ index, children }: Props): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
@@ -57,7 +52,7 @@ export default function FlipCard({
   }, [progress, index]);
 
   return (
-    <Animated.View style={[style, cardStyle]}>
+    <Animated.View style={cardStyle}>
       {children}
       <Animated.View style={[styles.back, backStyle]}>
         <View style={styles.backFrame}>

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useId } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -26,10 +26,10 @@ const RAYS_PATH = Array.from(
     )}Z`,
 ).join('');
 
-type Props = { size: number; color: string; style?: StyleProp<ViewStyle> };
+type Props = { size: number; color: string };
 
-/** Absolutely positioned, and centered by its parent's alignment unless `style` says otherwise. */
-export default function Rays({ size, color, style }: Props): ReactElement {
+/** Absolutely positioned, and centered by its parent's alignment. */
+export default function Rays({ size, color }: Props): ReactElement {
   const gradientId = useId();
   const angle = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -45,7 +45,7 @@ export default function Rays({ size, color, style }: Props): ReactElement {
 
   return (
     <Animated.View
-      style={[styles.rays, { width: size, height: size }, style, animatedStyle]}
+      style={[styles.rays, { width: size, height: size }, animatedStyle]}
     >
       <Svg width={size} height={size} viewBox="-100 -100 200 200">
         <Defs>

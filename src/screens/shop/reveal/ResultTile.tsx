@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Frame } from '../../../../avatar/appearance';
 import AppText from '../../../components/AppText';
 import ItemImage from '../../../components/avatar/ItemImage';
+import NewBadge from '../../../components/avatar/NewBadge';
 import GradientBackground from '../../../components/GradientBackground';
 import Touchable from '../../../components/Touchable';
 import { useLanguage } from '../../../i18n';
@@ -11,7 +12,6 @@ import { radii, spacing } from '../../../theme';
 import RarityLabel from '../items/RarityLabel';
 import { useTileWidth } from '../items/useTileWidth';
 import { RARITY_PALETTES } from '../palette';
-import NewBadge from './NewBadge';
 import type { DrawnItem } from './revealSteps';
 
 type Props = { drawnItem: DrawnItem; frame: Frame; onPress: () => void };
@@ -28,7 +28,7 @@ export default function ResultTile({
   return (
     <Touchable
       aria-label={`${name}, ${t(`avatar.rarities.${item.rarity}`)}, ${t(
-        isNew ? 'shop.reveal.new' : 'shop.reveal.duplicate',
+        isNew ? 'avatar.new' : 'shop.reveal.duplicate',
       )}`}
       onPress={() => onPress()}
       testID="drawn-item"

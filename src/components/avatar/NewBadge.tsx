@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import AppText from '../../../components/AppText';
-import { createThemedStyles } from '../../../theme';
+import AppText from '../AppText';
+import { createThemedStyles } from '../../theme';
 
 export default function NewBadge({
   style,
@@ -13,8 +13,13 @@ export default function NewBadge({
   const { t } = useTranslation();
   return (
     <View style={[styles.badge, style]}>
-      <AppText variant="tab" font="semibold" color="onPrimary">
-        {t('shop.reveal.new')}
+      <AppText
+        variant="tab"
+        font="semibold"
+        color="onPrimary"
+        maxFontSizeMultiplier={1.2}
+      >
+        {t('avatar.new')}
       </AppText>
     </View>
   );
