@@ -49,8 +49,3 @@ CREATE TABLE relationship_cooldowns (
   expires_at timestamptz(3) NOT NULL,
   PRIMARY KEY (user_id, target_id, kind)
 );
-
-CREATE TABLE conversations (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  relationship_id uuid NOT NULL UNIQUE REFERENCES relationships
-);

@@ -1,7 +1,11 @@
 CREATE TYPE message_type AS ENUM ('text', 'motion', 'face_share');
 
--- Senders lock this counter's row, so sequences have no gaps and commit in order.
-ALTER TABLE conversations ADD COLUMN last_sequence integer NOT NULL DEFAULT 0;
+CREATE TABLE conversations (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  relationship_id uuid NOT NULL UNIQUE REFERENCES relationships,
+  -- Senders lock this counter's row, so sequences have no gaps and commit in order.
+  last_sequence integer NOT NULL DEFAULT 0
+);
 
 CREATE TABLE conversation_participants (
   conversation_id uuid NOT NULL REFERENCES conversations ON DELETE CASCADE,
