@@ -110,7 +110,7 @@ describe('the conversation list', () => {
     expect(await countUnread(sender)).toBe(0);
   });
 
-  test('shows an unverified member that a message waits, without its text', async () => {
+  test('shows an unverified member an unread message, without its text', async () => {
     const { sender, recipient, conversationId } = await createChat(server, {
       recipient: { is_verified: false },
     });
@@ -134,6 +134,16 @@ describe('the conversation list', () => {
     });
 
     expect(await event).toEqual({ conversation_id: conversationId });
+  });
+
+  test('shows that a chat is muted', async () => {
+    const { sender, conversationId } = await createChat(server);
+
+    await server.request('PATCH', `/conversations/${conversationId}`, {
+      as: sender,
+      body: { is_muted: true },
+    });
+
     expect(
       (await getConversation(server, sender, conversationId)).is_muted,
     ).toBe(true);

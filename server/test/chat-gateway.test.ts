@@ -314,6 +314,17 @@ describe('read marks and typing', () => {
 
     expect(await ownEvent).toMatchObject({ sequence: 1 });
     expect(senderEvents).toEqual([]);
+  });
+
+  test('with read marks off, the partner’s conversation shows nothing as read', async () => {
+    const { sender, recipient, conversationId } = await createChat(server);
+    await server
+      .get(PreferencesService)
+      .updatePreferences(recipient.id, { sends_read_marks: false });
+    await createMessage(server, conversationId, sender);
+
+    await markRead(recipient, conversationId, 1);
+
     expect(
       (await getConversation(server, sender, conversationId))
         .partner_read_sequence,

@@ -178,7 +178,7 @@ describe('answering a request', () => {
     );
   });
 
-  test('canceling bars another request within 24 hours', async () => {
+  test('a request within 24 hours of canceling is refused', async () => {
     const [requester, recipient] = await createPair(server, 'requested');
     await postRelationshipAction(server, requester, recipient, 'cancel');
     server.clock.advanceTime(23 * HOUR_MS);

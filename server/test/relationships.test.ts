@@ -111,7 +111,7 @@ describe('proposals', () => {
     );
   });
 
-  test('a decline keeps the stage and makes the proposer wait', async () => {
+  async function createDeclinedProposal() {
     const [proposer, recipient] = await createPair(server, 'friend');
     const proposalId = await createProposal(
       server,
@@ -119,7 +119,6 @@ describe('proposals', () => {
       recipient,
       'special',
     );
-
     const response = await postRelationshipAction(
       server,
       recipient,
@@ -127,8 +126,18 @@ describe('proposals', () => {
       'decline-proposal',
       { proposal_id: proposalId },
     );
+    return { proposer, recipient, response };
+  }
+
+  test('a decline keeps the stage', async () => {
+    const { response } = await createDeclinedProposal();
 
     expect(response.body.stage).toBe('friend');
+  });
+
+  test('a decline starts the proposer’s cooldown', async () => {
+    const { proposer, recipient } = await createDeclinedProposal();
+
     expect((await proposeStage(proposer, recipient, 'special')).body.code).toBe(
       'proposal_cooldown',
     );
@@ -289,7 +298,7 @@ describe('endings', () => {
     },
   );
 
-  test('an unfriended member has to wait before asking again', async () => {
+  test('an unfriended member’s next request is refused during the cooldown', async () => {
     const [actor, other] = await createPair(server, 'friend');
     await postRelationshipAction(server, actor, other, 'unfriend');
 

@@ -32,21 +32,16 @@ export const messagePageSchema = createPageSchema(messageSchema).meta({
   id: 'MessagePage',
 });
 
-export const messagePageQuerySchema = pageQuerySchema.extend({
-  after_sequence: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(2 ** 31 - 1)
-    .default(0),
-  before_sequence: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(2 ** 31 - 1)
-    .optional(),
-});
+const sequenceParameterSchema = z.coerce
+  .number()
+  .int()
+  .min(0)
+  .max(2 ** 31 - 1);
 
+export const messagePageQuerySchema = pageQuerySchema.extend({
+  after_sequence: sequenceParameterSchema.default(0),
+  before_sequence: sequenceParameterSchema.optional(),
+});
 export type MessagePageQuery = z.output<typeof messagePageQuerySchema>;
 
 export const conversationSchema = z

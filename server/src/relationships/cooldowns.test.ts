@@ -1,11 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getStartedCooldown } from './cooldowns.ts';
 
 const PAIR = { actorId: 'actor', otherId: 'other' };
 const TIME = new Date('2027-01-01T09:00:00Z');
 
 describe('getStartedCooldown', () => {
-  it.each([
+  test.each([
     ['declined', 'request', 'other', 'actor', '2027-01-31'],
     ['unfriended', 'request', 'other', 'actor', '2027-01-31'],
     ['canceled', 'request', 'actor', 'other', '2027-01-02'],
@@ -13,7 +13,7 @@ describe('getStartedCooldown', () => {
     ['proposal_withdrawn', 'proposal', 'actor', 'other', '2027-01-02'],
     ['stepped_back', 'proposal', 'other', 'actor', '2027-01-02'],
   ] as const)(
-    '%s bars a %s from the %s to the %s until %s',
+    '%s refuses a %s from the %s to the %s until %s',
     (event, kind, userId, targetId, date) => {
       expect(getStartedCooldown(event, PAIR, TIME)).toEqual({
         kind,
@@ -24,7 +24,7 @@ describe('getStartedCooldown', () => {
     },
   );
 
-  it.each(['requested', 'approved', 'proposed', 'upgraded'] as const)(
+  test.each(['requested', 'approved', 'proposed', 'upgraded'] as const)(
     '%s starts no cooldown',
     event => {
       expect(getStartedCooldown(event, PAIR, TIME)).toBeNull();

@@ -34,7 +34,7 @@ export class RelationshipsService {
   ): Promise<Relationship> {
     const pair = { actorId, otherId };
     await this.assertVisible(this.database, pair);
-    return this.describeRelationship(this.database, pair);
+    return this.buildRelationship(this.database, pair);
   }
 
   performAction(
@@ -63,7 +63,7 @@ export class RelationshipsService {
         await this.limits.assertAllowed(transaction, pair, decision);
         await this.effects.applyTransition(transaction, pair, row, decision);
       }
-      return this.describeRelationship(transaction, pair);
+      return this.buildRelationship(transaction, pair);
     });
   }
 
@@ -142,7 +142,7 @@ export class RelationshipsService {
     }
   }
 
-  private async describeRelationship(
+  private async buildRelationship(
     queryable: Queryable,
     pair: Pair,
   ): Promise<Relationship> {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   type Action,
   decideTransition,
@@ -97,7 +97,7 @@ function assertForEveryStep(checkStep: (step: Step) => void) {
 }
 
 describe('decideTransition', () => {
-  it('leads from a request to a couple', () => {
+  test('leads from a request to a couple', () => {
     const steps: [string, Action][] = [
       ['a', { type: 'send_request' }],
       ['b', { type: 'approve_request' }],
@@ -115,13 +115,13 @@ describe('decideTransition', () => {
     expect(state).toEqual({ stage: 'couple', proposal: null });
   });
 
-  it('advances at most one stage per action', () => {
+  test('advances at most one stage per action', () => {
     assertForEveryStep(({ before, after }) => {
       expect(getStageDelta(before, after)).toBeLessThanOrEqual(1);
     });
   });
 
-  it('advances past a request only if the other member asked for it', () => {
+  test('advances past a request only if the other member asked for it', () => {
     assertForEveryStep(({ before, actorId, after }) => {
       if (before.stage !== 'ended' && getStageDelta(before, after) > 0) {
         const initiatorId =
@@ -133,7 +133,7 @@ describe('decideTransition', () => {
     });
   });
 
-  it('upgrades only on an acceptance that names the pending proposal', () => {
+  test('upgrades only on an acceptance that names the pending proposal', () => {
     assertForEveryStep(({ before, action, after }) => {
       if ('proposal' in before && getStageDelta(before, after) > 0) {
         expect(action).toEqual({
@@ -144,7 +144,7 @@ describe('decideTransition', () => {
     });
   });
 
-  it('cancels the pending proposal on every stage change', () => {
+  test('cancels the pending proposal on every stage change', () => {
     assertForEveryStep(({ before, after }) => {
       if (after.stage !== before.stage) {
         expect(getProposal(after)).toBeNull();
@@ -152,7 +152,7 @@ describe('decideTransition', () => {
     });
   });
 
-  it('holds proposals for the next stage only', () => {
+  test('holds proposals for the next stage only', () => {
     assertForEveryStep(({ after }) => {
       const proposal = getProposal(after);
       if (proposal) {
@@ -163,7 +163,7 @@ describe('decideTransition', () => {
     });
   });
 
-  it('changes nothing when an action is repeated', () => {
+  test('changes nothing when an action is repeated', () => {
     assertForEveryStep(({ actorId, action, after }) => {
       expect(decideTransition(after, actorId, action).outcome).not.toBe(
         'changed',
@@ -173,7 +173,7 @@ describe('decideTransition', () => {
 });
 
 describe('getEndingAction', () => {
-  it('lets either member end the relationship from any state', () => {
+  test('lets either member end the relationship from any state', () => {
     assertForEveryStep(({ before, actorId }) => {
       expect(
         applyAction(before, actorId, getEndingAction(before, actorId)),
