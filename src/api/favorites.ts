@@ -2,16 +2,18 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
-  type UseMutationResult,
+  useMutationState,
   useQueryClient,
 } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
+import { hasErrorCode } from './ApiError';
 import {
   flattenCardPages,
   MEMBER_CARDS_KEY,
   type MemberCard,
   updateCachedCards,
 } from './memberCards';
+import { useRemoveUnavailableMember } from './memberRemoval';
 import { getMemberProfileKey, type MemberProfile } from './members';
 
 export function useFavorites(): UseInfiniteQueryResult<MemberCard[]> {
@@ -29,32 +31,51 @@ export function useFavorites(): UseInfiniteQueryResult<MemberCard[]> {
   });
 }
 
-/** Shows the new mark at once and reverts it if the server does not accept it. */
-export function useSetFavorite(
-  memberId: string,
-): UseMutationResult<unknown, Error, boolean> {
+type FavoriteToggle = {
+  /** The value of the last pending request, or else the confirmed one. */
+  isFavorite: boolean;
+  toggleFavorite: () => Promise<unknown>;
+};
+
+/** The cache holds only what the server confirmed, so a failed request needs no rollback. */
+export function useFavoriteToggle({
+  id,
+  is_favorite,
+}: MemberCard): FavoriteToggle {
   const api = useApiClient();
   const queryClient = useQueryClient();
-
-  function showMark(isFavorite: boolean): void {
-    const changes = { is_favorite: isFavorite };
-    updateCachedCards(queryClient, memberId, changes);
-    queryClient.setQueryData<MemberProfile>(
-      getMemberProfileKey(memberId),
-      profile => profile && { ...profile, ...changes },
-    );
-  }
-
-  return useMutation({
+  const removeUnavailableMember = useRemoveUnavailableMember();
+  // Without a key, a recycled list cell would apply its pending mutation to the next member.
+  const mutationKey = ['favorite', id];
+  const { mutateAsync } = useMutation({
+    mutationKey,
     // Mutations of one scope run in order, so the last press wins on the server too.
-    scope: { id: `favorite:${memberId}` },
-    mutationFn(isFavorite) {
-      const options = { path: { member_id: memberId } };
+    scope: { id: mutationKey.join(':') },
+    mutationFn(isFavorite: boolean) {
+      const options = { path: { member_id: id } };
       return isFavorite
         ? api.put('/favorites/{member_id}', options)
         : api.delete('/favorites/{member_id}', options);
     },
-    onMutate: showMark,
-    onError: (_error, isFavorite) => showMark(!isFavorite),
+    onSuccess(_response, isFavorite) {
+      const changes = { is_favorite: isFavorite };
+      updateCachedCards(queryClient, id, changes);
+      queryClient.setQueryData<MemberProfile>(
+        getMemberProfileKey(id),
+        profile => profile && { ...profile, ...changes },
+      );
+    },
+    onError(error) {
+      if (hasErrorCode(error, 'not_found')) {
+        removeUnavailableMember(id);
+      }
+    },
   });
+  const pendingValues = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: mutation => mutation.state.variables === true,
+  });
+  const isFavorite = pendingValues.at(-1) ?? is_favorite;
+
+  return { isFavorite, toggleFavorite: () => mutateAsync(!isFavorite) };
 }

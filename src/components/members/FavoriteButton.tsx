@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { useSetFavorite } from '../../api/favorites';
+import { useFavoriteToggle } from '../../api/favorites';
 import type { MemberCard } from '../../api/memberCards';
 import { useAdapters } from '../../context/AdaptersContext';
 import { createThemedStyles, MIN_TOUCH_TARGET, useTheme } from '../../theme';
@@ -26,23 +26,20 @@ export default function FavoriteButton({
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const { showErrorToast } = useToast();
-  const setFavorite = useSetFavorite(member.id);
-  const { nickname, is_favorite: isFavorite } = member;
+  const { isFavorite, toggleFavorite } = useFavoriteToggle(member);
 
-  function toggleFavorite(): void {
+  function handlePress(): void {
     haptics.triggerHaptic('selection');
-    setFavorite.mutate(!isFavorite, {
-      onError: error => showErrorToast(error),
-    });
+    toggleFavorite().catch(showErrorToast);
   }
 
   return (
     <Touchable
       aria-label={t(
         isFavorite ? 'search.favorites.remove' : 'search.favorites.add',
-        { nickname },
+        { nickname: member.nickname },
       )}
-      onPress={toggleFavorite}
+      onPress={handlePress}
       style={[styles.target, style]}
     >
       <View style={[styles.circle, isCompact && styles.compact]}>
