@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createMember } from './support/api';
 import { openTab } from './support/device';
-import { expect, test } from './support/fixtures';
+import { expect, type OpenApp, test } from './support/fixtures';
 import { dragBy, getBounds } from './support/images';
 
 // Tests share the database, so each gives its members tags or a prefecture that no other test uses.
@@ -107,25 +107,47 @@ test('dragging the minimum thumb across half the track selects the middle age', 
   await track.click({ trial: true });
   const thumb = page.getByRole('slider', { name: 'Minimum age' });
   const trackLength =
-    (await getBounds(track)).width - (await getBounds(thumb)).width;
+    (await getBounds(page.getByRole('slider', { name: 'Maximum age' }))).x -
+    (await getBounds(thumb)).x;
 
   await dragBy(thumb, trackLength / 2, 30);
 
   await expect(thumb).toHaveAttribute('aria-valuenow', '39');
 });
 
-test('scrolling loads the second page', async ({ openApp }) => {
-  const options = { prefecture: 'kochi' };
+/** Scrolls to the last of 22 results in the prefecture, and returns its card. */
+async function scrollToSecondPage(openApp: OpenApp, prefectureName: string) {
+  const options = { prefecture: prefectureName.toLowerCase() };
   await createMember({ ...options, nickname: 'Oldest' });
   await Promise.all(Array.from({ length: 21 }, () => createMember(options)));
   const page = await openApp(await createMember(options));
-  await applyFilter(page, 'Kochi');
+  await applyFilter(page, prefectureName);
   await page.getByText('22 people to meet').hover();
-
+  const card = getButton(page, /^Oldest, /);
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
-    await expect(getButton(page, /^Oldest, /)).toBeInViewport({ timeout: 500 });
+    await expect(card).toBeInViewport({ timeout: 500 });
   }).toPass();
+  return { page, card };
+}
+
+test('scrolling loads the second page', async ({ openApp }) => {
+  const { card } = await scrollToSecondPage(openApp, 'Kochi');
+
+  await expect(card).toBeVisible();
+});
+
+test('going back from a profile keeps the scroll position', async ({
+  openApp,
+}) => {
+  const { page, card } = await scrollToSecondPage(openApp, 'Tokushima');
+  await card.click();
+  await getButton(page, 'Send friend request').click();
+  await page.getByText('Request sent.').waitFor();
+
+  await getButton(page, 'Back').click();
+
+  await expect(card).toBeInViewport();
 });
 
 test('a starred member appears in Favorites', async ({ openApp }) => {

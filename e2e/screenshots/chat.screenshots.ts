@@ -1,5 +1,6 @@
 import { callApi, createMember, signIn } from '../support/api';
 import { createFriends, openChat, sendText } from '../support/chat';
+import { PHONE_VIEWPORT } from '../support/createConfig';
 import { openTab, setSwitch } from '../support/device';
 import { test } from '../support/fixtures';
 import {
@@ -18,6 +19,8 @@ test('chat list', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Search by nickname' }).click();
   await page.keyboard.type('s');
   await captureScreen(page, 'chats-search');
+  await page.keyboard.type('zzz');
+  await captureScreen(page, 'chats-search-empty');
   await captureLoadingAndError(page, 'chats', {
     path: /^\/conversations$/,
     openScreen: () => openTab(page, 'Chats'),
@@ -44,7 +47,7 @@ test('chat room', async ({ openApp }) => {
   await captureVariants(page, 'chat-motion-picker');
 
   await room.getByRole('button', { name: 'More options' }).click();
-  await captureScreen(page, 'chat-menu');
+  await captureVariants(page, 'chat-menu');
   await captureLoadingAndError(page, 'chat', {
     path: /\/messages$/,
     openScreen: async () => {
@@ -72,7 +75,7 @@ test('sharing a face photo', async ({ openApp }) => {
   await room.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name: 'Share face photo' }).click();
   await page.getByRole('radio').first().click();
-  await captureScreen(page, 'chat-share-photo');
+  await captureVariants(page, 'chat-share-photo');
   await page.getByRole('button', { name: 'Share in chat' }).click();
   await room
     .getByRole('button', { name: 'You: Face photo' })
@@ -103,7 +106,8 @@ test('long text, then an ended chat', async ({ openApp }) => {
   await openChat(page, nickname);
   await callApi(partner, `POST /relationships/${member.id}/unfriend`);
   await page.getByText('no longer available').waitFor();
-  await captureScreen(page, 'chat-unavailable');
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await captureVariants(page, 'chat-unavailable');
 });
 
 test('notifications', async ({ openApp }) => {
@@ -113,6 +117,7 @@ test('notifications', async ({ openApp }) => {
   await openScreen();
   await page.getByText('sent you a friend request').first().waitFor();
   await captureVariants(page, 'notifications');
+  await captureOffline(page, 'notifications');
   await captureLoadingAndError(page, 'notifications', {
     path: /^\/notifications$/,
     openScreen,
@@ -122,8 +127,8 @@ test('notifications', async ({ openApp }) => {
 test('empty lists', async ({ openApp }) => {
   const page = await openApp(await createMember());
   await openTab(page, 'Chats');
-  await captureScreen(page, 'chats-empty');
+  await captureVariants(page, 'chats-empty');
   await openTab(page, 'Search');
   await page.getByRole('button', { name: /^Notifications/ }).click();
-  await captureScreen(page, 'notifications-empty');
+  await captureVariants(page, 'notifications-empty');
 });

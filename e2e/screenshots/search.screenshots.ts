@@ -63,6 +63,7 @@ test('favorites', async ({ openApp }) => {
   await openFavorites();
   await page.getByText('Only you can see this list.').waitFor();
   await captureVariants(page, 'favorites');
+  await captureOffline(page, 'favorites');
   await captureLoadingAndError(page, 'favorites', {
     path: /^\/favorites$/,
     openScreen: openFavorites,

@@ -48,6 +48,29 @@ function findListedConversation(
   return pages && flattenPages(pages).find(({ id }) => id === conversationId);
 }
 
+export function findCachedConversation(
+  queryClient: QueryClient,
+  conversationId: string,
+): Conversation | undefined {
+  return (
+    queryClient.getQueryData<Conversation>(
+      getConversationKey(conversationId),
+    ) ?? findListedConversation(queryClient, conversationId)
+  );
+}
+
+/** Drops the later pages of the list, which every refetch would request again. */
+export function trimConversationList(queryClient: QueryClient): void {
+  queryClient.setQueryData<Pages<Conversation>>(
+    CONVERSATION_LIST_KEY,
+    list =>
+      list && {
+        pages: list.pages.slice(0, 1),
+        pageParams: list.pageParams.slice(0, 1),
+      },
+  );
+}
+
 /** Applies `update` to the conversation in the list and in its own query. */
 export function updateCachedConversation(
   queryClient: QueryClient,
@@ -78,7 +101,10 @@ export function updateCachedConversation(
   }
 }
 
-export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
+/** A refetch requests every loaded page, so the list is polled only while `isVisible`. */
+export function useConversations(
+  isVisible: boolean,
+): UseInfiniteQueryResult<Conversation[]> {
   const api = useApiClient();
   return useInfiniteQuery({
     queryKey: CONVERSATION_LIST_KEY,
@@ -89,7 +115,9 @@ export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
     select: sortConversations,
-    refetchInterval: CATCH_UP_INTERVAL_MS,
+    // Structural sharing compares by index, so a row that moves up would give those it passes a new identity.
+    structuralSharing: false,
+    refetchInterval: isVisible && CATCH_UP_INTERVAL_MS,
     meta: { persist: true },
   });
 }

@@ -27,6 +27,8 @@ export function useFriendRequests(
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
     select: flattenCardPages<FriendRequest>,
+    // Updating any cached card marks every list of cards as fresh, even an invalidated one.
+    staleTime: 0,
     meta: { persist: true },
   });
 }

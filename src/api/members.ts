@@ -6,6 +6,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
+import { hasErrorCode } from './ApiError';
+import { useRemoveUnavailableMember } from './memberRemoval';
 import type { Schemas } from './types';
 
 export type MemberProfile = Schemas['MemberProfile'];
@@ -31,13 +33,21 @@ export function useMemberProfile(
 ): UseQueryResult<MemberProfile> {
   const api = useApiClient();
   const queryClient = useQueryClient();
+  const removeUnavailableMember = useRemoveUnavailableMember();
   return useQuery({
     queryKey: getMemberProfileKey(memberId),
     async queryFn({ signal }): Promise<MemberProfile> {
-      const { detail, photos, ...profile } = await api.get('/members/{id}', {
-        path: { id: memberId },
-        signal,
-      });
+      const { detail, photos, ...profile } = await api
+        .get('/members/{id}', {
+          path: { id: memberId },
+          signal,
+        })
+        .catch((error: unknown) => {
+          if (hasErrorCode(error, 'not_found')) {
+            removeUnavailableMember(memberId);
+          }
+          throw error;
+        });
       queryClient.setQueryData<PrivateProfile | null>(
         [...PRIVATE_PROFILES_KEY, memberId],
         detail && { detail, photos },

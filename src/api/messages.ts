@@ -20,11 +20,16 @@ import type { Outbox } from '../services/Outbox';
 import type { Message } from '../services/socketEvents';
 import type { ApiClient } from './ApiClient';
 import { hasErrorCode } from './ApiError';
-import { CATCH_UP_INTERVAL_MS, getConversationKey } from './conversations';
+import {
+  CATCH_UP_INTERVAL_MS,
+  findCachedConversation,
+  getConversationKey,
+} from './conversations';
+import { sharesPrivateProfile } from './relationships';
 
 export const MESSAGE_PAGE_SIZE = 50;
 /** Messages kept for a closed chat. At 1,000 characters each they fit one cache entry. */
-const RETAINED_MESSAGE_COUNT = 150;
+export const RETAINED_MESSAGE_COUNT = 150;
 
 function getHistoryKey(conversationId: string): string[] {
   return [...getConversationKey(conversationId), 'messages'];
@@ -41,11 +46,16 @@ export function createHistoryOptions(
     queryKey,
     async queryFn({ client }) {
       const getHistory = (): Message[] => client.getQueryData(queryKey) ?? [];
+      const stage =
+        findCachedConversation(client, conversationId)?.stage ?? null;
       const page = await api
         .get('/conversations/{id}/messages', {
           path: { id: conversationId },
           query: {
-            after_sequence: getCatchUpSequence(getHistory()),
+            after_sequence: getCatchUpSequence(
+              getHistory(),
+              sharesPrivateProfile(stage),
+            ),
             limit: MESSAGE_PAGE_SIZE,
           },
         })
@@ -60,13 +70,15 @@ export function createHistoryOptions(
       return mergeCatchUpPage(getHistory(), page);
     },
     staleTime: 0,
+    // Structural sharing compares by index, so a new message would give every older one a new identity.
+    structuralSharing: false,
     meta: { persist: true },
   };
 }
 
 /**
- * Adds a live message to its history, and catches up after a gap. A history that
- * is not in memory is loaded first, so the message is readable offline.
+ * Adds a live message to its history, and catches up after a gap. A closed
+ * chat's history is loaded first, so the message is readable offline.
  */
 export async function addCachedMessage(
   queryClient: QueryClient,
@@ -74,7 +86,9 @@ export async function addCachedMessage(
   message: Message,
 ): Promise<void> {
   const { queryKey } = historyOptions;
-  if (!queryClient.getQueryState(queryKey)) {
+  const isChatOpen = (): boolean =>
+    queryClient.getQueryCache().find({ queryKey })?.isActive() ?? false;
+  if (!isChatOpen() && !queryClient.getQueryData(queryKey)) {
     await queryClient.prefetchQuery(historyOptions);
     // The chat may have ended during the request.
     if (!queryClient.getQueryData(queryKey)) {
@@ -84,7 +98,10 @@ export async function addCachedMessage(
   const history = mergeMessages(queryClient.getQueryData(queryKey) ?? [], [
     message,
   ]);
-  queryClient.setQueryData(queryKey, history);
+  queryClient.setQueryData(
+    queryKey,
+    isChatOpen() ? history : history.slice(0, RETAINED_MESSAGE_COUNT),
+  );
   if (hasSequenceGap(history)) {
     queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
   }

@@ -9,13 +9,14 @@ import {
 import { useQueryPersister } from '../context/AccountScope';
 import { useApiClient } from '../context/ServicesContext';
 import type { ApiClient } from './ApiClient';
-import { isTransientError } from './ApiError';
+import { hasErrorCode, isTransientError } from './ApiError';
 import { FRIEND_REQUESTS_KEY, REQUEST_COUNTS_KEY } from './friendRequests';
 import {
   MEMBER_CARDS_KEY,
   type MemberCard,
   updateCachedCards,
 } from './memberCards';
+import { useRemoveUnavailableMember } from './memberRemoval';
 import { dropPrivateProfile, getMemberKey } from './members';
 import { removeCachedItems } from './pages';
 import type { Schemas } from './types';
@@ -132,6 +133,7 @@ export function useRelationshipMutation(
   const api = useApiClient();
   const queryClient = useQueryClient();
   const applyStageChange = useApplyStageChange();
+  const removeUnavailableMember = useRemoveUnavailableMember();
   return useMutation({
     mutationFn: action => postAction(api, memberId, action),
     onSuccess(relationship) {
@@ -139,6 +141,9 @@ export function useRelationshipMutation(
       applyStageChange(memberId, relationship.stage);
     },
     onError(error) {
+      if (hasErrorCode(error, 'not_found')) {
+        removeUnavailableMember(memberId);
+      }
       // A refusal means that the screen showed an outdated state.
       if (!isTransientError(error)) {
         queryClient.invalidateQueries({ queryKey: getMemberKey(memberId) });

@@ -46,6 +46,14 @@ export function useChatSync(): void {
     refetchUnreadCount();
   }
 
+  function removeChat(conversationId: string): void {
+    const queryKey = getConversationKey(conversationId);
+    queryClient.removeQueries({ queryKey, type: 'inactive' });
+    persister.removeQueries({ queryKey });
+    outbox.removeConversation(conversationId);
+    drafts.setDraft(conversationId, '');
+  }
+
   useSocketEvent('connect', () => {
     refetchChats();
     // The history shows whether a message arrived although its acknowledgement did not.
@@ -75,12 +83,18 @@ export function useChatSync(): void {
   });
 
   useSocketEvent('relationship.updated', ({ stage, conversation_id }) => {
-    if (stage === 'ended' && conversation_id !== null) {
-      const queryKey = getConversationKey(conversation_id);
-      queryClient.removeQueries({ queryKey, type: 'inactive' });
-      persister.removeQueries({ queryKey });
-      outbox.removeConversation(conversation_id);
-      drafts.setDraft(conversation_id, '');
+    // A request has no conversation.
+    if (conversation_id === null || stage === 'requested') {
+      return;
+    }
+    if (stage === 'ended') {
+      removeChat(conversation_id);
+    } else {
+      // A slow refetch must not keep a face photo on screen after a step back.
+      updateCachedConversation(queryClient, conversation_id, conversation => ({
+        ...conversation,
+        stage,
+      }));
     }
     refetchChats();
   });

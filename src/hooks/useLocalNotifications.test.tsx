@@ -1,11 +1,13 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ChatBackend } from '../../dev/chat/ChatBackend';
+import { PARTNER_ID } from '../../dev/chat/chatFactories';
 import {
   closeChatApp,
   openChatRoom,
   renderChatApp,
 } from '../../dev/chat/renderChatApp';
 import { createTestAdapters } from '../../dev/testing/createTestAdapters';
+import { TEST_USER_ID } from '../../dev/testing/createTokens';
 
 let backend: ChatBackend;
 
@@ -78,6 +80,32 @@ test('pressing a message notification opens its chat', async () => {
   );
 
   expect(await screen.findByLabelText('Message Ren')).toBeOnTheScreen();
+});
+
+test('pressing a request notification selects the incoming requests', async () => {
+  const { subscribeToPresses } = await renderWithPreferences();
+  fireEvent.press(await screen.findByRole('button', { name: 'Requests' }));
+  fireEvent.press(await screen.findByRole('tab', { name: 'Outgoing' }));
+
+  act(() => subscribeToPresses.mock.lastCall?.[0]({ kind: 'friend_request' }));
+
+  expect(
+    await screen.findByRole('tab', { name: 'Incoming', selected: true }),
+  ).toBeOnTheScreen();
+});
+
+test('an ended chat’s notification is removed', async () => {
+  const { cancelNotification } = await renderWithPreferences();
+
+  backend.socketServer.publishEvent(TEST_USER_ID, 'relationship.updated', {
+    member_id: PARTNER_ID,
+    conversation_id: backend.conversationId,
+    stage: 'ended',
+  });
+
+  await waitFor(() =>
+    expect(cancelNotification).toHaveBeenCalledWith(backend.conversationId),
+  );
 });
 
 test('a notification press that started the app opens its chat', async () => {

@@ -1,4 +1,4 @@
-import { focusManager, useQuery } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../api/account';
@@ -10,6 +10,7 @@ import { useLanguage } from '../i18n';
 import { navigationRef } from '../navigation/navigationRef';
 import { openNotification } from '../navigation/notificationActions';
 import type { Message } from '../services/socketEvents';
+import { usePushRegistration } from './usePushRegistration';
 import { useSocketEvent } from './useSocketEvent';
 
 function isConversationOnScreen(conversationId: string): boolean {
@@ -21,24 +22,6 @@ function isConversationOnScreen(conversationId: string): boolean {
     route?.name === 'ChatRoom' &&
     route.params.conversationId === conversationId
   );
-}
-
-/** Registers the device's push token, if it has one, and returns whether it did. */
-function usePushRegistration(): boolean {
-  const api = useApiClient();
-  const { pushTokenSource } = useAdapters();
-  const { data } = useQuery({
-    queryKey: ['pushRegistration'],
-    async queryFn() {
-      const pushToken = await pushTokenSource.getPushToken();
-      if (pushToken) {
-        await api.put('/me/device', { body: pushToken });
-      }
-      return pushToken !== null;
-    },
-    staleTime: Infinity,
-  });
-  return data ?? false;
 }
 
 /** Shows socket events as system notifications, and opens the screen of a pressed one. */
@@ -118,6 +101,13 @@ export function useLocalNotifications(): void {
 
   useSocketEvent('read', ({ conversation_id, reader_id }) => {
     if (reader_id === userId) {
+      localNotifications.cancelNotification(conversation_id);
+    }
+  });
+
+  // An ended chat's nickname and preview must not stay in the notification tray.
+  useSocketEvent('relationship.updated', ({ stage, conversation_id }) => {
+    if (stage === 'ended' && conversation_id !== null) {
       localNotifications.cancelNotification(conversation_id);
     }
   });

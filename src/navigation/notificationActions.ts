@@ -1,9 +1,10 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NotificationData } from '../device/adapters';
 import { navigationRef } from './navigationRef';
 import type { TabParamList } from './types';
 
-function openTab(screen: keyof TabParamList): void {
-  navigationRef.navigate('Tabs', { screen }, { pop: true });
+function openTab(tab: NavigatorScreenParams<TabParamList>): void {
+  navigationRef.navigate('Tabs', tab, { pop: true });
 }
 
 /** Returns the function that opens the screen a notification is about, if it has one. */
@@ -13,7 +14,11 @@ export function findNotificationAction(
 ): (() => void) | undefined {
   switch (kind) {
     case 'friend_request':
-      return () => openTab('FriendRequests');
+      return () =>
+        openTab({
+          screen: 'FriendRequests',
+          params: { direction: 'incoming' },
+        });
     case 'message':
     case 'request_approved':
     case 'stage_proposed':
@@ -22,7 +27,7 @@ export function findNotificationAction(
         ? () => navigationRef.navigate('ChatRoom', { conversationId: targetId })
         : undefined;
     case 'verification_approved':
-      return () => openTab('Conversations');
+      return () => openTab({ screen: 'Conversations' });
     case 'verification_rejected':
       return () => navigationRef.navigate('AgeVerification');
     case 'photo_approved':

@@ -7,6 +7,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { RequestDirection } from '../api/friendRequests';
 import type { AvatarRouteParams } from './routes/avatarRoutes';
 import type { ChatRouteParams } from './routes/chatRoutes';
 import type { CommunityRouteParams } from './routes/communityRoutes';
@@ -20,7 +21,7 @@ import type { SocialRouteParams } from './routes/socialRoutes';
 
 export type TabParamList = {
   MemberSearch: undefined;
-  FriendRequests: undefined;
+  FriendRequests: { direction: RequestDirection } | undefined;
   Conversations: undefined;
   Community: undefined;
   MyPage: undefined;

@@ -1,21 +1,21 @@
 import { array, object, string } from 'yup';
 import type { KeyValueStorage } from '../device/adapters';
 import { createClientId } from '../utils/clientId';
-import { deliverMessage, type MessageChannel } from './deliverMessage';
+import {
+  deliverMessage,
+  type MessageChannel,
+  type RefusalReason,
+} from './deliverMessage';
 import { PersistedValue } from './PersistedValue';
-import type {
-  MessageContent,
-  MessageErrorReason,
-  MessageSendEvent,
-} from './socketEvents';
+import type { MessageContent, MessageSendEvent } from './socketEvents';
 
 const STORAGE_KEY = 'outbox';
 
 export type OutboxEntry = {
   event: MessageSendEvent;
   status: 'sending' | 'not_sent' | 'refused';
-  /** Set with the status `refused`, which a retry cannot fix. */
-  reason?: MessageErrorReason;
+  /** Set with the status `refused`. */
+  reason?: RefusalReason;
 };
 
 const storedEntrySchema = object({

@@ -3,10 +3,11 @@ import type { MessageErrorReason, MessageSendEvent } from './socketEvents';
 
 export const ACK_TIMEOUT_MS = 10_000;
 
-const TRANSIENT_REASONS: MessageErrorReason[] = [
-  'rate_limited',
-  'service_unavailable',
-];
+/** A reason that a retry cannot fix. */
+export type RefusalReason = Exclude<
+  MessageErrorReason,
+  'rate_limited' | 'service_unavailable'
+>;
 
 export type MessageChannel = Pick<
   RealtimeConnection,
@@ -16,7 +17,7 @@ export type MessageChannel = Pick<
 /** After `failed` the server may or may not have stored the message. */
 export type DeliveryResult =
   | { status: 'acknowledged' | 'failed' }
-  | { status: 'refused'; reason: MessageErrorReason };
+  | { status: 'refused'; reason: RefusalReason };
 
 /** Emits `event` at most once, as soon as the channel is connected, and waits for the answer. */
 export function deliverMessage(
@@ -39,7 +40,7 @@ export function deliverMessage(
       channel.subscribe('message.error', ({ client_id, reason }) => {
         if (client_id === event.client_id) {
           finishDelivery(
-            TRANSIENT_REASONS.includes(reason)
+            reason === 'rate_limited' || reason === 'service_unavailable'
               ? { status: 'failed' }
               : { status: 'refused', reason },
           );

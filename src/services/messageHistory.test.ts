@@ -44,7 +44,7 @@ test('one catch-up ends at the newest message and leaves no gap, whatever was mi
       receivedSequences => {
         const history = mergeMessages([], createHistory(...receivedSequences));
         const missed = Array.from(
-          { length: 20 - getCatchUpSequence(history) },
+          { length: 20 - getCatchUpSequence(history, false) },
           (_, index) => createMessage(20 - index),
         );
 
@@ -72,12 +72,28 @@ test.each([
 });
 
 test('a catch-up starts before the first gap', () => {
-  expect(getCatchUpSequence(createHistory(9, 7, 5, 4))).toBe(5);
+  expect(getCatchUpSequence(createHistory(9, 7, 5, 4), false)).toBe(5);
 });
 
 test('a catch-up fetches locked messages again', () => {
-  expect(getCatchUpSequence([createMessage(1, { is_locked: true })])).toBe(0);
+  expect(
+    getCatchUpSequence([createMessage(1, { is_locked: true })], false),
+  ).toBe(0);
 });
+
+test.each([
+  [true, 0],
+  [false, 1],
+])(
+  'with a withheld face photo and sharesFacePhotos %s, a catch-up starts after %i',
+  (sharesFacePhotos, expectedSequence) => {
+    const history = [createMessage(1, { type: 'face_share', body: null })];
+
+    expect(getCatchUpSequence(history, sharesFacePhotos)).toBe(
+      expectedSequence,
+    );
+  },
+);
 
 test('a history has older messages until it reaches sequence 1', () => {
   expect(

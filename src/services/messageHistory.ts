@@ -36,13 +36,20 @@ export function hasSequenceGap(history: Message[]): boolean {
 }
 
 /**
- * Returns the `after_sequence` of a catch-up request. Locked messages are
- * fetched again, because verification may have unlocked them since.
+ * Returns the `after_sequence` of a catch-up request. It is 0 when the server
+ * may now give content that it withheld: the text of a locked message after
+ * verification, or a face photo once `sharesFacePhotos` is true again.
  */
-export function getCatchUpSequence(history: Message[]): number {
-  return history.some(message => message.is_locked)
-    ? 0
-    : getContiguousSequence(history);
+export function getCatchUpSequence(
+  history: Message[],
+  sharesFacePhotos: boolean,
+): number {
+  const hasWithheldContent = history.some(
+    ({ is_locked, type, photo_id }) =>
+      is_locked ||
+      (sharesFacePhotos && type === 'face_share' && photo_id === null),
+  );
+  return hasWithheldContent ? 0 : getContiguousSequence(history);
 }
 
 /**

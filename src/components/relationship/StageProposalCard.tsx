@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useRelationship } from '../../api/relationships';
 import { createThemedStyles, useTheme } from '../../theme';
 import AppText from '../AppText';
@@ -9,31 +9,24 @@ import GradientBackground from '../GradientBackground';
 import FacePhotoCounts from './FacePhotoCounts';
 import IncomingProposal from './IncomingProposal';
 import { useActionConfirmation } from './useActionConfirmation';
-import { useStageCelebration } from './useStageCelebration';
 
-type Props = {
-  memberId: string;
-  nickname: string;
-  style?: StyleProp<ViewStyle>;
-};
+type Props = { memberId: string; nickname: string };
 
-/** Shows the pair's pending proposal, if any. Keep it mounted: it also opens the celebration. */
+/** Shows the pair's pending proposal, if any. */
 export default function StageProposalCard({
   memberId,
   nickname,
-  style,
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
   const proposal = useRelationship(memberId).data?.proposal;
   const { confirmAction, confirmation } = useActionConfirmation();
-  useStageCelebration(memberId);
 
   return (
     <>
       {proposal && (
-        <View testID="stage-proposal" style={[styles.card, style]}>
+        <View testID="stage-proposal" style={styles.card}>
           <GradientBackground colors={[colors.tint, colors.surface]} />
           {proposal.is_own ? (
             <View style={styles.ownProposal}>

@@ -4,7 +4,13 @@ import { useRelationship } from '../../api/relationships';
 import { STAGES } from '../stagePaths';
 
 /** Opens the celebration when the stage rises while the calling screen is focused. */
-export function useStageCelebration(memberId: string): void {
+export function useStageCelebration({
+  memberId,
+  nickname,
+}: {
+  memberId: string;
+  nickname: string;
+}): void {
   const navigation = useNavigation();
   const relationship = useRelationship(memberId).data;
   const stageIndex =
@@ -19,7 +25,7 @@ export function useStageCelebration(memberId: string): void {
     const stage = STAGES[stageIndex];
     previousIndex.current = stageIndex;
     if (stage && hasRisen && navigation.isFocused()) {
-      navigation.navigate('StageCelebration', { memberId, stage });
+      navigation.navigate('StageCelebration', { memberId, nickname, stage });
     }
-  }, [memberId, navigation, stageIndex]);
+  }, [memberId, nickname, navigation, stageIndex]);
 }

@@ -48,6 +48,8 @@ export default {
     typing: 'typing…',
     openProfile: 'View {{nickname}}’s profile',
     jumpToNewest: 'Jump to the newest message',
+    jumpToNew_one: 'Jump to {{count}} new message',
+    jumpToNew_other: 'Jump to {{count}} new messages',
     unavailableTitle: 'This chat is no longer available',
     unavailableAccent: 'no longer available',
     unavailableMessage:
@@ -104,8 +106,6 @@ export default {
     unmute: 'Unmute notifications',
     mutedToast: 'Notifications muted for this chat',
     unmutedToast: 'Notifications are on for this chat',
-    report: 'Report',
-    block: 'Block',
   },
   refusals: {
     invalid_event: 'This message has characters that can’t be sent.',
@@ -115,8 +115,6 @@ export default {
     verification_required: 'Verify your age to send messages.',
     photo_not_shareable:
       'Only an approved face photo can be shared, and only with a special friend.',
-    rate_limited: 'That’s a lot of messages at once. Please wait a moment.',
-    service_unavailable: 'Yuito is having trouble right now.',
   },
   errors: {},
 };

@@ -33,8 +33,6 @@ export default {
     incoming: '{{nickname}} wants to be your friend.',
     nextRequest: 'You can send {{nickname}} a request again from {{date}}.',
     message: 'Message {{nickname}}',
-    report: 'Report',
-    block: 'Block',
     privateOffline:
       'Face photos and details aren’t saved on this phone. Go online to see them.',
     unavailableTitle: 'This profile is no longer available',
@@ -54,6 +52,8 @@ export default {
       couple: 'Step back to special friends',
     },
     unfriend: 'Unfriend',
+    report: 'Report',
+    block: 'Block',
   },
   confirmations: {
     goBack: 'Not now',

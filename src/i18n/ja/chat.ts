@@ -9,7 +9,7 @@ export default {
     noMatchTitle: '該当するトークがありません',
     noMatchMessage:
       '入力内容を確認するか、ニックネームの一部で検索してください。',
-    emptyTitle: '最初のトークはリクエストから',
+    emptyTitle: '最初のトークは\nリクエストから',
     emptyAccent: '最初のトーク',
     emptyMessage:
       '友達リクエストが承認されると、ここで無料でやりとりできます。',
@@ -51,7 +51,9 @@ export default {
     typing: '入力中…',
     openProfile: '{{nickname}}さんのプロフィールを見る',
     jumpToNewest: '最新のメッセージへ移動',
-    unavailableTitle: 'このトークは利用できません',
+    jumpToNew_one: '新着メッセージ{{count}}件へ移動',
+    jumpToNew_other: '新着メッセージ{{count}}件へ移動',
+    unavailableTitle: 'このトークは\n利用できません',
     unavailableAccent: '利用できません',
     unavailableMessage:
       'お相手との間に問題があった場合は、今からでも通報やブロックができます。',
@@ -98,7 +100,7 @@ export default {
     value: 'こんにちは！「{{tag}}」、私も大切にしています。',
     general:
       '{{nickname}}さん、はじめまして！お休みの日は何をして過ごしていますか？',
-    safety: '本名や連絡先は、信頼してから伝えましょう。',
+    safety: '本名や連絡先は、信頼できてから伝えましょう。',
   },
   menu: {
     viewProfile: 'プロフィールを見る',
@@ -108,8 +110,6 @@ export default {
     unmute: '通知をオンにする',
     mutedToast: 'このトークの通知をオフにしました',
     unmutedToast: 'このトークの通知をオンにしました',
-    report: '通報する',
-    block: 'ブロックする',
   },
   refusals: {
     invalid_event: '送信できない文字が含まれています。',
@@ -119,8 +119,6 @@ export default {
     verification_required: 'メッセージを送るには年齢確認が必要です。',
     photo_not_shareable:
       '共有できるのは承認済みの顔写真で、特別な友達以上のお相手に限られます。',
-    rate_limited: '送信が集中しています。少し待ってからお試しください。',
-    service_unavailable: 'ただいまYuitoにつながりにくくなっています。',
   },
   errors: {},
 } satisfies typeof en;

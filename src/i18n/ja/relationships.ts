@@ -17,8 +17,8 @@ export default {
     cancelLabel: '{{nickname}}さんへのリクエストを取り消す',
     empty: {
       incoming: {
-        title: 'リクエストは\nまだありません',
-        accent: 'まだありません',
+        title: '新しいリクエストは\nありません',
+        accent: '新しいリクエスト',
         message: '友達リクエストが届くと、\nここに表示されます。',
       },
       outgoing: {
@@ -27,7 +27,7 @@ export default {
         message: '送ったリクエストは、返事が届くまでここに表示されます。',
       },
     },
-    findPeople: '相手をさがす',
+    findPeople: 'お相手をさがす',
   },
   profile: {
     send: '友達リクエストを送る',
@@ -35,8 +35,6 @@ export default {
     incoming: '{{nickname}}さんから友達リクエストが届いています。',
     nextRequest: '{{nickname}}さんへのリクエストは{{date}}から送れます。',
     message: '{{nickname}}さんとトーク',
-    report: '通報する',
-    block: 'ブロックする',
     privateOffline:
       '顔写真と詳細プロフィールは端末に保存されません。オンラインのときに表示されます。',
     unavailableTitle: 'このプロフィールは\n表示できません',
@@ -45,8 +43,8 @@ export default {
   },
   menu: {
     propose: {
-      special: '特別な友達を提案する',
-      couple: 'カップルを提案する',
+      special: '特別な友達になる提案をする',
+      couple: 'カップルになる提案をする',
     },
     nextProposal: '{{date}}から再び提案できます',
     verifyFirst: '先に年齢確認が必要です',
@@ -56,6 +54,8 @@ export default {
       couple: '特別な友達に戻る',
     },
     unfriend: '友達を解除する',
+    report: '通報する',
+    block: 'ブロックする',
   },
   confirmations: {
     goBack: 'やめておく',
@@ -71,13 +71,13 @@ export default {
       confirm: '取り消す',
     },
     proposeSpecial: {
-      title: '{{nickname}}さんに特別な友達を提案しますか？',
+      title: '{{nickname}}さんに、特別な友達になる提案をしますか？',
       message:
         '相手が承諾すると、お互いの顔写真と詳細プロフィールが見られるようになります。いつでも友達に戻れます。',
       confirm: '提案する',
     },
     proposeCouple: {
-      title: '{{nickname}}さんにカップルを提案しますか？',
+      title: '{{nickname}}さんに、カップルになる提案をしますか？',
       message:
         'カップルになれる相手はひとりだけです。どちらからでも、いつでも元の関係に戻れます。',
       confirm: '提案する',
@@ -91,13 +91,13 @@ export default {
       title: '{{nickname}}さんと友達に戻りますか？',
       message:
         'お互いの顔写真と詳細プロフィールは、すぐに見られなくなります。トークはそのまま残ります。',
-      confirm: '戻る',
+      confirm: '友達に戻る',
     },
     leaveCouple: {
       title: '{{nickname}}さんと特別な友達に戻りますか？',
       message:
         'トークはそのまま残り、顔写真と詳細プロフィールも引き続き見られます。',
-      confirm: '戻る',
+      confirm: '特別な友達に戻る',
     },
     unfriend: {
       title: '{{nickname}}さんとの友達を解除しますか？',
@@ -108,15 +108,15 @@ export default {
   },
   proposal: {
     special: {
-      incoming: '{{nickname}}さんから特別な友達の提案',
-      outgoing: '特別な友達を提案しました',
+      incoming: '{{nickname}}さんから、特別な友達になる提案が届きました',
+      outgoing: '特別な友達になる提案をしました',
       accent: '特別な友達',
       message:
         'お互いの顔写真と詳細プロフィールが見られます。\n見送っても、友達のままです。',
     },
     couple: {
-      incoming: '{{nickname}}さんからカップルの提案',
-      outgoing: 'カップルを提案しました',
+      incoming: '{{nickname}}さんから、カップルになる提案が届きました',
+      outgoing: 'カップルになる提案をしました',
       accent: 'カップル',
       message:
         'カップルになれる相手はひとりだけです。\n見送っても、特別な友達のままです。',

@@ -6,7 +6,7 @@ import { Stack } from '../stack';
 
 export type SocialRouteParams = {
   MemberProfile: { memberId: string };
-  StageCelebration: { memberId: string; stage: Stage };
+  StageCelebration: { memberId: string; nickname: string; stage: Stage };
   Favorites: undefined;
 };
 

@@ -2,7 +2,6 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useMemberProfile } from '../../api/members';
 import AppText from '../../components/AppText';
 import GradientBackground from '../../components/GradientBackground';
 import Screen from '../../components/Screen';
@@ -21,13 +20,12 @@ export default function StageCelebrationScreen({
   navigation,
   route,
 }: RootScreenProps<'StageCelebration'>): ReactElement {
-  const { memberId, stage } = route.params;
+  const { memberId, nickname, stage } = route.params;
   const styles = useStyles();
   const { colors, spacing } = useTheme();
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const paddingTop = useSafeAreaInsets().top + spacing.xl;
-  const nickname = useMemberProfile(memberId).data?.nickname;
   const headlineFont = useHeadlineFont();
 
   useEffect(() => haptics.triggerHaptic('notificationSuccess'), [haptics]);
@@ -52,7 +50,7 @@ export default function StageCelebrationScreen({
       footer={
         <CelebrationActions
           memberId={memberId}
-          nickname={nickname ?? ''}
+          nickname={nickname}
           stage={stage}
         />
       }
@@ -67,9 +65,7 @@ export default function StageCelebrationScreen({
             {t(`relationships.celebration.overline.${stage}`)}
           </AppText>
           <AppText variant="title" align="center">
-            {nickname
-              ? t('relationships.celebration.title', { nickname })
-              : ' '}
+            {t('relationships.celebration.title', { nickname })}
           </AppText>
           <AppText
             variant="headline"

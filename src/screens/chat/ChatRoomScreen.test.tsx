@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { createMemoryStorage } from '../../../dev/adapters/memoryStorage';
 import { ChatBackend } from '../../../dev/chat/ChatBackend';
 import { PARTNER_ID } from '../../../dev/chat/chatFactories';
 import {
@@ -10,7 +12,9 @@ import {
 import { createCurrentUser } from '../../../dev/testing/createCurrentUser';
 import { TEST_USER_ID } from '../../../dev/testing/createTokens';
 import type { RenderOptions } from '../../../dev/testing/render';
-import { MESSAGE_PAGE_SIZE } from '../../api/messages';
+import { MESSAGE_PAGE_SIZE, RETAINED_MESSAGE_COUNT } from '../../api/messages';
+import type { KeyValueStorage } from '../../device/adapters';
+import type { Message } from '../../services/socketEvents';
 import * as MessageBubbleModule from './room/MessageBubble';
 
 let backend: ChatBackend;
@@ -34,6 +38,30 @@ function typeText(text: string) {
 
 function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function publishStage(stage: 'friend' | 'special') {
+  backend.conversationOverrides.stage = stage;
+  backend.socketServer.publishEvent(TEST_USER_ID, 'relationship.updated', {
+    member_id: PARTNER_ID,
+    conversation_id: backend.conversationId,
+    stage,
+  });
+}
+
+function storeFacePhoto() {
+  return backend.socketServer.storeMessage(backend.conversationId, PARTNER_ID, {
+    type: 'face_share',
+    photo_id: 'photo',
+  });
+}
+
+async function readStoredHistory(storage: KeyValueStorage): Promise<Message[]> {
+  const key = (await storage.listKeys()).find(name =>
+    name.includes('"messages"'),
+  );
+  const entry = key && (await storage.getItem(key));
+  return entry ? JSON.parse(entry).state.data : [];
 }
 
 test('a double tap on Send delivers the text once', async () => {
@@ -77,6 +105,155 @@ test('typing re-renders no bubble', async () => {
 
   expect(renderBubble).not.toHaveBeenCalled();
   renderBubble.mockRestore();
+});
+
+test('a new message renders only its own bubble', async () => {
+  const renderBubble = jest.spyOn(MessageBubbleModule, 'default');
+  ['One', 'Two', 'Three'].forEach(body => backend.storePartnerMessage(body));
+  await renderChatRoom();
+  await screen.findByRole('button', { name: 'Ren: Three' });
+  renderBubble.mockClear();
+
+  backend.sendPartnerMessage('Four');
+  await screen.findByRole('button', { name: 'Ren: Four' });
+
+  const renderedBodies = renderBubble.mock.calls.map(
+    ([{ content }]) => content.body,
+  );
+  expect(new Set(renderedBodies)).toEqual(new Set(['Four']));
+  renderBubble.mockRestore();
+});
+
+test('a new message is announced to the screen reader', async () => {
+  await renderChatRoom();
+
+  backend.sendPartnerMessage('Are you there?');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Ren: Are you there?',
+    ),
+  );
+});
+
+test('the jump button counts the messages that arrive while older ones are on screen', async () => {
+  backend.storePartnerMessage('Old');
+  await renderChatRoom();
+  fireEvent.scroll(await screen.findByTestId('message-list'), {
+    nativeEvent: {
+      contentOffset: { y: 900 },
+      contentSize: { height: 2000, width: 390 },
+      layoutMeasurement: { height: 500, width: 390 },
+    },
+  });
+
+  backend.sendPartnerMessage('One');
+  backend.sendPartnerMessage('Two');
+
+  expect(
+    await screen.findByRole('button', { name: 'Jump to 2 new messages' }),
+  ).toBeOnTheScreen();
+});
+
+test('a cold start shows the stored list and history while every request is pending', async () => {
+  const keyValueStorage = createMemoryStorage();
+  backend.storePartnerMessage('Hello');
+  await renderChatRoom({ adapters: { keyValueStorage } });
+  await waitFor(async () =>
+    expect(await readStoredHistory(keyValueStorage)).toHaveLength(1),
+  );
+  screen.unmount();
+
+  await renderChatRoom({
+    adapters: { keyValueStorage, httpTransport: () => new Promise(() => {}) },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Ren: Hello' }),
+  ).toBeOnTheScreen();
+});
+
+test('a burst of messages to a closed chat is added to its stored history', async () => {
+  const keyValueStorage = createMemoryStorage();
+  backend.storePartnerMessage('One');
+  await renderChatApp(backend, { adapters: { keyValueStorage } });
+
+  backend.sendPartnerMessage('Two');
+  backend.sendPartnerMessage('Three');
+
+  await waitFor(async () =>
+    expect(await readStoredHistory(keyValueStorage)).toMatchObject([
+      { body: 'Three' },
+      { body: 'Two' },
+      { body: 'One' },
+    ]),
+  );
+});
+
+test('a closed chat stores only its newest messages', async () => {
+  const keyValueStorage = createMemoryStorage();
+  const messageCount = RETAINED_MESSAGE_COUNT + 5;
+  await renderChatApp(backend, { adapters: { keyValueStorage } });
+  backend.sendPartnerMessage('Message 1');
+  await waitFor(async () =>
+    expect(await readStoredHistory(keyValueStorage)).toHaveLength(1),
+  );
+
+  for (let number = 2; number <= messageCount; number++) {
+    backend.sendPartnerMessage(`Message ${number}`);
+  }
+  await waitFor(async () =>
+    expect((await readStoredHistory(keyValueStorage))[0]?.sequence).toBe(
+      messageCount,
+    ),
+  );
+
+  expect(await readStoredHistory(keyValueStorage)).toHaveLength(
+    RETAINED_MESSAGE_COUNT,
+  );
+});
+
+test('a step back hides a face photo while the refetch is pending', async () => {
+  backend.conversationOverrides.stage = 'special';
+  storeFacePhoto();
+  await renderChatRoom();
+  await screen.findByRole('button', { name: 'Ren: Face photo' });
+  backend.httpServer.setResponse(
+    `GET /conversations/${backend.conversationId}`,
+    () => new Promise(() => {}),
+  );
+
+  publishStage('friend');
+
+  expect(
+    await screen.findByText('Face photos are for special friends'),
+  ).toBeOnTheScreen();
+});
+
+test('a withheld face photo returns when the pair are special friends again', async () => {
+  const message = storeFacePhoto();
+  backend.httpServer.setResponse(backend.historyRoute, ({ query }) => ({
+    items:
+      query.after_sequence === 0
+        ? [
+            {
+              ...message,
+              photo_id: backend.conversationOverrides.stage
+                ? message.photo_id
+                : null,
+            },
+          ]
+        : [],
+    next_cursor: null,
+  }));
+  await renderChatRoom();
+  await screen.findByText('Face photos are for special friends');
+
+  publishStage('special');
+
+  expect(
+    await screen.findByRole('button', { name: 'Ren: Face photo' }),
+  ).toBeOnTheScreen();
 });
 
 test('a chat of 10,000 messages opens by loading one page', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
 import { ChatBackend } from '../../../dev/chat/ChatBackend';
 import {
   createConversation,
@@ -11,6 +12,7 @@ import {
   renderChatApp,
 } from '../../../dev/chat/renderChatApp';
 import { TEST_USER_ID } from '../../../dev/testing/createTokens';
+import * as PreviewModule from './list/useConversationPreview';
 
 let backend: ChatBackend;
 
@@ -21,7 +23,26 @@ beforeEach(async () => {
 
 afterEach(() => closeChatApp(backend));
 
-test('a new message updates its row and the tab badge', async () => {
+/** Lists Ren's conversation after those of `nicknames`. */
+function listOtherConversations(...nicknames: string[]) {
+  const ren = createConversation({
+    id: backend.conversationId,
+    last_activity_at: '2020-01-01T00:00:00.000Z',
+  });
+  const others = nicknames.map(nickname =>
+    createConversation({
+      id: nickname,
+      partner: { ...ren.partner, id: nickname, nickname },
+      last_activity_at: '2020-02-01T00:00:00.000Z',
+    }),
+  );
+  backend.httpServer.setResponse('GET /conversations', {
+    items: [...others, ren],
+    next_cursor: null,
+  });
+}
+
+test('a new message updates its row', async () => {
   await renderChatApp(backend);
   await openChatList();
 
@@ -32,10 +53,54 @@ test('a new message updates its row and the tab badge', async () => {
       name: /^Ren, Friend, 1 unread message, Good morning/,
     }),
   ).toBeOnTheScreen();
+});
+
+test('a new message raises the tab badge', async () => {
+  await renderChatApp(backend);
+
+  backend.sendPartnerMessage('Good morning');
+
   expect(
     await screen.findByRole('button', { name: 'Chats, 1 new' }),
   ).toBeOnTheScreen();
 });
+
+test('a conversation that moves to the top re-renders no other row', async () => {
+  const renderRow = jest.spyOn(PreviewModule, 'useConversationPreview');
+  listOtherConversations('Aoi', 'Mio');
+  await renderChatApp(backend);
+  await openChatList();
+  await screen.findByRole('button', { name: /^Ren, / });
+  renderRow.mockClear();
+
+  backend.sendPartnerMessage('Good morning');
+  await screen.findByText('Good morning');
+
+  const renderedNames = renderRow.mock.calls.map(
+    ([{ partner }]) => partner.nickname,
+  );
+  expect(new Set(renderedNames)).toEqual(new Set(['Ren']));
+  renderRow.mockRestore();
+});
+
+test.each([
+  [13, 1],
+  [14, 0],
+])(
+  'a friendship of %i days without a message has %i banners',
+  async (dayCount, expectedCount) => {
+    backend.conversationOverrides.last_activity_at = subDays(
+      new Date(),
+      dayCount,
+    ).toISOString();
+    await renderChatApp(backend);
+
+    await openChatList();
+    await screen.findByRole('button', { name: /^Ren, / });
+
+    expect(screen.queryAllByText('NEW FRIEND')).toHaveLength(expectedCount);
+  },
+);
 
 test('a search in hiragana finds a katakana nickname on a later page', async () => {
   const ren = createConversation();
@@ -50,7 +115,6 @@ test('a search in hiragana finds a katakana nickname on a later page', async () 
   );
   await renderChatApp(backend);
   await openChatList();
-
   fireEvent.press(
     await screen.findByRole('button', { name: 'Search by nickname' }),
   );

@@ -1,7 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConversations } from '../../api/conversations';
+import {
+  trimConversationList,
+  useConversations,
+} from '../../api/conversations';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import QueryContent from '../../components/QueryContent';
@@ -13,9 +18,15 @@ import ReconnectingBanner from './ReconnectingBanner';
 
 export default function ConversationsScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useConversations();
+  const queryClient = useQueryClient();
+  const query = useConversations(useIsFocused());
   // `null` while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
+
+  function closeSearch(): void {
+    setSearchText(null);
+    trimConversationList(queryClient);
+  }
 
   const header =
     searchText === null ? (
@@ -40,7 +51,7 @@ export default function ConversationsScreen(): ReactElement {
             variant="text"
             size="small"
             label={t('common.cancel')}
-            onPress={() => setSearchText(null)}
+            onPress={closeSearch}
           />
         }
       >

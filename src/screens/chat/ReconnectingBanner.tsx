@@ -1,10 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createThemedStyles } from '../../theme';
-import { useIsConnected } from './useChatState';
+import { useIsConnected } from './useIsConnected';
 
 /** An ordinary reconnection ends sooner than this, and shows nothing. */
 const DISPLAY_DELAY_MS = 3000;
@@ -16,6 +18,8 @@ export default function ReconnectingBanner(): ReactElement | null {
   const isConnected = useIsConnected();
   const isReconnecting = useIsOnline() && !isConnected;
   const [isVisible, setIsVisible] = useState(false);
+  const isFocused = useIsFocused();
+  useAnnouncement(isVisible && isFocused ? t('chat.reconnecting') : undefined);
 
   useEffect(() => {
     if (!isReconnecting) {
@@ -27,7 +31,7 @@ export default function ReconnectingBanner(): ReactElement | null {
   }, [isReconnecting]);
 
   return isVisible ? (
-    <View accessible role="alert" aria-live="polite" style={styles.banner}>
+    <View accessible role="alert" style={styles.banner}>
       <AppText variant="secondary" font="medium" color="warning" align="center">
         {t('chat.reconnecting')}
       </AppText>

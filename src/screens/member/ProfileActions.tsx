@@ -13,6 +13,7 @@ import Button from '../../components/Button';
 import FieldError from '../../components/FieldError';
 import RequestActions from '../../components/relationship/RequestActions';
 import { useActionConfirmation } from '../../components/relationship/useActionConfirmation';
+import { useStageCelebration } from '../../components/relationship/useStageCelebration';
 import Skeleton from '../../components/Skeleton';
 import { useAdapters } from '../../context/AdaptersContext';
 import { translateError } from '../../i18n/translateError';
@@ -30,6 +31,7 @@ export default function ProfileActions({
   const navigation = useNavigation();
   const query = useRelationship(memberId);
   const { confirmAction, confirmation } = useActionConfirmation();
+  useStageCelebration({ memberId, nickname });
 
   function renderAction({
     conversation_id: conversationId,

@@ -1,4 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
   Extrapolation,
@@ -10,9 +13,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import { createThemedStyles } from '../../theme';
-import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useTranslation } from 'react-i18next';
 
 const FADE_SCROLL_RANGE = [10, 70];
 

@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionMenuSheet from '../../components/ActionMenuSheet';
 import IconButton from '../../components/IconButton';
 import { useRelationshipActions } from '../../components/relationship/useRelationshipActions';
+import { useSafetyActions } from '../../components/relationship/useSafetyActions';
 
 type Props = { memberId: string; nickname: string };
 
@@ -15,33 +13,13 @@ export default function ProfileMenu({
   nickname,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [isVisible, setIsVisible] = useState(false);
   const { actions, confirmation } = useRelationshipActions({
     memberId,
     nickname,
   });
-  const safetyActions = [
-    {
-      label: t('relationships.profile.report'),
-      icon: Flag,
-      isDestructive: true,
-      onPress: () =>
-        navigation.navigate('ReportForm', {
-          targetKind: 'profile',
-          targetRef: memberId,
-          memberId,
-          nickname,
-        }),
-    },
-    {
-      label: t('relationships.profile.block'),
-      icon: Ban,
-      isDestructive: true,
-      onPress: () =>
-        navigation.navigate('BlockConfirmation', { memberId, nickname }),
-    },
-  ];
+  const safetyActions = useSafetyActions({ memberId, nickname });
+
   return (
     <>
       <IconButton

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   useMarkNotificationsRead,
   useNotifications,
@@ -19,14 +21,16 @@ export default function NotificationCenterScreen(): ReactElement {
   const query = useNotifications();
   const listProps = usePagedListProps(query);
   const { mutate: markRead } = useMarkNotificationsRead();
+  const isFocused = useIsFocused();
   const newestUnreadId = query.data?.find(({ is_read }) => !is_read)?.id;
 
   // The list is not refetched afterwards, so the new rows stay tinted during this visit.
+  // `dataUpdatedAt` repeats a failed request with the refetch that follows a reconnection.
   useEffect(() => {
-    if (newestUnreadId) {
+    if (newestUnreadId && isFocused) {
       markRead(newestUnreadId);
     }
-  }, [newestUnreadId, markRead]);
+  }, [newestUnreadId, isFocused, markRead, query.dataUpdatedAt]);
 
   return (
     <Screen header={<ScreenHeader title={t('notifications.title')} />}>
@@ -38,6 +42,7 @@ export default function NotificationCenterScreen(): ReactElement {
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <NotificationRow notification={item} />}
             maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
             ListHeaderComponent={
               <NotificationPermissionNotice explainsDenial />
             }
@@ -56,3 +61,5 @@ export default function NotificationCenterScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

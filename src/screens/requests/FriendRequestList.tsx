@@ -32,6 +32,17 @@ export default function FriendRequestList({ direction }: Props): ReactElement {
   const { confirmAction, confirmation } = useActionConfirmation();
   useScrollToTop(listRef);
 
+  function openCelebration({ id, nickname }: FriendRequest): void {
+    // On a slow network the member may have left this screen before the response.
+    if (navigation.isFocused()) {
+      navigation.navigate('StageCelebration', {
+        memberId: id,
+        nickname,
+        stage: 'friend',
+      });
+    }
+  }
+
   function renderRequest({ item }: { item: FriendRequest }): ReactElement {
     const actions = (
       <RequestActions
@@ -40,12 +51,7 @@ export default function FriendRequestList({ direction }: Props): ReactElement {
         direction={direction}
         size="small"
         confirmAction={confirmAction}
-        onApproved={() =>
-          navigation.navigate('StageCelebration', {
-            memberId: item.id,
-            stage: 'friend',
-          })
-        }
+        onApproved={() => openCelebration(item)}
       />
     );
     return <FriendRequestCard request={item} actions={actions} />;

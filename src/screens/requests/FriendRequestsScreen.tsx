@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -18,10 +18,17 @@ const DIRECTIONS = ['incoming', 'outgoing'] as const;
 
 export default function FriendRequestsScreen({
   navigation,
+  route,
 }: TabScreenProps<'FriendRequests'>): ReactElement {
   const { t } = useTranslation();
   const counts = useRequestCounts().data;
   const [direction, setDirection] = useState<RequestDirection>('incoming');
+
+  useEffect(() => {
+    if (route.params) {
+      setDirection(route.params.direction);
+    }
+  }, [route.params]);
   return (
     <Screen
       background="canvas"

@@ -98,8 +98,10 @@ export default function AgeRangeSlider({
                 ),
               )
             }
-            style={[styles.thumb, { left: getOffset(range[end]) }]}
-          />
+            style={[styles.thumbFrame, { left: getOffset(range[end]) }]}
+          >
+            <View style={styles.thumb} />
+          </View>
         ))}
       </View>
       <View aria-hidden style={styles.limits}>
@@ -132,9 +134,17 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     height: 6,
     backgroundColor: colors.primaryText,
   },
+  // The screen reader's focus frame.
+  thumbFrame: {
+    position: 'absolute',
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    marginLeft: (THUMB_SIZE - MIN_TOUCH_TARGET) / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   thumb: {
     ...shadows.raised,
-    position: 'absolute',
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderWidth: 2,

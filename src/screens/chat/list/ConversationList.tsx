@@ -1,10 +1,12 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import EmptyState from '../../../components/EmptyState';
 import NotificationPermissionNotice from '../../../components/NotificationPermissionNotice';
 import { usePagedListProps } from '../../../hooks/usePagedListProps';
@@ -13,12 +15,25 @@ import { normalizeSearchText } from '../../../utils/text';
 import ConversationRow from './ConversationRow';
 import NewFriendBanner from './NewFriendBanner';
 
+const NEW_FRIEND_DAY_COUNT = 14;
+
 type Props = {
   conversations: Conversation[];
   query: UseInfiniteQueryResult<Conversation[]>;
   /** `null` when the member is not searching. */
   searchText: string | null;
 };
+
+/** Without a message, the last activity is the approval of the request. */
+function isNewFriendship({
+  last_message,
+  last_activity_at,
+}: Conversation): boolean {
+  return (
+    last_message === null &&
+    differenceInDays(new Date(), last_activity_at) < NEW_FRIEND_DAY_COUNT
+  );
+}
 
 export default function ConversationList({
   conversations,
@@ -32,8 +47,8 @@ export default function ConversationList({
   useScrollToTop(listRef);
   const isSearching = searchText !== null;
   const { fetchNextPage } = query;
-  const canLoadNextPage =
-    query.hasNextPage && !query.isFetching && !query.isError;
+  const expectsMorePages = query.hasNextPage && !query.isError;
+  const canLoadNextPage = expectsMorePages && !query.isFetching;
 
   // The search runs on the device, so that it works offline; it needs every page.
   useEffect(() => {
@@ -42,13 +57,17 @@ export default function ConversationList({
     }
   }, [isSearching, canLoadNextPage, fetchNextPage, conversations]);
 
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
+
   const searchTerm = normalizeSearchText(searchText ?? '');
   const matches = conversations.filter(({ partner }) =>
     normalizeSearchText(partner.nickname).includes(searchTerm),
   );
   const newFriendship = isSearching
     ? undefined
-    : conversations.find(({ last_message }) => last_message === null);
+    : conversations.find(isNewFriendship);
 
   const emptyState = isSearching ? (
     <EmptyState
@@ -86,7 +105,8 @@ export default function ConversationList({
       ListHeaderComponent={
         newFriendship && <NewFriendBanner conversation={newFriendship} />
       }
-      ListEmptyComponent={query.isFetchingNextPage ? null : emptyState}
+      ListEmptyComponent={expectsMorePages ? null : emptyState}
+      contentContainerStyle={styles.content}
       ListFooterComponent={
         <>
           {listProps.ListFooterComponent}
@@ -98,3 +118,5 @@ export default function ConversationList({
     />
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -11,7 +11,7 @@ import {
   getDisplayContent,
 } from '../../../services/messageHistory';
 import { isBlank } from '../../../utils/text';
-import { useOutboxEntries } from '../useChatState';
+import { useLastFailedEntry } from '../useOutboxEntries';
 
 type Preview = {
   text: string;
@@ -29,9 +29,7 @@ export function useConversationPreview({
 }: Conversation): Preview {
   const { t } = useTranslation();
   const draft = useDraft(id);
-  const failedEntry = useOutboxEntries(id)
-    .filter(({ status }) => status !== 'sending')
-    .at(-1);
+  const failedEntry = useLastFailedEntry(id);
 
   function describeContent(
     { type, body, motion_code, is_locked }: DisplayContent,

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
 import Image from 'lucide-react-native/icons/image';
 import User from 'lucide-react-native/icons/user';
 import { type ReactElement, useState } from 'react';
@@ -16,6 +14,7 @@ import ActionMenuSheet, {
 import IconButton from '../../../components/IconButton';
 import FacePhotoPickerSheet from '../../../components/photos/FacePhotoPickerSheet';
 import { useRelationshipActions } from '../../../components/relationship/useRelationshipActions';
+import { useSafetyActions } from '../../../components/relationship/useSafetyActions';
 import { useToast } from '../../../components/ToastProvider';
 import type { Conversation } from '../../../services/conversationUpdates';
 
@@ -35,6 +34,7 @@ export default function ChatMenu({
   const { id, partner, stage, is_muted } = conversation;
   const member = { memberId: partner.id, nickname: partner.nickname };
   const relationship = useRelationshipActions(member);
+  const safetyActions = useSafetyActions(member);
   const updateMute = useUpdateMute(id);
   const [openSheet, setOpenSheet] = useState<'menu' | 'facePhotos' | null>(
     null,
@@ -76,23 +76,7 @@ export default function ChatMenu({
       onPress: toggleMute,
     },
     ...relationship.actions,
-    {
-      label: t('chat.menu.report'),
-      icon: Flag,
-      isDestructive: true,
-      onPress: () =>
-        navigation.navigate('ReportForm', {
-          ...member,
-          targetKind: 'profile',
-          targetRef: partner.id,
-        }),
-    },
-    {
-      label: t('chat.menu.block'),
-      icon: Ban,
-      isDestructive: true,
-      onPress: () => navigation.navigate('BlockConfirmation', member),
-    },
+    ...safetyActions,
   ];
 
   return (

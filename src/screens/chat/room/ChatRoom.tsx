@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { MotionCode } from '../../../../avatar/motion-codes';
 import { useCurrentUser } from '../../../api/account';
 import { useMessageHistory } from '../../../api/messages';
+import { useStageCelebration } from '../../../components/relationship/useStageCelebration';
 import Screen from '../../../components/Screen';
 import { useToast } from '../../../components/ToastProvider';
 import VerificationPrompt from '../../../components/VerificationPrompt';
@@ -16,6 +17,7 @@ import ChatScene from './ChatScene';
 import MessageList from './MessageList';
 import MotionComposer from './MotionComposer';
 import TextComposer from './TextComposer';
+import { useMessageAnnouncements } from './useMessageAnnouncements';
 import { useReadMarks } from './useReadMarks';
 
 type ComposerState =
@@ -34,6 +36,11 @@ export default function ChatRoom({ conversation }: Props): ReactElement {
   const historyQuery = useMessageHistory(conversation.id);
   const [composer, setComposer] = useState<ComposerState>(IDLE_COMPOSER);
   useReadMarks(conversation, historyQuery.data?.[0]);
+  useMessageAnnouncements(conversation);
+  useStageCelebration({
+    memberId: conversation.partner.id,
+    nickname: conversation.partner.nickname,
+  });
 
   /** Resolves to false when the device could not store the message. */
   async function sendMessage(content: MessageContent): Promise<boolean> {

@@ -10,7 +10,7 @@ import AvatarScene, {
 import type { Conversation } from '../../../services/conversationUpdates';
 import type { Message } from '../../../services/socketEvents';
 import { spacing } from '../../../theme';
-import { useOutboxEntries } from '../useChatState';
+import { useOutboxEntries } from '../useOutboxEntries';
 
 /** Below this window height the regular scene would leave too little room for messages. */
 const TALL_WINDOW_HEIGHT = 720;

@@ -10,6 +10,7 @@ import PrivatePhoto from '../../../components/photos/PrivatePhoto';
 import Touchable from '../../../components/Touchable';
 import type { DisplayContent } from '../../../services/messageHistory';
 import { createThemedStyles, type Theme, useTheme } from '../../../theme';
+import { useContentDescription } from './useContentDescription';
 
 type Props = {
   content: DisplayContent;
@@ -44,19 +45,9 @@ export default function MessageBubble({
   const theme = useTheme();
   const { t } = useTranslation();
   const getMotionName = useMotionName();
-  const { body, motion_code, photo_id, is_locked } = content;
-  const lockedText = t(
-    is_locked ? 'chat.message.locked' : 'chat.message.facePhotoLocked',
-  );
-
-  function describeContent(): string {
-    if (motion_code) {
-      return t('chat.message.motionLabel', {
-        name: getMotionName(motion_code),
-      });
-    }
-    return body ?? (photo_id ? t('chat.message.facePhoto') : lockedText);
-  }
+  const describeContent = useContentDescription();
+  const description = describeContent(content);
+  const { body, motion_code, photo_id } = content;
 
   function renderContent(): ReactElement {
     if (body !== null) {
@@ -90,7 +81,7 @@ export default function MessageBubble({
       <View style={[styles.padded, styles.locked]}>
         <Lock size={15} color={theme.colors.textSecondary} />
         <AppText color="textSecondary" style={styles.lockedText}>
-          {lockedText}
+          {description}
         </AppText>
       </View>
     );
@@ -107,7 +98,7 @@ export default function MessageBubble({
   return (
     <Touchable
       feedback="fade"
-      aria-label={`${senderName}: ${describeContent()}`}
+      aria-label={`${senderName}: ${description}`}
       accessibilityActions={[
         { name: 'longpress', label: t('chat.message.options') },
       ]}

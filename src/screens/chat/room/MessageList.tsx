@@ -1,20 +1,20 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView } from 'react-native';
 import { useCurrentUser } from '../../../api/account';
 import { useLoadOlderMessages } from '../../../api/messages';
 import ErrorState from '../../../components/ErrorState';
-import IconButton from '../../../components/IconButton';
 import PagedListFooter from '../../../components/PagedListFooter';
 import type { Conversation } from '../../../services/conversationUpdates';
 import { hasOlderMessages } from '../../../services/messageHistory';
 import type { Message } from '../../../services/socketEvents';
 import { createThemedStyles } from '../../../theme';
-import { useOutboxEntries } from '../useChatState';
+import { formatDay } from '../../../utils/format';
+import { useOutboxEntries } from '../useOutboxEntries';
 import ConversationActions from './ConversationActions';
 import HistorySkeleton from './HistorySkeleton';
+import JumpToNewestButton from './JumpToNewestButton';
 import MessageRow from './MessageRow';
 import OpenerSuggestions from './OpenerSuggestions';
 import PendingMessageRow from './PendingMessageRow';
@@ -85,7 +85,7 @@ export default function MessageList({
     return (
       <MessageRow
         message={item.message}
-        startsDay={item.startsDay}
+        dayLabel={item.startsDay ? formatDay(item.message.sent_at) : null}
         isOwn={isOwn}
         isRead={isOwn && item.message.sequence <= partner_read_sequence}
         senderName={isOwn ? t('chat.message.you') : partner.nickname}
@@ -156,12 +156,10 @@ export default function MessageList({
         }
       />
       {isScrolledBack && (
-        <IconButton
-          icon={ArrowDown}
-          variant="surface"
-          accessibilityLabel={t('chat.room.jumpToNewest')}
+        <JumpToNewestButton
+          history={history ?? []}
+          partnerId={partner.id}
           onPress={() => list.current?.scrollToOffset({ offset: 0 })}
-          style={styles.jumpButton}
         />
       )}
       {overlays}
@@ -169,7 +167,7 @@ export default function MessageList({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   emptyContent: {
     flexGrow: 1,
@@ -177,12 +175,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-  },
-  jumpButton: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
   },
 }));

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import type { Message } from '../../../services/socketEvents';
 import { spacing } from '../../../theme';
-import { formatDay, formatTime } from '../../../utils/format';
+import { formatTime } from '../../../utils/format';
 import MessageBubble from './MessageBubble';
 
 type Props = {
   message: Message;
-  startsDay: boolean;
+  /** Set on the first message of a day. */
+  dayLabel: string | null;
   isOwn: boolean;
   isRead: boolean;
   senderName: string;
@@ -22,7 +23,7 @@ type Props = {
 
 function MessageRow({
   message,
-  startsDay,
+  dayLabel,
   isOwn,
   isRead,
   senderName,
@@ -35,7 +36,7 @@ function MessageRow({
   const content = sharesFacePhotos ? message : { ...message, photo_id: null };
   return (
     <View>
-      {startsDay && (
+      {dayLabel !== null && (
         <AppText
           role="heading"
           variant="caption"
@@ -43,7 +44,7 @@ function MessageRow({
           align="center"
           style={styles.day}
         >
-          {formatDay(message.sent_at)}
+          {dayLabel}
         </AppText>
       )}
       <View style={[styles.row, isOwn && styles.ownRow]}>

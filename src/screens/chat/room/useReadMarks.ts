@@ -4,7 +4,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useRealtime } from '../../../context/RealtimeContext';
 import type { Conversation } from '../../../services/conversationUpdates';
 import type { Message } from '../../../services/socketEvents';
-import { useIsConnected } from '../useChatState';
+import { useIsConnected } from '../useIsConnected';
 
 /** Marks the loaded messages as read while the chat is on screen. */
 export function useReadMarks(
