@@ -6,6 +6,7 @@ import {
   browserPointsStore,
 } from '../adapters/browserAdapters';
 import FakeStoreSheet from '../store/FakeStoreSheet';
+import { setFontScale } from './fontScale';
 import './phone.css';
 import { SERVER_URL } from './serverUrl';
 import SystemBars from './SystemBars';
@@ -15,9 +16,12 @@ i18n.on('languageChanged', language => {
   document.documentElement.lang = language;
 });
 
-// The screenshot harness changes the language without leaving the current screen.
+// The screenshot harness changes the language and the text size without leaving the current screen.
 window.addEventListener('preview:language', event => {
   i18n.changeLanguage((event as CustomEvent<string>).detail);
+});
+window.addEventListener('preview:font-scale', event => {
+  setFontScale((event as CustomEvent<number>).detail);
 });
 
 createRoot(document.getElementById('root') as HTMLElement).render(

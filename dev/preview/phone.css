@@ -17,6 +17,12 @@ textarea {
   field-sizing: content;
 }
 
+/* fontScale.ts sets the attribute and both properties. */
+[data-font-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
 /* Black over light content and white over dark content. */
 .system-bar {
   position: fixed;

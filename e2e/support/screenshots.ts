@@ -4,6 +4,7 @@ import { restartWithoutCache, setSwitch } from './device';
 import { API_URL, PROJECT_DIRECTORY } from './environment';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
+const LARGE_FONT_SCALE = 2;
 const TRANSITION_DURATION_MS = 450;
 
 /** Writes `build/screenshots/<name>.png` once transitions have ended and images have loaded. */
@@ -31,7 +32,28 @@ async function setLanguage(page: Page, language: 'en' | 'ja'): Promise<void> {
   );
 }
 
-/** Captures the current screen as it is, then dark, in Japanese and 320 pt wide. */
+async function setFontScale(page: Page, scale: number): Promise<void> {
+  await page.evaluate(
+    detail =>
+      window.dispatchEvent(new CustomEvent('preview:font-scale', { detail })),
+    scale,
+  );
+}
+
+/** Captures the current screen with 200% text, in English and in Japanese. */
+export async function captureLargeText(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await setFontScale(page, LARGE_FONT_SCALE);
+  await captureScreen(page, `${name}-large-text`);
+  await setLanguage(page, 'ja');
+  await captureScreen(page, `${name}-large-text-japanese`);
+  await setLanguage(page, 'en');
+  await setFontScale(page, 1);
+}
+
+/** Captures the current screen as it is, then dark, in Japanese, 320 pt wide and with 200% text. */
 export async function captureVariants(page: Page, name: string): Promise<void> {
   await captureScreen(page, name);
 
@@ -48,6 +70,8 @@ export async function captureVariants(page: Page, name: string): Promise<void> {
   await page.setViewportSize(SMALL_VIEWPORT);
   await captureScreen(page, `${name}-320`);
   await page.setViewportSize(PHONE_VIEWPORT);
+
+  await captureLargeText(page, name);
 }
 
 export async function captureOffline(page: Page, name: string): Promise<void> {
