@@ -1,5 +1,6 @@
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -27,3 +28,7 @@ notifyManager.setNotifyFunction(notify => {
 });
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The automatic cleanup first yields to the event loop, where the timers of animations and
+// lists would update the finished test's tree outside `act`.
+afterEach(cleanupAsync);
