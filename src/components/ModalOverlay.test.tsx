@@ -1,3 +1,8 @@
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { type ComponentProps, useState } from 'react';
 import { BackHandler, Modal, Platform, Text } from 'react-native';
@@ -24,18 +29,41 @@ function OpenOverlay(props: Props) {
   );
 }
 
-async function closeNativeModal() {
-  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
-  await waitFor(() =>
+type Routes = { Owner: undefined; Other: undefined };
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function renderOverlay(props: Props) {
+  const navigation = createNavigationContainerRef<Routes>();
+  render(
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator>
+        <Stack.Screen name="Owner">
+          {() => <OpenOverlay {...props} />}
+        </Stack.Screen>
+        <Stack.Screen name="Other">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  return navigation;
+}
+
+function waitUntilModalIsHidden() {
+  return waitFor(() =>
     expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false),
   );
+}
+
+async function closeNativeModal() {
+  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  await waitUntilModalIsHidden();
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 test('on iOS, onHidden waits for the native dismissal', async () => {
   const onHidden = jest.fn();
-  render(<OpenOverlay onHidden={onHidden} />);
+  renderOverlay({ onHidden });
 
   await closeNativeModal();
   expect(onHidden).not.toHaveBeenCalled();
@@ -47,7 +75,7 @@ test('on iOS, onHidden waits for the native dismissal', async () => {
 test('on Android, onHidden follows the exit animation', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const onHidden = jest.fn();
-  render(<OpenOverlay onHidden={onHidden} />);
+  renderOverlay({ onHidden });
 
   await closeNativeModal();
 
@@ -55,7 +83,7 @@ test('on Android, onHidden follows the exit animation', async () => {
 });
 
 test('an inline overlay presents no native modal', () => {
-  render(<OpenOverlay isInline />);
+  renderOverlay({ isInline: true });
 
   expect(screen.getByText('Content')).toBeOnTheScreen();
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
@@ -64,12 +92,48 @@ test('an inline overlay presents no native modal', () => {
 test('the back button hides an inline overlay', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onHidden = jest.fn();
-  render(<OpenOverlay isInline onHidden={onHidden} />);
-  const pressBack = addEventListener.mock.lastCall?.[1] as () => boolean;
+  renderOverlay({ isInline: true, onHidden });
+  const listeners = addEventListener.mock.calls.map(
+    ([, listener]) => listener as () => boolean,
+  );
 
   act(() => {
-    pressBack();
+    listeners.reverse().some(listener => listener());
   });
 
   await waitFor(() => expect(onHidden).toHaveBeenCalledTimes(1));
+});
+
+describe('when another screen opens', () => {
+  async function openOtherScreen(props: Props = {}) {
+    const navigation = renderOverlay(props);
+    act(() => navigation.navigate('Other'));
+    await waitUntilModalIsHidden();
+    return navigation;
+  }
+
+  test('the overlay is hidden', async () => {
+    await openOtherScreen();
+
+    expect(
+      screen.queryByText('Content', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  test('onHidden is not called', async () => {
+    const onHidden = jest.fn();
+    await openOtherScreen({ onHidden });
+
+    screen.UNSAFE_getByType(Modal).props.onDismiss();
+
+    expect(onHidden).not.toHaveBeenCalled();
+  });
+
+  test('going back shows the overlay again', async () => {
+    const navigation = await openOtherScreen();
+
+    act(() => navigation.goBack());
+
+    expect(await screen.findByText('Content')).toBeOnTheScreen();
+  });
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -21,6 +22,7 @@ type Props = {
   children: ReactNode;
 };
 
+/** A native modal covers every screen, so it is shown only while its own screen is focused. */
 export default function ModalOverlay({
   isVisible,
   position,
@@ -31,15 +33,23 @@ export default function ModalOverlay({
 }: Props): ReactElement {
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const isSliding = position === 'bottom' && !isMotionReduced;
   const duration = position === 'bottom' ? durations.sheet : durations.select;
   // `onModalHide` precedes the native dismissal, which only iOS reports, through `onDismiss`.
   const hiddenEventName =
     Platform.OS === 'ios' && !isInline ? 'onDismiss' : 'onModalHide';
+
+  function reportIfClosed(): void {
+    if (!isVisible) {
+      onHidden?.();
+    }
+  }
+
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isVisible && (isInline || isScreenFocused)}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={duration}
@@ -58,7 +68,7 @@ export default function ModalOverlay({
       }
       backdropOpacity={scheme === 'dark' ? 0.6 : 0.4}
       onBackButtonPress={onClose}
-      {...{ [hiddenEventName]: () => onHidden?.() }}
+      {...{ [hiddenEventName]: reportIfClosed }}
       coverScreen={!isInline}
       statusBarTranslucent
       style={styles.modal}
