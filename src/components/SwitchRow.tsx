@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../theme';
 import ListRow from './ListRow';
+import Touchable from './Touchable';
 
 type Props = {
   label: string;
@@ -13,6 +14,7 @@ type Props = {
   isDisabled?: boolean;
 };
 
+/** The whole row is the control, because the system switch is smaller than a touch target. */
 export default function SwitchRow({
   value,
   onChange,
@@ -20,19 +22,32 @@ export default function SwitchRow({
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.label}
-          value={value}
-          onValueChange={onChange}
-          disabled={rowProps.isDisabled}
-          thumbColor={colors.onPrimary}
-          trackColor={{ false: colors.controlBorder, true: colors.primary }}
-          ios_backgroundColor={colors.controlBorder}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={rowProps.label}
+      aria-checked={value}
+      accessibilityHint={rowProps.description}
+      disabled={rowProps.isDisabled}
+      feedback="fade"
+      onPress={() => onChange(!value)}
+    >
+      <ListRow
+        {...rowProps}
+        trailing={
+          <View aria-hidden style={styles.indicator}>
+            <Switch
+              value={value}
+              thumbColor={colors.onPrimary}
+              trackColor={{ false: colors.controlBorder, true: colors.primary }}
+              ios_backgroundColor={colors.controlBorder}
+            />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

@@ -35,11 +35,7 @@ async function submitAddress(address: string) {
 test('a switch sends only its own preference', async () => {
   const { server } = await openPreferences();
 
-  fireEvent(
-    await screen.findByLabelText('Pause my profile'),
-    'valueChange',
-    true,
-  );
+  fireEvent.press(await screen.findByLabelText('Pause my profile'));
 
   await waitFor(() =>
     expect(
@@ -53,10 +49,10 @@ test('a switch that cannot be saved turns back and says why', async () => {
   const pauseSwitch = await screen.findByLabelText('Pause my profile');
   await setOnline(false);
 
-  fireEvent(pauseSwitch, 'valueChange', true);
+  fireEvent.press(pauseSwitch);
 
   expect(await screen.findByText(/can’t reach Yuito/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Pause my profile')).toHaveProp('value', false);
+  expect(screen.getByLabelText('Pause my profile')).not.toBeChecked();
 });
 
 test('a new language applies at once and reaches the server', async () => {
