@@ -1,4 +1,9 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import Button from './Button';
 
 test.each(['isPending', 'isDisabled'])('%s ignores presses', async prop => {
@@ -9,4 +14,27 @@ test.each(['isPending', 'isDisabled'])('%s ignores presses', async prop => {
   await userEvent.press(button);
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+function pressAtTimes(timestamps: (number | undefined)[]) {
+  const onPress = jest.fn();
+  render(<Button label="Continue" onPress={onPress} />);
+  timestamps.forEach(timestamp =>
+    fireEvent.press(screen.getByText('Continue'), {
+      nativeEvent: { timestamp },
+    }),
+  );
+  return onPress;
+}
+
+test('a double tap acts once', () => {
+  expect(pressAtTimes([5000, 5150])).toHaveBeenCalledTimes(1);
+});
+
+test('two separate taps act twice', () => {
+  expect(pressAtTimes([5000, 5600])).toHaveBeenCalledTimes(2);
+});
+
+test('every screen reader activation acts', () => {
+  expect(pressAtTimes([5000, undefined, undefined])).toHaveBeenCalledTimes(3);
 });

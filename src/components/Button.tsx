@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useSinglePress } from '../hooks/useSinglePress';
 import {
   type ColorName,
   createThemedStyles,
@@ -56,6 +57,7 @@ export default function Button({
   testID,
 }: Props): ReactElement {
   const styles = useStyles();
+  const handlePress = useSinglePress(onPress);
   const labelColor = LABEL_COLORS[variant];
   const iconColor = useTheme().colors[labelColor];
   const disabledStyle =
@@ -65,7 +67,7 @@ export default function Button({
       aria-label={accessibilityLabel}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
-      onPress={() => onPress()}
+      onPress={handlePress}
       testID={testID}
       style={[
         styles.base,
