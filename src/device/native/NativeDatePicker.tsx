@@ -33,6 +33,8 @@ export default function NativeDatePicker({
       buttonTextColorIOS={colors.primaryText}
       confirmTextIOS={t('common.done')}
       cancelTextIOS={t('common.cancel')}
+      positiveButton={{ label: t('common.done') }}
+      negativeButton={{ label: t('common.cancel') }}
       onConfirm={selected => onConfirm(lightFormat(selected, 'yyyy-MM-dd'))}
       onCancel={onCancel}
     />

@@ -1,10 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import axios from 'axios';
-import { Appearance, Linking, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import HapticFeedback from 'react-native-haptic-feedback';
-import { getLocales } from 'react-native-localize';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Adapters, KeyValueStorage } from '../adapters';
 import { sharing, temporaryFiles } from './files';
@@ -14,7 +12,8 @@ import NativeDatePicker from './NativeDatePicker';
 import { networkStatus } from './networkStatus';
 import { pointsStore } from './pointsStore';
 import { createScreenCaptureProtection } from './screenCaptureProtection';
-import { tokenStorage } from './tokenStorage';
+import { systemSettings } from './systemSettings';
+import { createTokenStorage } from './tokenStorage';
 
 // Unlike `createAsyncStorage`, the default store is excluded from iCloud backups.
 const keyValueStorage: KeyValueStorage = {
@@ -41,15 +40,8 @@ export const nativeAdapters: Adapters = {
   screenCaptureProtection: createScreenCaptureProtection(),
   sharing,
   splashScreen: { hideSplashScreen: () => BootSplash.hide({ fade: true }) },
-  systemSettings: {
-    openAppSettings: () => Linking.openSettings(),
-    getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
-    getDeviceName: () =>
-      Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
-    setColorScheme: scheme =>
-      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
-  },
+  systemSettings,
   temporaryFiles,
-  tokenStorage,
+  tokenStorage: createTokenStorage(keyValueStorage),
   viewCapture,
 };

@@ -1,31 +1,64 @@
-import {
-  getGenericPassword,
-  setGenericPassword,
-  STORAGE_TYPE,
-} from 'react-native-keychain';
-import { tokenStorage } from './tokenStorage';
+import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
+import { createMemoryStorage } from '../../../dev/adapters/memoryStorage';
+import { createTokenStorage } from './tokenStorage';
+
+let mockEntry: { password: string } | false = false;
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only' },
   STORAGE_TYPE: { AES_GCM_NO_AUTH: 'no prompt' },
-  getGenericPassword: jest.fn(),
-  setGenericPassword: jest.fn(),
+  getGenericPassword: jest.fn(async () => mockEntry),
+  setGenericPassword: jest.fn(async (_username, password) => {
+    mockEntry = { password };
+    return { service: '' };
+  }),
+  resetGenericPassword: jest.fn(async () => {
+    mockEntry = false;
+  }),
 }));
 
+async function createInstallationWithValue(value: string) {
+  const storage = createMemoryStorage();
+  await createTokenStorage(storage).writeValue(value);
+  return storage;
+}
+
+test('a value is readable after a restart', async () => {
+  const storage = await createInstallationWithValue('secret');
+
+  expect(await createTokenStorage(storage).readValue()).toBe('secret');
+});
+
 test('an empty keychain reads as null', async () => {
-  jest.mocked(getGenericPassword).mockResolvedValue(false);
+  const tokenStorage = createTokenStorage(
+    await createInstallationWithValue('secret'),
+  );
+
+  await tokenStorage.clearValue();
 
   expect(await tokenStorage.readValue()).toBeNull();
 });
 
+test('the value of a deleted installation reads as null', async () => {
+  await createInstallationWithValue('secret');
+
+  expect(
+    await createTokenStorage(createMemoryStorage()).readValue(),
+  ).toBeNull();
+});
+
+test('the value of a deleted installation is removed from the keychain', async () => {
+  await createInstallationWithValue('secret');
+
+  await createTokenStorage(createMemoryStorage()).readValue();
+
+  expect(await getGenericPassword()).toBe(false);
+});
+
 test('the value is bound to this device', async () => {
-  jest
-    .mocked(setGenericPassword)
-    .mockResolvedValue({ service: '', storage: STORAGE_TYPE.AES_GCM_NO_AUTH });
+  await createInstallationWithValue('secret');
 
-  await tokenStorage.writeValue('secret');
-
-  expect(setGenericPassword).toHaveBeenCalledWith(
+  expect(setGenericPassword).toHaveBeenLastCalledWith(
     'session',
     'secret',
     expect.objectContaining({ accessible: 'this device only' }),
@@ -33,7 +66,9 @@ test('the value is bound to this device', async () => {
 });
 
 test('a refused write rejects', async () => {
-  jest.mocked(setGenericPassword).mockResolvedValue(false);
+  jest.mocked(setGenericPassword).mockResolvedValueOnce(false);
 
-  await expect(tokenStorage.writeValue('secret')).rejects.toThrow('refused');
+  await expect(createInstallationWithValue('secret')).rejects.toThrow(
+    'refused',
+  );
 });
