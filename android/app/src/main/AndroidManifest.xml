@@ -5,9 +5,12 @@
 
   <!-- Libraries declare these for features that the app does not use. -->
   <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
+  <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
   <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_MEDIA_IMAGES" tools:node="remove" />
+  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" tools:node="remove" />
   <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
   <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
   <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
@@ -23,7 +26,11 @@
     android:localeConfig="@xml/locale_config"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
-    android:supportsRtl="true">
+    android:supportsRtl="false">
+    <!-- Without it, Android 16 ignores the portrait lock on tablets and unfolded phones. -->
+    <property
+      android:name="android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY"
+      android:value="true" />
     <activity
       android:name=".MainActivity"
       android:label="@string/app_name"
