@@ -3,6 +3,7 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 import {
   type ColorName,
   type FontName,
+  MAX_FONT_SCALE,
   type TypographyName,
   useTheme,
 } from '../theme';
@@ -15,14 +16,18 @@ export type AppTextProps = TextProps & {
   align?: TextStyle['textAlign'];
 };
 
-const MAX_FONT_SCALE = 2;
+// At 200%, one word of these variants can be wider than the screen.
+const LARGE_VARIANTS: TypographyName[] = ['headline', 'display', 'title'];
+const MAX_LARGE_VARIANT_SCALE = 1.5;
 
 export default function AppText({
   variant = 'body',
   color = 'text',
   font,
   align,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier = LARGE_VARIANTS.includes(variant)
+    ? MAX_LARGE_VARIANT_SCALE
+    : MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactElement {

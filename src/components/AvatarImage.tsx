@@ -35,7 +35,7 @@ export default function AvatarImage({
   const requestKey = `${uri} ${useIsOnline()}`;
   const [failedRequestKey, setFailedRequestKey] = useState<string>();
   return (
-    <View aria-hidden style={style}>
+    <View aria-hidden accessibilityIgnoresInvertColors style={style}>
       {avatarHash && requestKey !== failedRequestKey ? (
         <Image
           source={{ uri }}

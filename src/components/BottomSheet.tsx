@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDragToDismiss } from '../hooks/useDragToDismiss';
@@ -10,6 +10,7 @@ import AccentTitle from './AccentTitle';
 import ActionBar from './ActionBar';
 import IconButton from './IconButton';
 import ModalOverlay from './ModalOverlay';
+import OverlayScrollView from './OverlayScrollView';
 
 type Props = {
   isVisible: boolean;
@@ -78,12 +79,9 @@ export default function BottomSheet({
             />
           </View>
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, contentStyle]}
-        >
+        <OverlayScrollView contentStyle={[styles.content, contentStyle]}>
           {children}
-        </ScrollView>
+        </OverlayScrollView>
         {footer ? (
           <ActionBar
             horizontalPadding={spacing.xl}

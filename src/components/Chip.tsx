@@ -93,6 +93,7 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     maxWidth: '100%',
     minHeight: 36,
     paddingHorizontal: 13,
+    paddingVertical: 2,
     borderWidth: 1,
     borderRadius: radii.pill,
   },

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
-import { createThemedStyles, MIN_TOUCH_TARGET, useTheme } from '../theme';
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  useTheme,
+} from '../theme';
 
 type Props = {
   /** The accessible name. */
@@ -31,7 +36,7 @@ export default function ComposerInput({
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.primaryText}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       value={value}
       onChangeText={onChangeText}
       style={styles.input}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../theme';
 import AppText from './AppText';
 import Button from './Button';
@@ -9,6 +9,7 @@ import ButtonRow from './ButtonRow';
 import FieldError from './FieldError';
 import IconTile from './IconTile';
 import ModalOverlay from './ModalOverlay';
+import OverlayScrollView from './OverlayScrollView';
 
 type Props = {
   isVisible: boolean;
@@ -58,10 +59,7 @@ export default function ConfirmationDialog({
       onHidden={onHidden}
     >
       <View style={styles.dialog}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <OverlayScrollView contentStyle={styles.content}>
           <View style={styles.summary}>
             {icon && <IconTile icon={icon} size={52} isRound />}
             <AppText role="heading" variant="header" align="center">
@@ -88,7 +86,7 @@ export default function ConfirmationDialog({
               onPress={confirmIfVisible}
             />
           </ButtonRow>
-        </ScrollView>
+        </OverlayScrollView>
       </View>
     </ModalOverlay>
   );

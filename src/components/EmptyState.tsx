@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MotionCode } from '../../avatar/motion-codes';
 import { useCurrentUser } from '../api/account';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { spacing } from '../theme';
 import AccentTitle from './AccentTitle';
 import AppText from './AppText';
@@ -35,6 +36,7 @@ export default function EmptyState({
   children,
 }: Props): ReactElement {
   const avatarHash = useCurrentUser().avatar_hash;
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
       <EmptyStateIllustration
@@ -42,7 +44,7 @@ export default function EmptyState({
         motion={motion}
         icon={icon}
       />
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isLargeText && styles.narrow]}>
         <AccentTitle text={title} accent={titleAccent} align="center" />
         {message !== undefined && (
           <AppText color="textSecondary" align="center">
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     overflow: 'hidden',
   },
-  texts: { maxWidth: 292, gap: spacing.sm },
+  texts: { gap: spacing.sm },
+  narrow: { maxWidth: 292 },
   actions: { minWidth: 240, gap: spacing.sm },
 });

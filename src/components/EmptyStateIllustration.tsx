@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { MotionCode } from '../../avatar/motion-codes';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createThemedStyles, useTheme } from '../theme';
 import AvatarImage from './AvatarImage';
 import GradientBackground from './GradientBackground';
@@ -11,7 +12,7 @@ import Sparkle from './Sparkle';
 
 const CIRCLE_SIZE = 208;
 const DRAWING_WIDTH = 440;
-// In a shorter window, the full-size drawing pushes the actions off the screen.
+// In a shorter window, as with large text, the full-size drawing pushes the actions off the screen.
 const FULL_SIZE_WINDOW_HEIGHT = 640;
 const COMPACT_SCALE = 0.6;
 
@@ -28,7 +29,8 @@ export default function EmptyStateIllustration({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isCompact = useWindowDimensions().height < FULL_SIZE_WINDOW_HEIGHT;
+  const isWindowShort = useWindowDimensions().height < FULL_SIZE_WINDOW_HEIGHT;
+  const isCompact = useIsLargeText() || isWindowShort;
   if (!avatarHash) {
     return <IconTile icon={Icon} size={72} isRound />;
   }

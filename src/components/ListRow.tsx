@@ -1,14 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createThemedStyles, useTheme } from '../theme';
 import AppText from './AppText';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
-
-/** Above this text scale, `value` is placed below the label. */
-const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 type Props = {
   label: string;
@@ -40,8 +38,7 @@ export default function ListRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isStacked =
-    useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const style = [styles.row, isDisabled && styles.disabled];
   const content = (
     <>

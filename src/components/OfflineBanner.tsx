@@ -15,7 +15,7 @@ export default function OfflineBanner(): ReactElement | null {
     return null;
   }
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.banner}>
+    <View accessible role="alert" style={styles.banner}>
       <WifiOff size={15} color={colors.warning} />
       <AppText
         variant="secondary"

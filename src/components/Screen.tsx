@@ -13,14 +13,11 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing, useTheme } from '../theme';
+import { FOCUSED_FIELD_MARGIN, spacing, useTheme } from '../theme';
 import ActionBar from './ActionBar';
 import OfflineBanner from './OfflineBanner';
 
 const GUTTERS = { none: 0, regular: spacing.lg, form: spacing.xl };
-
-// Keeps the error and counter below a focused field visible.
-const FOCUSED_FIELD_MARGIN = 48;
 
 type Props = {
   children: ReactNode;

@@ -3,7 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { createThemedStyles, MIN_TOUCH_TARGET, useTheme } from '../theme';
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  useTheme,
+} from '../theme';
 import IconButton from './IconButton';
 
 type Props = {
@@ -34,7 +39,7 @@ export default function SearchField({
         autoCapitalize="none"
         enterKeyHint="search"
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primaryText}
         style={styles.input}

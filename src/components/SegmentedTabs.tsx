@@ -51,6 +51,7 @@ export default function SegmentedTabs<Value extends string>({
               variant="label"
               color={color}
               align="center"
+              maxFontSizeMultiplier={1.4}
               style={styles.label}
             >
               {label}

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
 import Animated, {
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
@@ -32,6 +33,8 @@ export default function Skeleton({
     opacity.value = withDelay(
       APPEARANCE_DELAY_MS,
       withTiming(1, { duration: durations.select }),
+      // Reduced motion would skip the delay, and every fast response would flash a skeleton.
+      ReduceMotion.Never,
     );
   }, [opacity]);
 

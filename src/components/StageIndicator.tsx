@@ -85,6 +85,7 @@ export default function StageIndicator({
               segment === highlightedStage ? 'primaryText' : 'textSecondary'
             }
             align="center"
+            maxFontSizeMultiplier={1.5}
             style={styles.label}
           >
             {t(`common.stages.${segment}`)}

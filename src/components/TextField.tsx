@@ -7,7 +7,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { createThemedStyles, useTheme } from '../theme';
+import { createThemedStyles, MAX_FONT_SCALE, useTheme } from '../theme';
 import { formatNumber } from '../utils/format';
 import { countCodePoints } from '../utils/text';
 import AppText from './AppText';
@@ -60,7 +60,7 @@ export default function TextField({
           aria-label={label}
           value={value}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primaryText}
           onFocus={event => {

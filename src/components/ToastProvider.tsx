@@ -4,7 +4,6 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
-  useContext,
   useEffect,
   useMemo,
   useState,
@@ -12,6 +11,7 @@ import {
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRequiredContext } from '../context/useRequiredContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { type Feature, translateError } from '../i18n/translateError';
 import { createThemedStyles, durations, useTheme } from '../theme';
@@ -28,6 +28,7 @@ type ToastControls = {
 };
 
 const ToastContext = createContext<ToastControls | null>(null);
+ToastContext.displayName = 'ToastContext';
 
 export default function ToastProvider({
   children,
@@ -61,11 +62,7 @@ export default function ToastProvider({
 }
 
 export function useToast(): ToastControls {
-  const controls = useContext(ToastContext);
-  if (controls === null) {
-    throw new Error('useToast requires a ToastProvider ancestor');
-  }
-  return controls;
+  return useRequiredContext(ToastContext);
 }
 
 function ToastView({ message, isError }: Toast): ReactElement {

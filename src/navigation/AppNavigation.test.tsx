@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createMemoryStorage } from '../../dev/adapters/memoryStorage';
 import { createCurrentUser } from '../../dev/testing/createCurrentUser';
 import { createMemberCard } from '../../dev/testing/createMemberData';
@@ -56,6 +57,20 @@ test('an offline start continues when the connection returns', async () => {
   await setOnline(true);
 
   await waitForRoute('MemberSearch');
+});
+
+test('losing the connection is announced once', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  const { setOnline } = await renderApp();
+  fireEvent.press(await screen.findByRole('button', { name: 'Me' }));
+  await waitForRoute('MyPage');
+  announce.mockClear();
+
+  await setOnline(false);
+
+  expect(
+    announce.mock.calls.filter(([message]) => message.includes('offline')),
+  ).toHaveLength(1);
 });
 
 test('a cold start shows cached content while every request is pending', async () => {

@@ -1,8 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { useCurrentUserQuery } from '../api/account';
 import { useAdapters } from '../context/AdaptersContext';
 import { useSessionState } from '../context/ServicesContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsOnline } from '../hooks/useIsOnline';
 import StartupScreen from '../screens/startup/StartupScreen';
 import { useTheme } from '../theme';
 import AccountNavigator from './AccountNavigator';
@@ -10,6 +13,7 @@ import { getAccountState } from './accountState';
 
 /** Selects the stack for the account's state. */
 export default function AppNavigation(): ReactElement {
+  const { t } = useTranslation();
   const { splashScreen } = useAdapters();
   const isDark = useTheme().scheme === 'dark';
   const isSignedIn = useSessionState().status === 'signedIn';
@@ -17,6 +21,9 @@ export default function AppNavigation(): ReactElement {
   const accountState = isSignedIn
     ? userQuery.data && getAccountState(userQuery.data)
     : 'signedOut';
+
+  // Every mounted screen has an offline banner, so the announcement is made here, once.
+  useAnnouncement(useIsOnline() ? null : t('common.offline'));
 
   useEffect(() => {
     splashScreen.hideSplashScreen();

@@ -10,7 +10,9 @@ export {
 export { type Theme, THEMES } from './themes';
 export {
   durations,
+  FOCUSED_FIELD_MARGIN,
   type FontName,
+  MAX_FONT_SCALE,
   MIN_TOUCH_TARGET,
   radii,
   spacing,

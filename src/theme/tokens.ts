@@ -2,6 +2,11 @@ import type { TextStyle, ViewStyle } from 'react-native';
 
 export const MIN_TOUCH_TARGET = 44;
 
+export const MAX_FONT_SCALE = 2;
+
+/** The space below a focused field that keeps its error and counter above the keyboard. */
+export const FOCUSED_FIELD_MARGIN = 48;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { input: 12, button: 14, card: 16, sheet: 24, pill: 999 };
