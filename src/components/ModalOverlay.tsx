@@ -7,9 +7,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durations, spacing, useTheme } from '../theme';
 
+const SCRIM_OPACITIES = { light: 0.4, dark: 0.6 };
+
 type Props = {
   isVisible: boolean;
-  position: 'bottom' | 'center';
+  /** `fill` covers the whole window with an opaque scrim; its content pads the safe areas. */
+  position: 'bottom' | 'center' | 'fill';
   /** Called for a press on the scrim, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   /** Called once the modal is dismissed. iOS cannot present another modal before then. */
@@ -35,6 +38,7 @@ export default function ModalOverlay({
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
+  const isFilling = position === 'fill';
   const isSliding = position === 'bottom' && !isMotionReduced;
   const duration = position === 'bottom' ? durations.sheet : durations.select;
   // `onModalHide` precedes the native dismissal, which only iOS reports, through `onDismiss`.
@@ -66,7 +70,7 @@ export default function ModalOverlay({
           style={[styles.scrim, { backgroundColor: colors.scrim }]}
         />
       }
-      backdropOpacity={scheme === 'dark' ? 0.6 : 0.4}
+      backdropOpacity={isFilling ? 1 : SCRIM_OPACITIES[scheme]}
       onBackButtonPress={onClose}
       {...{ [hiddenEventName]: reportIfClosed }}
       coverScreen={!isInline}
@@ -80,7 +84,7 @@ export default function ModalOverlay({
         style={[
           styles.container,
           styles[position],
-          { marginTop: insets.top + spacing.xl },
+          !isFilling && { marginTop: insets.top + spacing.xl },
         ]}
       >
         {children}
@@ -95,4 +99,5 @@ const styles = StyleSheet.create({
   container: { flex: 1, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center' },
+  fill: { pointerEvents: 'auto' },
 });

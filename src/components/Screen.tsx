@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, useContext, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useContext, useState } from 'react';
 import {
   type ScrollViewProps,
   type StyleProp,
@@ -10,6 +10,7 @@ import {
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,6 +36,8 @@ type Props = {
   hasTopInset?: boolean;
   hasOfflineBanner?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
+  /** Receives the scroll view of a scrollable screen. */
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   contentStyle?: StyleProp<ViewStyle>;
   testID?: string;
 };
@@ -50,6 +53,7 @@ export default function Screen({
   hasTopInset = true,
   hasOfflineBanner = true,
   refreshControl,
+  scrollRef,
   contentStyle,
   testID,
 }: Props): ReactElement {
@@ -84,6 +88,7 @@ export default function Screen({
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
+            ref={scrollRef}
             bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
