@@ -130,3 +130,58 @@ test('the oldest entry is evicted beyond the entry limit', async () => {
   expect(await storage.listKeys()).toHaveLength(MAX_ENTRY_COUNT);
   expect(await readAfterRestart(storage)).toBeUndefined();
 });
+
+describe('removeQueries', () => {
+  async function createCachedQueries() {
+    const storage = createMemoryStorage();
+    const persister = createQueryPersister(storage);
+    const client = createQueryClient(persister);
+    for (const queryKey of [['posts'], ['posts', 'a'], ['members', 'a']]) {
+      await client.fetchQuery({ ...PERSISTED, queryKey, queryFn: () => 1 });
+    }
+    await flushWrites();
+    return { storage, persister };
+  }
+
+  test('removes every entry under a query key', async () => {
+    const { storage, persister } = await createCachedQueries();
+
+    await persister.removeQueries({ queryKey: ['posts'] });
+
+    expect(await storage.listKeys()).toEqual(['query-["members","a"]']);
+  });
+
+  test('keeps longer keys with exact', async () => {
+    const { storage, persister } = await createCachedQueries();
+
+    await persister.removeQueries({ queryKey: ['posts'], exact: true });
+
+    expect(await storage.listKeys()).toEqual([
+      'query-["posts","a"]',
+      'query-["members","a"]',
+    ]);
+  });
+
+  test('reads no stored value', async () => {
+    const { storage, persister } = await createCachedQueries();
+    const getItem = jest.spyOn(storage, 'getItem');
+
+    await persister.removeQueries({ queryKey: ['posts'] });
+
+    expect(getItem).not.toHaveBeenCalled();
+  });
+
+  test('cancels the write of a response that has just arrived', async () => {
+    const storage = createMemoryStorage();
+    const persister = createQueryPersister(storage);
+    await createQueryClient(persister).fetchQuery({
+      ...PERSISTED,
+      queryFn: () => 1,
+    });
+
+    await persister.removeQueries({ queryKey: PERSISTED.queryKey });
+    await flushWrites();
+
+    expect(await storage.listKeys()).toEqual([]);
+  });
+});

@@ -1,9 +1,13 @@
 import {
-  type AsyncStorage,
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import type { InfiniteData } from '@tanstack/react-query';
+import {
+  hashKey,
+  type InfiniteData,
+  partialMatchKey,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import type { KeyValueStorage } from '../device/adapters';
 import { QUERY_KEY_PREFIX } from '../services/accountStorage';
 
@@ -26,8 +30,11 @@ export type QueryPersister = ReturnType<
 >;
 
 export function createQueryPersister(storage: KeyValueStorage): QueryPersister {
-  return experimental_createQueryPersister({
-    storage: createBoundedStorage(storage),
+  const boundedStorage = createBoundedStorage(storage);
+  const persister = experimental_createQueryPersister({
+    // To remove one query, the library would read and parse every entry. Given no entries,
+    // it only cancels the scheduled writes, and the stored ones are matched by key below.
+    storage: { ...boundedStorage, entries: () => [] },
     prefix: QUERY_KEY_PREFIX,
     buster: CACHE_VERSION,
     maxAge: MAX_AGE_MS,
@@ -35,6 +42,30 @@ export function createQueryPersister(storage: KeyValueStorage): QueryPersister {
     filters: { predicate: query => query.meta?.persist === true },
     serialize: serializeQuery,
   });
+
+  return {
+    ...persister,
+    async removeQueries(filters = {}) {
+      await persister.removeQueries(filters);
+      const keys = await boundedStorage.listKeys();
+      await Promise.all(
+        keys
+          .filter(key => matchesFilters(key, filters))
+          .map(boundedStorage.removeItem),
+      );
+    },
+  };
+}
+
+/** A storage key is the prefix, a hyphen and the query key as JSON. */
+function matchesFilters(
+  storageKey: string,
+  { queryKey = [], exact }: Pick<QueryFilters, 'queryKey' | 'exact'>,
+): boolean {
+  const queryHash = storageKey.slice(`${QUERY_KEY_PREFIX}-`.length);
+  return exact
+    ? queryHash === hashKey(queryKey)
+    : partialMatchKey(JSON.parse(queryHash), queryKey);
 }
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
@@ -54,7 +85,7 @@ function serializeQuery(query: PersistedQuery): string {
 }
 
 /** Refuses oversized entries and evicts the least recently written one beyond the limit. */
-function createBoundedStorage(storage: KeyValueStorage): AsyncStorage {
+function createBoundedStorage(storage: KeyValueStorage): KeyValueStorage {
   let keysByWriteOrder: Promise<Set<string>> | undefined;
 
   function loadKeys(): Promise<Set<string>> {
@@ -84,15 +115,6 @@ function createBoundedStorage(storage: KeyValueStorage): AsyncStorage {
       await storage.setItem(key, value);
       await Promise.all([...keys].slice(0, -MAX_ENTRY_COUNT).map(removeItem));
     },
-    async entries() {
-      return Promise.all(
-        [...(await loadKeys())].map(
-          async (key): Promise<[string, string]> => [
-            key,
-            (await storage.getItem(key)) ?? '',
-          ],
-        ),
-      );
-    },
+    listKeys: async () => [...(await loadKeys())],
   };
 }

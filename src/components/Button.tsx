@@ -25,7 +25,7 @@ const LABEL_COLORS = {
   text: 'primaryText',
 } satisfies Record<string, ColorName>;
 
-export type ButtonVariant = keyof typeof LABEL_COLORS;
+type ButtonVariant = keyof typeof LABEL_COLORS;
 
 type Props = {
   label: string;

@@ -6,7 +6,7 @@ import AppText from './AppText';
 import CounterBadge from './CounterBadge';
 import Touchable from './Touchable';
 
-export type SegmentOption<Value> = {
+type SegmentOption<Value> = {
   value: Value;
   label: string;
   icon?: LucideIcon;

@@ -1,6 +1,6 @@
 export type { BackdropName, ColorName } from './colors';
 export { createThemedStyles } from './createThemedStyles';
-export { getBackdropName, useMemberBackdrop } from './memberBackdrop';
+export { useMemberBackdrop } from './memberBackdrop';
 export {
   default as ThemeProvider,
   THEME_PREFERENCES,

@@ -4,7 +4,7 @@ import { useTheme } from './ThemeProvider';
 const BACKDROP_NAMES = Object.keys(LIGHT_BACKDROPS) as BackdropName[];
 
 /** Maps `memberId` to the same backdrop on every screen and device. */
-export function getBackdropName(memberId: string): BackdropName {
+function getBackdropName(memberId: string): BackdropName {
   const checksum = [...memberId].reduce(
     (sum, character) => sum + character.charCodeAt(0),
     0,
