@@ -1,4 +1,4 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type JpegOptions, type Sharp } from 'sharp';
 import { ApiError } from '../http/api-error.ts';
 
 const MAX_INPUT_PIXELS = 50_000_000;
@@ -23,11 +23,8 @@ function throwCorruptImage(): never {
   );
 }
 
-/**
- * Returns `file` upright and at most 1,600 px on each side. Only pixels are
- * returned, so no metadata can reach an encoded copy.
- */
-export async function decodeImage(file: Buffer): Promise<DecodedImage> {
+/** Returns a pipeline that makes `file` upright, opaque sRGB and at most 1,600 px on each side. */
+async function createDecoder(file: Buffer): Promise<Sharp> {
   // Checked first, so that sharp's other decoders (SVG, TIFF) never run.
   if (!ALLOWED_SIGNATURE.test(file.toString('hex', 0, SIGNATURE_LENGTH))) {
     throw new ApiError(
@@ -47,17 +44,32 @@ export async function decodeImage(file: Buffer): Promise<DecodedImage> {
     );
   }
   // The default, 'warning', refuses JPEGs that some phone cameras write.
-  const { data, info } = await sharp(file, {
-    failOn: 'error',
-    limitInputPixels: MAX_INPUT_PIXELS,
-  })
+  return sharp(file, { failOn: 'error', limitInputPixels: MAX_INPUT_PIXELS })
     .autoOrient()
     .resize(MAX_OUTPUT_SIZE, MAX_OUTPUT_SIZE, {
       fit: 'inside',
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' })
-    .toColorspace('srgb')
+    .toColorspace('srgb');
+}
+
+/**
+ * Returns a JPEG without metadata. The pixels stay inside libvips: a buffer of
+ * several megabytes per upload makes V8 run a full garbage collection, which delays chat.
+ */
+export async function convertToJpeg(
+  file: Buffer,
+  options: JpegOptions,
+): Promise<Buffer> {
+  const decoder = await createDecoder(file);
+  return decoder.jpeg(options).toBuffer().catch(throwCorruptImage);
+}
+
+/** Returns only pixels, so no metadata can reach an encoded copy. */
+export async function decodeImage(file: Buffer): Promise<DecodedImage> {
+  const decoder = await createDecoder(file);
+  const { data, info } = await decoder
     .raw({ depth: 'uchar' })
     .toBuffer({ resolveWithObject: true })
     .catch(throwCorruptImage);
