@@ -1,8 +1,11 @@
+import { once } from 'node:events';
+import type { MultipartFile } from '@fastify/multipart';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import { applyDecorators } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ApiError, ValidationError } from '../http/api-error.ts';
+import { MAX_UPLOAD_BYTES } from '../http/create-http-adapter.ts';
 import { parseInput } from '../http/validation.pipe.ts';
 
 const FILE_FIELD = 'file';
@@ -26,6 +29,20 @@ export function AcceptsImageUpload(fieldsSchema: z.ZodObject): MethodDecorator {
   );
 }
 
+// toBuffer alone reports an exceeded limit only after the whole file has arrived.
+function readFile(part: MultipartFile): Promise<Buffer> {
+  return Promise.race([
+    part.toBuffer(),
+    once(part.file, 'limit').then(() => {
+      throw new ApiError(
+        413,
+        'payload_too_large',
+        `The file exceeds the limit of ${MAX_UPLOAD_BYTES} bytes.`,
+      );
+    }),
+  ]);
+}
+
 async function readParts(
   request: FastifyRequest,
 ): Promise<Map<string, unknown>> {
@@ -34,12 +51,13 @@ async function readParts(
     for await (const part of request.parts()) {
       parts.set(
         part.fieldname,
-        part.type === 'file' ? await part.toBuffer() : part.value,
+        part.type === 'file' ? await readFile(part) : part.value,
       );
     }
   } catch (error) {
     // The parser reports exceeded limits with a status, and syntax errors without.
-    throw error instanceof Error && 'statusCode' in error
+    throw error instanceof ApiError ||
+      (error instanceof Error && 'statusCode' in error)
       ? error
       : new ApiError(
           400,
