@@ -4,6 +4,14 @@ CREATE TYPE verification_status AS ENUM ('none', 'pending', 'approved', 'rejecte
 CREATE TYPE review_status AS ENUM ('pending', 'approved', 'rejected');
 CREATE TYPE gender AS ENUM ('female', 'male', 'other');
 CREATE TYPE purpose AS ENUM ('friends', 'dating', 'marriage');
+CREATE TYPE prefecture AS ENUM (
+  'hokkaido', 'aomori', 'iwate', 'miyagi', 'akita', 'yamagata', 'fukushima', 'ibaraki', 'tochigi',
+  'gunma', 'saitama', 'chiba', 'tokyo', 'kanagawa', 'niigata', 'toyama', 'ishikawa', 'fukui',
+  'yamanashi', 'nagano', 'gifu', 'shizuoka', 'aichi', 'mie', 'shiga', 'kyoto', 'osaka', 'hyogo',
+  'nara', 'wakayama', 'tottori', 'shimane', 'okayama', 'hiroshima', 'yamaguchi', 'tokushima',
+  'kagawa', 'ehime', 'kochi', 'fukuoka', 'saga', 'nagasaki', 'kumamoto', 'oita', 'miyazaki',
+  'kagoshima', 'okinawa'
+);
 CREATE TYPE identifier_kind AS ENUM ('email', 'phone');
 
 CREATE SEQUENCE member_numbers AS integer;
@@ -25,7 +33,7 @@ CREATE TABLE users (
   nickname text CHECK (char_length(nickname) BETWEEN 2 AND 12),
   real_name_hidden boolean NOT NULL DEFAULT true CHECK (real_name_hidden),
   birth_date date,
-  prefecture text,
+  prefecture prefecture,
   gender gender,
   purpose purpose,
   registered_at timestamptz(3),

@@ -23,12 +23,14 @@ CREATE TABLE inventory (
 );
 
 CREATE TABLE avatars (
-  user_id uuid PRIMARY KEY REFERENCES users,
+  user_id uuid REFERENCES users,
   body jsonb NOT NULL,
   equipped jsonb NOT NULL,
   card_pose text NOT NULL DEFAULT 'relaxed',
   image_hash text NOT NULL,
-  updated_at timestamptz(3) NOT NULL
+  updated_at timestamptz(3) NOT NULL,
+  -- Every member summary needs image_hash, and then does not read the wide row.
+  PRIMARY KEY (user_id) INCLUDE (image_hash)
 );
 
 CREATE INDEX avatars_image_hash ON avatars (image_hash);

@@ -1,4 +1,4 @@
-import { computeScore, SHARED_TAG_POINTS } from './match-score.ts';
+import { computeScore } from './match-score.ts';
 
 /** The posting list that holds every searchable member. Real tags are numbered from 1. */
 export const ALL_MEMBERS_LIST = 0;
@@ -75,14 +75,6 @@ export function planSegments(inputs: PlanInputs): Segment[] {
     }
   }
   return segments.sort((first, second) => second.maxScore - first.maxScore);
-}
-
-/** Returns how many tags a member of the segment must share in order to reach minScore. */
-export function getMinSharedTagCount(
-  segment: Segment,
-  minScore: number,
-): number {
-  return Math.ceil((minScore - segment.basePoints) / SHARED_TAG_POINTS);
 }
 
 /** Returns the shortest posting list that holds every member who has all of `requiredTags`. */

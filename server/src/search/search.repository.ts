@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.ts';
-import { MAX_SCORE, SHARED_TAG_POINTS } from './match-score.ts';
-import type { Rank } from './ranking.ts';
+import { SHARED_TAG_POINTS } from './match-score.ts';
 import type { SearchTag, Segment } from './search-plan.ts';
+import type { Rank } from './search.schemas.ts';
 
 /** The conditions that every segment of one search has in common. */
-export interface PostingFilter {
+export interface SearchConditions {
+  viewerId: string;
   /** The date in Asia/Tokyo, as YYYY-MM-DD. */
   today: string;
   minAge: number;
@@ -13,7 +14,6 @@ export interface PostingFilter {
   genders: readonly string[];
   isVerifiedOnly: boolean;
   requiredTagNumbers: number[];
-  hiddenMemberNumbers: number[];
 }
 
 export interface PostingRange {
@@ -25,118 +25,52 @@ export interface PostingRange {
 export interface RankingOptions {
   viewerTagNumbers: number[];
   lastRank: Rank | undefined;
-  minSharedTagCount: number;
   limit: number;
 }
 
-// These statements are not named, so PostgreSQL plans them with their values and builds each mask once.
-const MATCHING_POSTINGS = `
-  search_postings
-  WHERE list_number = $1 AND purpose = ANY ($2) AND prefecture = ANY ($3)
-    AND birth_date <= ($4::date - make_interval(years => $5))::date
-    AND birth_date > ($4::date - make_interval(years => $6 + 1))::date
-    AND (cardinality($7::gender[]) = 0 OR gender = ANY ($7))
-    AND (is_verified OR NOT $8)
-    AND (cardinality($9::smallint[]) = 0 OR tag_mask & build_tag_mask($9) = build_tag_mask($9))
-    AND member_number <> ALL ($10)`;
-
-function listMatchValues(
-  range: PostingRange,
-  filter: PostingFilter,
-): unknown[] {
-  return [
-    range.listNumber,
-    range.purposes,
-    range.prefectures,
-    filter.today,
-    filter.minAge,
-    filter.maxAge,
-    filter.genders,
-    filter.isVerifiedOnly,
-    filter.requiredTagNumbers,
-    filter.hiddenMemberNumbers,
-  ];
-}
+export type RankedMember = Rank & { id: string };
 
 @Injectable()
 export class SearchRepository {
-  listSegmentRanks(
+  listRankedMembers(
     queryable: Queryable,
-    segment: Segment,
-    filter: PostingFilter,
-    options: RankingOptions,
-  ): Promise<Rank[]> {
+    segments: Segment[],
+    conditions: SearchConditions,
+    { viewerTagNumbers, lastRank, limit }: RankingOptions,
+  ): Promise<RankedMember[]> {
     return queryable.query(
-      `SELECT score, member_number AS "memberNumber"
-       FROM (
-         SELECT member_number,
-           least(${MAX_SCORE}, $11 + ${SHARED_TAG_POINTS} * bit_count(tag_mask & build_tag_mask($12))) AS score
-         FROM ${MATCHING_POSTINGS}
-           AND lower_tag_count >= $18
-           AND bit_count(tag_mask & build_tag_mask($12)) >= $17
-           AND bit_count(tag_mask & build_tag_mask($13)) = 0
-       ) AS candidates
-       WHERE $14::integer IS NULL OR (score, member_number) < ($14, $15)
-       ORDER BY score DESC, member_number DESC
-       LIMIT $16`,
+      {
+        name: 'list_ranked_members',
+        text: `SELECT score, member_number AS "memberNumber",
+                 (SELECT id FROM users WHERE users.member_number = ranks.member_number)
+               FROM rank_members($1, create_search_filter($2), build_tag_mask($3), $4, ($5, $6)::search_rank, $7) AS ranks`,
+      },
       [
-        ...listMatchValues(segment, filter),
-        segment.basePoints,
-        options.viewerTagNumbers,
-        segment.excludedTagNumbers,
-        options.lastRank?.score,
-        options.lastRank?.memberNumber,
-        options.limit,
-        options.minSharedTagCount,
-        options.minSharedTagCount - segment.maxUpperTagCount,
+        JSON.stringify(segments),
+        conditions,
+        viewerTagNumbers,
+        SHARED_TAG_POINTS,
+        lastRank?.score,
+        lastRank?.memberNumber,
+        limit,
       ],
     );
   }
 
   async countPostings(
     queryable: Queryable,
-    range: PostingRange,
-    filter: PostingFilter,
+    { listNumber, purposes, prefectures }: PostingRange,
+    conditions: SearchConditions,
     maxCount: number,
   ): Promise<number> {
     const row = await queryable.getRow<{ posting_count: number }>(
-      `SELECT count(*) AS posting_count FROM (SELECT FROM ${MATCHING_POSTINGS} LIMIT $11) AS postings`,
-      [...listMatchValues(range, filter), maxCount],
+      {
+        name: 'count_postings',
+        text: 'SELECT count_postings($1, $2, $3, create_search_filter($4), $5) AS posting_count',
+      },
+      [listNumber, purposes, prefectures, conditions, maxCount],
     );
     return row.posting_count;
-  }
-
-  /** Lists the viewer and the members blocked in either direction, which postings cannot express. */
-  async listHiddenMemberNumbers(
-    queryable: Queryable,
-    viewerId: string,
-  ): Promise<number[]> {
-    const rows = await queryable.query<{ member_number: number }>(
-      {
-        name: 'list_hidden_member_numbers',
-        text: `SELECT member_number FROM search_members WHERE user_id = ANY (
-                 $1::uuid
-                 || ARRAY(SELECT blocked FROM blocks WHERE blocker = $1)
-                 || ARRAY(SELECT blocker FROM blocks WHERE blocked = $1))`,
-      },
-      [viewerId],
-    );
-    return rows.map(row => row.member_number);
-  }
-
-  /** Returns the ids in the order of memberNumbers. */
-  async listMemberIds(
-    queryable: Queryable,
-    memberNumbers: number[],
-  ): Promise<string[]> {
-    const rows = await queryable.query<{ id: string }>(
-      {
-        name: 'list_member_ids',
-        text: 'SELECT id FROM users WHERE member_number = ANY ($1) ORDER BY array_position($1, member_number)',
-      },
-      [memberNumbers],
-    );
-    return rows.map(row => row.id);
   }
 
   listTags(

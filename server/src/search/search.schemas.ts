@@ -54,6 +54,14 @@ export const searchBodySchema = searchFiltersSchema
 
 export type SearchBody = z.output<typeof searchBodySchema>;
 
+const rankSchema = z.object({
+  score: z.int().min(0).max(MAX_SCORE),
+  memberNumber: z.int32(),
+});
+
+/** A position in the result order: descending score, then descending member number. */
+export type Rank = z.output<typeof rankSchema>;
+
 /** Holds no date: a client can forge a cursor, and could then bisect a member's birth date. */
 export const searchPositionSchema = z.object({
   filters: searchFiltersSchema,
@@ -62,10 +70,7 @@ export const searchPositionSchema = z.object({
     purpose: purposeSchema,
     prefecture: prefectureIdSchema,
   }),
-  lastRank: z.object({
-    score: z.int().min(0).max(MAX_SCORE),
-    memberNumber: z.int32(),
-  }),
+  lastRank: rankSchema,
 });
 
 export const memberCardSchema = memberSummarySchema

@@ -1,5 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { purposeSchema } from '../catalog/member-attributes.schemas.ts';
+import {
+  genderSchema,
+  purposeSchema,
+} from '../catalog/member-attributes.schemas.ts';
 import { PREFECTURES } from '../catalog/prefectures.ts';
 import { Database } from '../database/database.ts';
 import {
@@ -12,18 +15,19 @@ import { Clock } from '../time/clock.ts';
 import { getJapanDate, MINIMUM_AGE } from '../time/japan-calendar.ts';
 import type { ScoringInputs } from './match-score.ts';
 import { MemberCardsService } from './member-cards.service.ts';
-import { collectTopRanks, type Rank } from './ranking.ts';
 import {
-  getMinSharedTagCount,
   type PlanInputs,
   planSegments,
   selectCoveringList,
 } from './search-plan.ts';
-import { type PostingFilter, SearchRepository } from './search.repository.ts';
+import {
+  type SearchConditions,
+  SearchRepository,
+} from './search.repository.ts';
 import {
   MAX_FILTER_AGE,
   MAX_RESULT_COUNT,
-  type MemberCard,
+  type Rank,
   type SearchBody,
   type SearchCount,
   type SearchFilters,
@@ -41,7 +45,7 @@ interface Position {
 
 interface PreparedSearch {
   planInputs: PlanInputs;
-  postingFilter: PostingFilter;
+  conditions: SearchConditions;
 }
 
 @Injectable()
@@ -62,17 +66,29 @@ export class SearchService {
       ? { filters, viewer: await this.cards.getScoringInputs(viewerId) }
       : decodeCursor(searchPositionSchema, cursor);
     const search = await this.prepareSearch(viewerId, position);
-    const ranks = await this.rankMembers(
-      search,
-      position.lastRank,
-      DEFAULT_PAGE_SIZE + 1,
+    const rankedMembers = await this.repository.listRankedMembers(
+      this.database,
+      planSegments(search.planInputs),
+      search.conditions,
+      {
+        viewerTagNumbers: search.planInputs.viewerTags.map(
+          tag => tag.tagNumber,
+        ),
+        lastRank: position.lastRank,
+        limit: DEFAULT_PAGE_SIZE + 1,
+      },
     );
-    const page = createPage(ranks, DEFAULT_PAGE_SIZE, lastRank => ({
-      ...position,
-      lastRank,
-    }));
+    const page = createPage(
+      rankedMembers,
+      DEFAULT_PAGE_SIZE,
+      ({ score, memberNumber }) => ({
+        ...position,
+        lastRank: { score, memberNumber },
+      }),
+    );
+    const memberIds = page.items.map(member => member.id);
     const [items, totalCount] = await Promise.all([
-      this.loadCards(viewerId, page.items, position.viewer),
+      this.cards.listCards(viewerId, memberIds, position.viewer),
       isFirstPage ? this.countResults(search, page) : undefined,
     ]);
     return { ...page, items, total_count: totalCount };
@@ -92,12 +108,9 @@ export class SearchService {
     { filters, viewer }: Position,
   ): Promise<PreparedSearch> {
     const requiredTagIds = filters.tags ?? [];
-    const [tags, hiddenMemberNumbers] = await Promise.all([
-      this.repository.listTags(this.database, [
-        ...viewer.tags,
-        ...requiredTagIds,
-      ]),
-      this.repository.listHiddenMemberNumbers(this.database, viewerId),
+    const tags = await this.repository.listTags(this.database, [
+      ...viewer.tags,
+      ...requiredTagIds,
     ]);
     const requiredTags = tags.filter(({ tag }) => requiredTagIds.includes(tag));
     return {
@@ -113,52 +126,18 @@ export class SearchService {
           ? filters.prefectures
           : PREFECTURE_IDS,
       },
-      postingFilter: {
+      conditions: {
+        viewerId,
         today: getJapanDate(this.clock.getTime()),
         minAge: filters.min_age ?? MINIMUM_AGE,
         maxAge: filters.max_age ?? MAX_FILTER_AGE,
-        genders: filters.genders ?? [],
+        genders: filters.genders?.length
+          ? filters.genders
+          : genderSchema.options,
         isVerifiedOnly: filters.is_verified_only ?? false,
         requiredTagNumbers: requiredTags.map(tag => tag.tagNumber),
-        hiddenMemberNumbers,
       },
     };
-  }
-
-  private rankMembers(
-    { planInputs, postingFilter }: PreparedSearch,
-    lastRank: Rank | undefined,
-    limit: number,
-  ): Promise<Rank[]> {
-    const viewerTagNumbers = planInputs.viewerTags.map(tag => tag.tagNumber);
-    return collectTopRanks(
-      planSegments(planInputs),
-      limit,
-      (segment, minScore) =>
-        this.repository.listSegmentRanks(
-          this.database,
-          segment,
-          postingFilter,
-          {
-            viewerTagNumbers,
-            minSharedTagCount: getMinSharedTagCount(segment, minScore),
-            lastRank,
-            limit,
-          },
-        ),
-    );
-  }
-
-  private async loadCards(
-    viewerId: string,
-    ranks: Rank[],
-    viewer: ScoringInputs,
-  ): Promise<MemberCard[]> {
-    const memberIds = await this.repository.listMemberIds(
-      this.database,
-      ranks.map(rank => rank.memberNumber),
-    );
-    return this.cards.listCards(viewerId, memberIds, viewer);
   }
 
   private async countResults(
@@ -172,7 +151,7 @@ export class SearchService {
 
   private countMatches({
     planInputs,
-    postingFilter,
+    conditions,
   }: PreparedSearch): Promise<number> {
     const { requiredTags, purposes, prefectures } = planInputs;
     const range = {
@@ -183,7 +162,7 @@ export class SearchService {
     return this.repository.countPostings(
       this.database,
       range,
-      postingFilter,
+      conditions,
       MAX_RESULT_COUNT,
     );
   }

@@ -18,17 +18,30 @@ BEGIN
   RETURN tag_mask;
 END $$;
 
+-- Numbers each combination of purpose, prefecture and gender.
+CREATE TABLE search_groups AS
+SELECT row_number() OVER (ORDER BY purpose, prefecture, gender)::smallint AS group_number, *
+FROM unnest(enum_range(NULL::purpose)) AS purpose,
+     unnest(enum_range(NULL::prefecture)) AS prefecture,
+     unnest(enum_range(NULL::gender)) AS gender;
+
+ALTER TABLE search_groups ADD PRIMARY KEY (purpose, prefecture, gender);
+
+-- A bucket is one group's part of one list. It is a single column because the planner
+-- applies "= ANY" to an index's first column always, and to later ones only by estimate.
+CREATE FUNCTION get_bucket_number(list_number smallint, group_number smallint) RETURNS integer
+LANGUAGE sql IMMUTABLE
+RETURN list_number * 65536 + group_number;
+
 -- One row per searchable member and tag, and one in list 0, which holds everyone.
 CREATE TABLE search_postings (
   member_number integer NOT NULL,
   list_number smallint NOT NULL,
   -- How many of the member's tags are numbered below list_number.
   lower_tag_count smallint NOT NULL,
-  is_verified boolean NOT NULL,
-  purpose purpose NOT NULL,
-  gender gender NOT NULL,
+  bucket_number integer NOT NULL,
   birth_date date NOT NULL,
-  prefecture text COLLATE "C" NOT NULL,
+  is_verified boolean NOT NULL,
   tag_mask bit(192) NOT NULL,
   PRIMARY KEY (member_number, list_number)
 ) WITH (
@@ -37,7 +50,10 @@ CREATE TABLE search_postings (
   autovacuum_vacuum_insert_scale_factor = 0.005
 );
 
-CREATE INDEX search_postings_segments ON search_postings (list_number, purpose, prefecture, gender, birth_date, lower_tag_count)
+-- The default storage shortens the value's header, and each bit operation then copies the value.
+ALTER TABLE search_postings ALTER tag_mask SET STORAGE PLAIN;
+
+CREATE INDEX search_postings_buckets ON search_postings (bucket_number, birth_date, lower_tag_count)
   INCLUDE (member_number, is_verified, tag_mask);
 
 -- What search_postings must hold. A bulk import can insert from it directly.
@@ -46,13 +62,12 @@ SELECT
   users.member_number,
   list_number,
   bit_count(substring(member_tags.tag_mask FOR list_number))::smallint AS lower_tag_count,
-  users.verification = 'approved' AS is_verified,
-  users.purpose,
-  users.gender,
+  get_bucket_number(list_number, group_number) AS bucket_number,
   users.birth_date,
-  users.prefecture,
+  users.verification = 'approved' AS is_verified,
   member_tags.tag_mask
 FROM users
+JOIN search_groups USING (purpose, prefecture, gender)
 JOIN profiles ON profiles.user_id = users.id
 JOIN avatars ON avatars.user_id = users.id
 JOIN preferences ON preferences.user_id = users.id
