@@ -1,4 +1,7 @@
-import { afterAll, describe, expect, test } from 'vitest';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import {
   createDatabase,
   dropDatabase,
@@ -7,6 +10,7 @@ import {
 import { DEV_DATABASE_URL } from '../dev/dev-configuration.ts';
 import { findFreePort } from '../dev/find-free-port.ts';
 import { runMigrations } from '../src/database/run-migrations.ts';
+import { MAX_UPLOAD_BYTES } from '../src/http/create-http-adapter.ts';
 import { MAX_SOCKET_PAYLOAD_BYTES } from '../src/realtime/socket-adapter.ts';
 import { createMember } from './factories/accounts.ts';
 import { type TestAccount, useTestServer } from './support/test-server.ts';
@@ -51,6 +55,25 @@ describe('a running server', () => {
       code: 'validation_failed',
       fields: { limit: 'too_big' },
     });
+  });
+
+  test('refuses an oversized upload before its body arrives', async () => {
+    const upload = request(`${server.url}/api/v1/me/photos`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${server.createAccessToken(
+          await createMember(server),
+        )}`,
+        'content-type': 'multipart/form-data; boundary=x',
+        'content-length': 2 * MAX_UPLOAD_BYTES,
+      },
+    });
+    onTestFinished(() => void upload.destroy());
+
+    upload.flushHeaders();
+
+    const [response] = await once(upload, 'response');
+    expect(await json(response)).toMatchObject({ code: 'payload_too_large' });
   });
 
   test('closes a socket with code 1009 after an oversized payload', async () => {
