@@ -3,7 +3,7 @@ import { localizedTextSchema } from '../http/common.schemas.ts';
 import { PREFECTURES } from './prefectures.ts';
 import { TAGS } from './tags.ts';
 
-export const MIN_HOBBY_TAG_COUNT = 3;
+const MIN_HOBBY_TAG_COUNT = 3;
 export const MAX_TAG_COUNT = 15;
 
 const TAG_KINDS = new Map<string, string>(TAGS.map(tag => [tag.id, tag.kind]));

@@ -4,7 +4,7 @@ import type { Queryable } from '../database/queryable.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import { Clock } from '../time/clock.ts';
 import { calculateAge } from '../time/japan-calendar.ts';
-import { type MemberRow, MembersRepository } from './members.repository.ts';
+import { MembersRepository } from './members.repository.ts';
 import type { MemberSummary } from './members.schemas.ts';
 
 @Injectable()
@@ -21,8 +21,17 @@ export class MembersService {
     memberIds: string[],
     queryable: Queryable = this.database,
   ): Promise<Map<string, MemberSummary>> {
-    return this.createSummaries(
-      await this.repository.listVisibleMembers(queryable, viewerId, memberIds),
+    const rows = await this.repository.listVisibleMembers(
+      queryable,
+      viewerId,
+      memberIds,
+    );
+    const time = this.clock.getTime();
+    return new Map(
+      rows.map(({ birth_date, ...member }) => [
+        member.id,
+        { ...member, age: calculateAge(birth_date, time) },
+      ]),
     );
   }
 
@@ -38,25 +47,5 @@ export class MembersService {
       throw new NotFoundError();
     }
     return summary;
-  }
-
-  /** Skips the visibility rule: for moderators and a member's own account. */
-  async getUnrestrictedSummaries(
-    memberIds: string[],
-    queryable: Queryable = this.database,
-  ): Promise<Map<string, MemberSummary>> {
-    return this.createSummaries(
-      await this.repository.listMembers(queryable, memberIds),
-    );
-  }
-
-  private createSummaries(rows: MemberRow[]): Map<string, MemberSummary> {
-    const time = this.clock.getTime();
-    return new Map(
-      rows.map(({ birth_date, ...member }) => [
-        member.id,
-        { ...member, age: calculateAge(birth_date, time) },
-      ]),
-    );
   }
 }

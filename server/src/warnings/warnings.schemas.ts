@@ -15,7 +15,7 @@ export const violationSchema = z
   ])
   .meta({ id: 'Violation' });
 
-export const warningSchema = z
+const warningSchema = z
   .object({
     id: idSchema,
     reason: violationSchema,

@@ -16,7 +16,7 @@ import { FLAGGED_TEXT } from '../factories/community.ts';
 import { createScenario, type Scenario } from './scenario.ts';
 import { type ViewerName, VIEWERS } from './viewers.ts';
 
-export const SUBJECT_BIRTH_DATE = '1951-03-09';
+const SUBJECT_BIRTH_DATE = '1951-03-09';
 
 interface Setup extends Scenario {
   moderator: SignedInAccount;

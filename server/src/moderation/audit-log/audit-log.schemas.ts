@@ -28,7 +28,7 @@ const auditActionSchema = z
   ])
   .meta({ id: 'AuditAction' });
 
-export const auditEntrySchema = z
+const auditEntrySchema = z
   .object({
     id: z.int(),
     action: auditActionSchema,

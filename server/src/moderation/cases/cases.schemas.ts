@@ -15,7 +15,7 @@ import { violationSchema } from '../../warnings/warnings.schemas.ts';
 
 export const noteSchema = createTextSchema({ maxLength: 500 });
 
-export const watchSignalSchema = z
+const watchSignalSchema = z
   .enum([
     'moderator',
     'many_reporters',
