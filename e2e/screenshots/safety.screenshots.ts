@@ -1,14 +1,16 @@
 import { callApi, createMember, signIn } from '../support/api';
 import { createFriends, openChat } from '../support/chat';
-import { pressButton } from '../support/community';
+import { createPost, pressButton } from '../support/community';
 import { openTab, setSwitch } from '../support/device';
 import { test } from '../support/fixtures';
 import { selectReportReason } from '../support/moderation';
 import {
   captureLoadingAndError,
+  captureOffline,
   captureScreen,
   captureVariants,
 } from '../support/screenshots';
+import { openSettings } from '../support/settings';
 
 test('report and block sheets', async ({ openApp }) => {
   const page = await openApp(await signIn('hana@example.com'));
@@ -48,6 +50,7 @@ test('blocked members', async ({ openApp }) => {
   }
   await openScreen();
   await captureVariants(page, 'safety-blocked');
+  await captureOffline(page, 'safety-blocked');
   await pressButton(page, 'Unblock Marco');
   await captureScreen(page, 'safety-unblock');
   await captureLoadingAndError(page, 'safety-blocked', {
@@ -73,4 +76,47 @@ test('ended connections', async ({ openApp }) => {
   await callApi(partner, `PUT /blocks/${member.id}`);
   await pressButton(page, 'Report or block');
   await captureVariants(page, 'safety-ended');
+});
+
+test('no ended connections', async ({ openApp }) => {
+  const page = await openApp(await createMember());
+  const openScreen = () => openSettings(page, 'Ended connections');
+  await openScreen();
+  await captureScreen(page, 'safety-ended-empty');
+  await captureLoadingAndError(page, 'safety-ended', {
+    path: /^\/ended-connections$/,
+    openScreen,
+  });
+});
+
+test('reporting the post of a stranger who has blocked the member', async ({
+  openApp,
+}) => {
+  const member = await createMember();
+  const author = await createMember({ nickname: 'Ryoma' });
+  const post = await createPost(author, 'Nobody asked for your opinion.');
+  const page = await openApp(member);
+  await openTab(page, 'Community');
+  await pressButton(page, 'Report or block Ryoma');
+  await callApi(author, `PUT /blocks/${member.id}`);
+  await callApi(author, `DELETE /posts/${post.id}`);
+  await pressButton(page, 'Report this post');
+  await selectReportReason(page, 'Harassment or threats');
+  await page.getByRole('textbox').fill('He follows me from board to board.');
+  await pressButton(page, 'Send report');
+  await page.getByText('This is no longer available').waitFor();
+  await captureVariants(page, 'safety-report-unavailable');
+  await pressButton(page, 'Contact us');
+  await captureScreen(page, 'safety-report-support');
+});
+
+test('support history without a response', async ({ openApp }) => {
+  const page = await openApp(await createMember());
+  await captureLoadingAndError(page, 'settings-support-history', {
+    path: /^\/me\/support-requests$/,
+    async openScreen() {
+      await openSettings(page, 'Contact support');
+      await page.getByRole('tab', { name: 'Your messages' }).click();
+    },
+  });
 });

@@ -30,7 +30,7 @@ export default {
     discardMessage: 'It hasn’t been sent, and your note will be lost.',
     unavailableTitle: 'This is no longer available',
     unavailableMessage:
-      'We couldn’t send your report. You can still tell our staff what happened, and your note goes with you.',
+      'We couldn’t send your report. You can still tell our staff what happened. We’ll keep what you wrote.',
     contactStaff: 'Contact us',
     sentTitle: 'Thank you for telling us',
     sentMessage:

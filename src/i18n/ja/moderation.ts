@@ -14,7 +14,7 @@ export default {
     waiting_other: '{{count}}件待ち',
     oldest: '最も古いもの：{{age}}',
     urgent: '緊急',
-    position: '{{total}}件中1件目を審査中',
+    position: '残り{{total}}件',
     skip: 'スキップ',
     upNext: '次の案件',
     emptyTitle: 'すべて対応済みです',

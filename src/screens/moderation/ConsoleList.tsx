@@ -21,6 +21,12 @@ export default function ConsoleList<Item extends { id: string | number }>({
   renderItem,
 }: Props<Item>): ReactElement {
   const pagedListProps = usePagedListProps(query);
+  const placeholder = (
+    <QueryContent query={query}>{() => emptyState}</QueryContent>
+  );
+  if (!header && !query.data?.length) {
+    return placeholder;
+  }
   return (
     <FlashList
       {...pagedListProps}
@@ -31,9 +37,7 @@ export default function ConsoleList<Item extends { id: string | number }>({
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <QueryContent query={query}>{() => emptyState}</QueryContent>
-      }
+      ListEmptyComponent={placeholder}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import {
   type QueueName,
   type QueueStatus,
@@ -28,6 +29,11 @@ export default function QueuesScreen(): ReactElement {
   const [selectedQueue, setSelectedQueue] =
     useState<QueueName>('verifications');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollToTop = useCallback(
+    () => scrollRef.current?.scrollTo({ y: 0, animated: false }),
+    [],
+  );
 
   /** The count leaves out decisions that are not sent yet. */
   function getStatus(queue: QueueName): QueueStatus | undefined {
@@ -62,6 +68,7 @@ export default function QueuesScreen(): ReactElement {
   return (
     <Screen
       isScrollable
+      scrollRef={scrollRef}
       background="canvas"
       hasTopInset={false}
       header={header}
@@ -72,6 +79,7 @@ export default function QueuesScreen(): ReactElement {
             key={selectedQueue}
             queue={selectedQueue}
             itemCount={getStatus(selectedQueue)?.item_count ?? 0}
+            onOpenItemChange={scrollToTop}
           />
         )}
       </QueryContent>

@@ -117,7 +117,7 @@ test('the note about an unavailable target moves to a support request', async ()
   await pressButton('Contact us');
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue(
-    'Report Ren’s post\nInsults.',
+    'Report Ren’s post (ID: ren)\nInsults.',
   );
 });
 

@@ -120,7 +120,7 @@ export default function ReportFormScreen({
       footer: (
         <ButtonRow>
           <Button
-            label={t('common.done')}
+            label={t('common.close')}
             variant="neutral"
             onPress={closeSheet}
           />
@@ -129,7 +129,7 @@ export default function ReportFormScreen({
             onPress={() =>
               navigation.replace('SupportRequest', {
                 topic: 'safety',
-                body: `${formTitle}\n${form.note}`,
+                body: `${formTitle} (ID: ${memberId})\n${form.note}`,
               })
             }
           />

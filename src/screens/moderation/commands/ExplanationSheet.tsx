@@ -81,7 +81,14 @@ export default function ExplanationSheet<Reason extends string>({
   return (
     <BottomSheet
       {...sheetProps}
-      footer={<Button label={submitLabel} onPress={submitForm} />}
+      footer={
+        <>
+          <FieldError
+            message={reasonError && translateError(reasonError, 'moderation')}
+          />
+          <Button label={submitLabel} onPress={submitForm} />
+        </>
+      }
     >
       {children}
       <View style={styles.field}>
@@ -96,11 +103,9 @@ export default function ExplanationSheet<Reason extends string>({
             />
           ))}
         </ChipGroup>
-        <FieldError
-          message={reasonError && translateError(reasonError, 'moderation')}
-        />
       </View>
       <TextField
+        ref={note.field.ref}
         label={t('moderation.form.message')}
         hint={t('moderation.form.messageHint')}
         value={note.field.value}

@@ -8,6 +8,7 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCountdown } from '../../../hooks/useCountdown';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { UndoEntry } from '../../../services/UndoQueue';
 import { createThemedStyles, ThemeProvider } from '../../../theme';
 import { useCommands, useUndoEntries } from './CommandsProvider';
@@ -34,6 +35,7 @@ function EntryBar({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { undoQueue } = useCommands();
   const [initialSeconds] = useState(() =>
     Math.ceil((entry.sendTime - Date.now()) / 1000),
@@ -48,7 +50,7 @@ function EntryBar({
       testID="undo-bar"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 10) }]}
     >
-      <View style={styles.texts}>
+      <View style={isLargeText ? styles.fullWidth : styles.texts}>
         <AppText variant="label" numberOfLines={2}>
           {description}
         </AppText>
@@ -83,7 +85,9 @@ function EntryBar({
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: 10,
@@ -92,4 +96,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     backgroundColor: colors.surface,
   },
   texts: { flex: 1 },
+  fullWidth: { width: '100%' },
 }));

@@ -2,11 +2,12 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Modal, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useItemImage } from '../../../api/moderationQueues';
 import IconButton from '../../../components/IconButton';
+import ModalOverlay from '../../../components/ModalOverlay';
 import ZoomableView from '../../../components/photos/ZoomableView';
 import QueryContent from '../../../components/QueryContent';
 import Skeleton from '../../../components/Skeleton';
@@ -54,11 +55,10 @@ export default function ProtectedImage({
               onPress={() => setIsEnlarged(true)}
               style={styles.enlargeButton}
             />
-            <Modal
-              visible={isEnlarged}
-              animationType="fade"
-              statusBarTranslucent
-              onRequestClose={() => setIsEnlarged(false)}
+            <ModalOverlay
+              position="fill"
+              isVisible={isEnlarged}
+              onClose={() => setIsEnlarged(false)}
             >
               <GestureHandlerRootView style={styles.viewer}>
                 <ZoomableView>{renderImage(uri)}</ZoomableView>
@@ -69,7 +69,7 @@ export default function ProtectedImage({
                   style={[styles.closeButton, { marginTop: insets.top }]}
                 />
               </GestureHandlerRootView>
-            </Modal>
+            </ModalOverlay>
           </>
         )}
       </QueryContent>
@@ -89,6 +89,6 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     top: spacing.sm,
     right: spacing.sm,
   },
-  viewer: { flex: 1, backgroundColor: colors.scrim },
+  viewer: { flex: 1 },
   closeButton: { position: 'absolute', top: spacing.sm, left: spacing.lg },
 }));

@@ -8,6 +8,7 @@ import Card from '../../../components/Card';
 import StatusPill from '../../../components/StatusPill';
 import Touchable from '../../../components/Touchable';
 import { useAdapters } from '../../../context/AdaptersContext';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme';
 import { formatRelativeTime } from '../../../utils/format';
 import AccountActions from '../commands/AccountActions';
@@ -35,6 +36,7 @@ export default function QueueItemCard({
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const navigation = useConsoleNavigation();
+  const isLargeText = useIsLargeText();
   const { undoQueue } = useCommands();
   const [acceptsInput, setAcceptsInput] = useState(false);
   const { member } = item;
@@ -70,7 +72,7 @@ export default function QueueItemCard({
               { pop: true },
             )
           }
-          style={styles.member}
+          style={isLargeText ? styles.fullWidth : styles.member}
         >
           <MemberHeading member={member} />
         </Touchable>
@@ -117,6 +119,12 @@ function ItemReview(props: {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   inert: { pointerEvents: 'none' },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   member: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

@@ -45,6 +45,7 @@ export default function SupportReview({
       <RestrictionNotice member={item.member} />
       <MemberFlags member={item.member} />
       <TextField
+        ref={field.ref}
         label={t('moderation.support.answer')}
         value={field.value}
         onChangeText={changeAnswer}

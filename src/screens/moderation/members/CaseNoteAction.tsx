@@ -64,6 +64,7 @@ export default function CaseNoteAction({ memberId }: Props): ReactElement {
         }
       >
         <TextField
+          ref={field.ref}
           label={t('moderation.note.label')}
           hint={t('moderation.note.hint')}
           value={field.value}

@@ -22,7 +22,7 @@ export default function MemberHeading({ member }: Props): ReactElement {
     <View style={styles.row}>
       <MemberPortrait member={member} />
       <View style={styles.texts}>
-        <AppText variant="button" numberOfLines={2}>
+        <AppText variant="button">
           {getMemberName(member)}
           {member.age !== null && (
             <AppText variant="button" font="regular">{`  ${t('common.age', {

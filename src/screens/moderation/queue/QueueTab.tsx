@@ -60,6 +60,8 @@ function TabContent({
       <AppText
         variant="header"
         color={isSelected ? 'primaryText' : 'text'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {status ? formatNumber(count) : '–'}

@@ -1,7 +1,7 @@
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -17,6 +17,7 @@ import QueryContent from '../../../components/QueryContent';
 import SectionHeader from '../../../components/SectionHeader';
 import TextLink from '../../../components/TextLink';
 import { spacing } from '../../../theme';
+import { formatNumber } from '../../../utils/format';
 import { getItemPreview } from '../items/describeItem';
 import QueueItemCard from '../items/QueueItemCard';
 import QueueItemRow from '../items/QueueItemRow';
@@ -24,12 +25,25 @@ import { getMemberName } from '../members/getMemberName';
 import QueueSkeleton from './QueueSkeleton';
 import { useQueueCursor } from './useQueueCursor';
 
-type Props = { queue: QueueName; itemCount: number };
+type Props = {
+  queue: QueueName;
+  itemCount: number;
+  onOpenItemChange: () => void;
+};
 
-export default function QueueView({ queue, itemCount }: Props): ReactElement {
+export default function QueueView({
+  queue,
+  itemCount,
+  onOpenItemChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const cursor = useQueueCursor(queue, itemCount);
   const { query, openItem, nextItems } = cursor;
+  const openItemId = openItem?.id;
+
+  useEffect(() => {
+    onOpenItemChange();
+  }, [onOpenItemChange, openItemId]);
 
   function renderEmptyState(): ReactElement {
     if (itemCount === 0) {
@@ -75,7 +89,7 @@ export default function QueueView({ queue, itemCount }: Props): ReactElement {
           <View style={styles.content}>
             <SectionHeader
               title={t('moderation.queue.position', {
-                total: Math.max(itemCount, nextItems.length + 1),
+                total: formatNumber(Math.max(itemCount, nextItems.length + 1)),
               })}
               trailing={
                 <TextLink
