@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
-import type { FontName } from '../theme';
 import AppText, { type AppTextProps } from './AppText';
 
 type Props = Omit<AppTextProps, 'children'> & {
   text: string;
   /** The substring of `text` that is drawn in the brand color. */
   accent?: string;
-  accentFont?: FontName;
 };
 
 export default function AccentTitle({
   text,
   accent = '',
-  accentFont,
   variant = 'title',
   ...textProps
 }: Props): ReactElement {
@@ -26,7 +23,6 @@ export default function AccentTitle({
           {text.slice(0, accentIndex)}
           <AppText
             variant={variant}
-            font={accentFont}
             color="primaryText"
             maxFontSizeMultiplier={textProps.maxFontSizeMultiplier}
           >

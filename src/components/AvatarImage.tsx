@@ -18,7 +18,6 @@ export type AvatarImageVariant = 'card' | 'portrait' | MotionCode;
 type Props = {
   avatarHash: string | null | undefined;
   variant: AvatarImageVariant;
-  resizeMode?: 'cover' | 'contain';
   /** Must give the image its size. */
   style?: StyleProp<ViewStyle>;
 };
@@ -27,7 +26,6 @@ type Props = {
 export default function AvatarImage({
   avatarHash,
   variant,
-  resizeMode = 'cover',
   style,
 }: Props): ReactElement {
   const uri = `${useServerUrl()}${API_PREFIX}/avatar-images/${avatarHash}/${variant}`;
@@ -39,7 +37,6 @@ export default function AvatarImage({
       {avatarHash && requestKey !== failedRequestKey ? (
         <Image
           source={{ uri }}
-          resizeMode={resizeMode}
           onError={() => setFailedRequestKey(requestKey)}
           style={styles.image}
         />

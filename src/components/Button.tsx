@@ -40,7 +40,6 @@ type Props = {
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export default function Button({
@@ -54,7 +53,6 @@ export default function Button({
   isDisabled = false,
   accessibilityLabel = label,
   style,
-  testID,
 }: Props): ReactElement {
   const styles = useStyles();
   const handlePress = useSinglePress(onPress);
@@ -68,7 +66,6 @@ export default function Button({
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={handlePress}
-      testID={testID}
       style={[
         styles.base,
         styles[size],

@@ -95,7 +95,8 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     paddingHorizontal: 13,
     paddingVertical: 2,
     borderWidth: 1,
-    borderRadius: radii.pill,
+    // A pill's full radius would cut into a label that wraps.
+    borderRadius: radii.sheet,
   },
   readOnly: { gap: 4, minHeight: 28, paddingHorizontal: 10 },
   outlined: { borderColor: colors.outline, backgroundColor: colors.surface },

@@ -26,7 +26,6 @@ type Props = {
   /** An overlay, such as an unread indicator. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export default function IconButton({
@@ -37,7 +36,6 @@ export default function IconButton({
   isDisabled = false,
   children,
   style,
-  testID,
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -46,7 +44,6 @@ export default function IconButton({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      testID={testID}
       style={[
         styles.base,
         styles[variant],

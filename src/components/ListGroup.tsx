@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../theme';
 import AppText from './AppText';
 import Card from './Card';
@@ -8,18 +8,16 @@ type Props = {
   title?: string;
   footnote?: string;
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
 };
 
 export default function ListGroup({
   title,
   footnote,
   children,
-  style,
 }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.group, style]}>
+    <View style={styles.group}>
       {title !== undefined && (
         <AppText
           role="heading"

@@ -15,12 +15,13 @@ type Props = {
   /** Replaces `icon`, for example with a portrait. */
   leading?: ReactNode;
   value?: string;
+  /** A pill beside the label. Like `value`, it moves below the label with large text. */
+  status?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
   hasChevron?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
-  testID?: string;
 };
 
 export default function ListRow({
@@ -29,12 +30,12 @@ export default function ListRow({
   icon,
   leading,
   value,
+  status,
   trailing,
   onPress,
   hasChevron = onPress !== undefined,
   isDestructive = false,
   isDisabled = false,
-  testID,
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -55,12 +56,16 @@ export default function ListRow({
         {value !== undefined && isStacked && (
           <AppText color="textSecondary">{value}</AppText>
         )}
+        {isStacked && status ? (
+          <View style={styles.stackedStatus}>{status}</View>
+        ) : null}
       </View>
       {value !== undefined && !isStacked && (
         <AppText color="textSecondary" align="right" style={styles.value}>
           {value}
         </AppText>
       )}
+      {!isStacked && status}
       {trailing}
       {hasChevron && <ChevronRight size={18} color={colors.textSecondary} />}
     </>
@@ -70,15 +75,12 @@ export default function ListRow({
       feedback="fade"
       disabled={isDisabled}
       onPress={() => onPress()}
-      testID={testID}
       style={style}
     >
       {content}
     </Touchable>
   ) : (
-    <View testID={testID} style={style}>
-      {content}
-    </View>
+    <View style={style}>{content}</View>
   );
 }
 
@@ -94,4 +96,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   disabled: { opacity: 0.45 },
   texts: { flex: 1 },
   value: { maxWidth: '50%' },
+  stackedStatus: { flexDirection: 'row', marginTop: spacing.xs },
 }));

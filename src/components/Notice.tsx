@@ -29,11 +29,14 @@ export default function Notice({
       <Icon size={18} color={foreground} />
       <View style={styles.content}>
         {title !== undefined && (
-          <AppText variant="chip" font="semibold">
+          <AppText variant="chip" font="semibold" style={styles.text}>
             {title}
           </AppText>
         )}
-        <AppText variant="secondary" style={{ color: foreground }}>
+        <AppText
+          variant="secondary"
+          style={[styles.text, { color: foreground }]}
+        >
           {message}
         </AppText>
         {children}
@@ -50,4 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   content: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  text: { alignSelf: 'stretch' },
 });

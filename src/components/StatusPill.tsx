@@ -37,9 +37,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    maxWidth: '100%',
     minHeight: 24,
     paddingHorizontal: 9,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
   },
   label: { flexShrink: 1 },
 });

@@ -30,3 +30,14 @@ test('an unknown stored theme follows the system', async () => {
 
   expect((await readDevicePreferences(storage, [])).theme).toBe('system');
 });
+
+test('preferences in the released format are read', async () => {
+  const storage = createMemoryStorage();
+  await storage.setItem('preference:language', 'ja');
+  await storage.setItem('preference:theme', 'dark');
+
+  expect(await readDevicePreferences(storage, ['en'])).toEqual({
+    language: 'ja',
+    theme: 'dark',
+  });
+});
