@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { callApi, createMember, getSignInCode, signIn } from './support/api';
 import { expect, test } from './support/fixtures';
+import { HOBBY_PICTURE } from './support/images';
+import { uploadPicture } from './support/moderation';
 import { createEmailAddress, signInWithCode } from './support/onboarding';
 import {
   answerLatestRequest,
@@ -67,6 +69,22 @@ test('the exported file holds the member’s account', async ({ openApp }) => {
     await readFile(await (await download).path(), 'utf8'),
   );
   expect(content.account.email).toBe(member.identifier);
+});
+
+test('the export includes the file of a photo', async ({ openApp }) => {
+  const member = await createMember();
+  const page = await openApp(member);
+  await uploadPicture(page, member, 'POST /me/photos', HOBBY_PICTURE, {
+    kind: 'sub',
+  });
+  const download = page.waitForEvent('download', file =>
+    file.suggestedFilename().endsWith('.jpg'),
+  );
+
+  await openSettings(page, 'Export my data');
+
+  const content = await readFile(await (await download).path());
+  expect(content.toString('hex')).toMatch(/^ffd8ff.+ffd9$/);
 });
 
 test('a suspended member appeals and reads the answer, with markup shown as text', async ({

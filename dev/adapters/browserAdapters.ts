@@ -1,4 +1,4 @@
-import type { Adapters, TextFile } from '../../src/device/adapters';
+import type { Adapters, SharedFile } from '../../src/device/adapters';
 import { FakePointsStore } from '../store/FakePointsStore';
 import BrowserDatePicker from './BrowserDatePicker';
 import {
@@ -13,12 +13,14 @@ import { browserStorage } from './browserStorage';
 import { createTokenStorage } from './memoryStorage';
 import SimulatedSafeAreaProvider from './SimulatedSafeAreaProvider';
 
-async function downloadFile(file: TextFile): Promise<void> {
+function downloadFile({ fileName, content, encoding }: SharedFile): void {
+  const bytes =
+    encoding === 'base64'
+      ? Uint8Array.from(atob(content), character => character.charCodeAt(0))
+      : content;
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(
-    new Blob([file.content], { type: file.mimeType }),
-  );
-  link.download = file.fileName;
+  link.href = URL.createObjectURL(new Blob([bytes]));
+  link.download = fileName;
   link.click();
 }
 
@@ -38,7 +40,10 @@ export const browserAdapters: Adapters = {
   pushTokenSource: { getPushToken: async () => null },
   SafeAreaProvider: SimulatedSafeAreaProvider,
   screenCaptureProtection: { preventCapture: () => () => {} },
-  sharing: { shareFile: downloadFile, deleteSharedFiles: async () => {} },
+  sharing: {
+    shareFiles: async files => files.forEach(downloadFile),
+    deleteSharedFiles: async () => {},
+  },
   splashScreen: { hideSplashScreen: async () => {} },
   systemSettings: {
     openAppSettings: async () =>

@@ -56,7 +56,7 @@ export function createTestAdapters(httpTransport: AxiosAdapter): Adapters {
     SafeAreaProvider,
     screenCaptureProtection: { preventCapture: jest.fn(() => jest.fn()) },
     sharing: {
-      shareFile: jest.fn(async () => {}),
+      shareFiles: jest.fn(async () => {}),
       deleteSharedFiles: jest.fn(async () => {}),
     },
     splashScreen: { hideSplashScreen: jest.fn(async () => {}) },

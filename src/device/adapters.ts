@@ -79,11 +79,16 @@ export interface Clipboard {
   copyText(text: string): void;
 }
 
-export type TextFile = { fileName: string; mimeType: string; content: string };
+export type SharedFile = {
+  /** Its extension gives the media type. */
+  fileName: string;
+  content: string;
+  encoding: 'utf8' | 'base64';
+};
 
 export interface Sharing {
   /** Opens the share sheet. Resolves also when the user dismisses it. */
-  shareFile(file: TextFile): Promise<void>;
+  shareFiles(files: SharedFile[]): Promise<void>;
   deleteSharedFiles(): Promise<void>;
 }
 

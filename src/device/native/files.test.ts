@@ -1,5 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
+import type { SharedFile } from '../adapters';
 import { sharing, temporaryFiles } from './files';
 
 jest.mock('react-native-blob-util', () => ({
@@ -40,21 +41,25 @@ test('deleting a missing file does nothing', async () => {
   expect(fs.unlink).not.toHaveBeenCalled();
 });
 
-test('sharing opens the written file and tolerates a dismissal', async () => {
-  await sharing.shareFile({
-    fileName: 'data.json',
-    mimeType: 'application/json',
-    content: '{}',
-  });
+const FILES: SharedFile[] = [
+  { fileName: 'data.json', content: '{}', encoding: 'utf8' },
+  { fileName: 'photo.jpg', content: 'AAAA', encoding: 'base64' },
+];
 
-  expect(fs.writeFile).toHaveBeenCalledWith(
-    '/cache/shared/data.json',
-    '{}',
-    'utf8',
-  );
+test('sharing writes each file in its encoding', async () => {
+  await sharing.shareFiles(FILES);
+
+  expect(fs.writeFile.mock.calls).toEqual([
+    ['/cache/shared/data.json', '{}', 'utf8'],
+    ['/cache/shared/photo.jpg', 'AAAA', 'base64'],
+  ]);
+});
+
+test('sharing opens one sheet that tolerates a dismissal', async () => {
+  await sharing.shareFiles(FILES);
+
   expect(Share.open).toHaveBeenCalledWith({
-    url: 'file:///cache/shared/data.json',
-    type: 'application/json',
+    urls: ['file:///cache/shared/data.json', 'file:///cache/shared/photo.jpg'],
     failOnCancel: false,
   });
 });

@@ -22,16 +22,21 @@ function getShareDirectory(): string {
 }
 
 export const sharing: Sharing = {
-  async shareFile({ fileName, mimeType, content }) {
-    // On Android the receiving app reads the file after `open` resolves, so it stays until
+  async shareFiles(files) {
+    // On Android the receiving app reads the files after `open` resolves, so they stay until
     // the next share or sign-out.
     await sharing.deleteSharedFiles();
-    const path = `${getShareDirectory()}/${fileName}`;
-    await BlobUtil.fs.mkdir(getShareDirectory());
-    await BlobUtil.fs.writeFile(path, content, 'utf8');
+    const directory = getShareDirectory();
+    await BlobUtil.fs.mkdir(directory);
+    for (const { fileName, content, encoding } of files) {
+      await BlobUtil.fs.writeFile(
+        `${directory}/${fileName}`,
+        content,
+        encoding,
+      );
+    }
     await Share.open({
-      url: `file://${path}`,
-      type: mimeType,
+      urls: files.map(({ fileName }) => `file://${directory}/${fileName}`),
       failOnCancel: false,
     });
   },

@@ -85,7 +85,7 @@ export default {
   },
   export: {
     label: 'Export my data',
-    description: 'Save your profile, chats and history as a file.',
+    description: 'Save your profile, photos, chats and history as files.',
   },
   signOut: {
     title: 'Sign out of Yuito?',
@@ -105,7 +105,7 @@ export default {
       },
       chats: {
         title: 'Your friendships end',
-        text: 'Chats disappear for both of you, and are erased after 30 days.',
+        text: 'Chats disappear for both of you, and are erased within 30 days.',
       },
       points: {
         title: 'Points and items are lost',

@@ -1,9 +1,21 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { createCurrentUser } from '../../../dev/testing/createCurrentUser';
 import { createPreferences } from '../../../dev/testing/createPreferences';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderApp } from '../../../dev/testing/render';
+import { i18n } from '../../i18n';
+import en from '../../i18n/en';
+import ja from '../../i18n/ja';
 import { navigationRef } from '../../navigation/navigationRef';
+
+// The tab bar's transition timers would otherwise fire between two `act` scopes.
+jest.useFakeTimers();
 
 function createServer() {
   const server = new FakeServer();
@@ -23,7 +35,7 @@ async function openPreferences(server = createServer()) {
 }
 
 async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
+  await fireEventAsync.press(await screen.findByText(text));
 }
 
 async function submitAddress(address: string) {
@@ -55,13 +67,21 @@ test('a switch that cannot be saved turns back and says why', async () => {
   expect(screen.getByLabelText('Pause my profile')).not.toBeChecked();
 });
 
-test('a new language applies at once and reaches the server', async () => {
-  const { server } = await openPreferences();
+test('a new language applies at once', async () => {
+  await openPreferences();
 
   await pressText('Language');
   await pressText('日本語');
 
   expect(await screen.findByText('ログイン情報')).toBeOnTheScreen();
+});
+
+test('a new language reaches the server', async () => {
+  const { server } = await openPreferences();
+
+  await pressText('Language');
+  await pressText('日本語');
+
   await waitFor(() =>
     expect(server.getRequests('PATCH /me/preferences')).toMatchObject([
       { body: { language: 'ja' } },
@@ -84,6 +104,7 @@ test('the export opens in the share sheet as a dated JSON file', async () => {
   const data = {
     exported_at: new Date('2027-01-10T12:00').toISOString(),
     messages: [],
+    photos: [],
   };
   const { server, adapters } = await openPreferences();
   server.setResponse('GET /me/export', data);
@@ -91,12 +112,28 @@ test('the export opens in the share sheet as a dated JSON file', async () => {
   await pressText('Export my data');
 
   await waitFor(() =>
-    expect(adapters.sharing.shareFile).toHaveBeenCalledWith({
-      fileName: 'yuito-2027-01-10.json',
-      mimeType: 'application/json',
-      content: JSON.stringify(data, null, 2),
-    }),
+    expect(adapters.sharing.shareFiles).toHaveBeenCalledWith([
+      {
+        fileName: 'yuito-2027-01-10.json',
+        content: JSON.stringify(data, null, 2),
+        encoding: 'utf8',
+      },
+    ]),
   );
+});
+
+test('the export shares nothing when a photo cannot be downloaded', async () => {
+  const { server, adapters } = await openPreferences();
+  server.setResponse('GET /me/export', {
+    exported_at: '2027-01-10T03:00:00.000Z',
+    photos: [{ id: 'photo-1' }],
+  });
+  server.setError('GET /photos/photo-1', 503, 'service_unavailable');
+
+  await pressText('Export my data');
+
+  expect(await screen.findByText(/unavailable right now/)).toBeOnTheScreen();
+  expect(adapters.sharing.shareFiles).not.toHaveBeenCalled();
 });
 
 test('a confirmed address replaces the old one in the settings', async () => {
@@ -112,7 +149,7 @@ test('a confirmed address replaces the old one in the settings', async () => {
   expect(
     await screen.findByText('Your e-mail address is saved'),
   ).toBeOnTheScreen();
-  expect(screen.getByText('new@example.com')).toBeOnTheScreen();
+  expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
   expect(server.getRequests('PUT /me/identifier')).toMatchObject([
     { body: { identifier: 'new@example.com', code: '123456' } },
   ]);
@@ -127,6 +164,18 @@ test('the current address is refused without sending a code', async () => {
     await screen.findByText('You already sign in with this.'),
   ).toBeOnTheScreen();
   expect(server.getRequests('POST /auth/codes')).toEqual([]);
+});
+
+test('a shown address error follows a language change', async () => {
+  await openPreferences();
+  await submitAddress('not an address');
+  await screen.findByText(en.onboarding.errors.invalid_email);
+
+  await act(() => i18n.changeLanguage('ja'));
+
+  expect(
+    screen.getByText(ja.onboarding.errors.invalid_email),
+  ).toBeOnTheScreen();
 });
 
 test('an address of another account is explained', async () => {
