@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useAdapters } from '../context/AdaptersContext';
 import { useApiClient, useSession } from '../context/ServicesContext';
 import { useLanguage } from '../i18n';
+import { hasErrorCode } from './ApiError';
 
 export type CodeSubmission = { identifier: string; code: string };
 
@@ -17,6 +18,20 @@ export function useRequestSignInCode(): UseMutationResult<
     mutationFn: identifier =>
       api.post('/auth/codes', { body: { identifier, language } }),
   });
+}
+
+/** Like `useRequestSignInCode`, but a code that was sent less than 30 seconds ago counts as success. */
+export function useEnsureSignInCode(): (identifier: string) => Promise<void> {
+  const { mutateAsync: requestCode } = useRequestSignInCode();
+  return async identifier => {
+    try {
+      await requestCode(identifier);
+    } catch (error) {
+      if (!hasErrorCode(error, 'resend_too_soon')) {
+        throw error;
+      }
+    }
+  };
 }
 
 /** Starts a session, which makes the navigator replace the sign-in screens. */

@@ -5,6 +5,7 @@ import { createTokens } from '../../../dev/testing/createTokens';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderApp } from '../../../dev/testing/render';
 import en from '../../i18n/en/onboarding';
+import ja from '../../i18n/ja/onboarding';
 
 function createServer(catalog = createCatalog()) {
   const server = new FakeServer();
@@ -84,6 +85,16 @@ describe('Welcome', () => {
     expect(
       await screen.findByRole('button', { name: 'Retry' }),
     ).toBeOnTheScreen();
+  });
+
+  test('a shown error follows the language button', async () => {
+    await renderApp({ user: null, server: createServer() });
+    await submitWelcomeForm({ number: '03-1234' });
+    await screen.findByText(en.errors.invalid_phone);
+
+    fireEvent.press(screen.getByText('日本語'));
+
+    expect(await screen.findByText(ja.errors.invalid_phone)).toBeOnTheScreen();
   });
 
   test('the language button switches to Japanese', async () => {

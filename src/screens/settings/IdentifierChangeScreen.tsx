@@ -5,8 +5,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../api/account';
-import { hasErrorCode } from '../../api/ApiError';
-import { useRequestSignInCode } from '../../api/auth';
+import { ApiError } from '../../api/ApiError';
+import { useEnsureSignInCode } from '../../api/auth';
 import Button from '../../components/Button';
 import IdentifierField from '../../components/IdentifierField';
 import Notice from '../../components/Notice';
@@ -25,36 +25,29 @@ export default function IdentifierChangeScreen({
   const { method } = route.params;
   const { t } = useTranslation();
   const currentIdentifier = useCurrentUser()[method];
-  const codeRequest = useRequestSignInCode();
+  const ensureCode = useEnsureSignInCode();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { text: '' },
   });
   const { field, fieldState } = useController({ control, name: 'text' });
 
-  function showError(error: unknown): void {
-    setError('text', { message: translateError(error, 'settings') });
-  }
-
   const submitForm = handleSubmit(async ({ text }) => {
     const identifier = parseIdentifier(method, text);
     if (identifier === null || identifier === currentIdentifier) {
-      return showError(
-        identifier ? 'identifier_unchanged' : `invalid_${method}`,
-      );
+      setError('text', {
+        message: identifier ? 'identifier_unchanged' : `invalid_${method}`,
+      });
+      return;
     }
     try {
-      await codeRequest.mutateAsync(identifier);
+      await ensureCode(identifier);
+      navigation.navigate('IdentifierConfirmation', { identifier });
     } catch (error) {
-      // After `resend_too_soon`, the code that was just sent is still valid.
-      if (!hasErrorCode(error, 'resend_too_soon')) {
-        return showError(
-          hasErrorCode(error, 'validation_failed')
-            ? `invalid_${method}`
-            : error,
-        );
-      }
+      const code = error instanceof ApiError ? error.code : 'unknown';
+      setError('text', {
+        message: code === 'validation_failed' ? `invalid_${method}` : code,
+      });
     }
-    navigation.navigate('IdentifierConfirmation', { identifier });
   });
 
   return (
@@ -86,7 +79,10 @@ export default function IdentifierChangeScreen({
         value={field.value}
         onChangeText={field.onChange}
         onSubmitEditing={submitForm}
-        error={fieldState.error?.message}
+        error={
+          fieldState.error &&
+          translateError(fieldState.error.message, 'settings')
+        }
       />
       {currentIdentifier !== null && (
         <Notice

@@ -8,7 +8,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode, isTransientError } from '../../../api/ApiError';
-import { useRequestSignInCode } from '../../../api/auth';
+import { useEnsureSignInCode } from '../../../api/auth';
 import { useCatalog } from '../../../api/catalog';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -31,7 +31,7 @@ export default function SignInForm({ onCodeSent }: Props): ReactElement {
   const { t } = useTranslation();
   const sessionState = useSessionState();
   const catalogQuery = useCatalog();
-  const codeRequest = useRequestSignInCode();
+  const ensureCode = useEnsureSignInCode();
   const [selectedMethod, setSelectedMethod] = useState<SignInMethod>('phone');
   const [requestError, setRequestError] = useState<unknown>(null);
   const hasPhoneSignIn =
@@ -52,13 +52,10 @@ export default function SignInForm({ onCodeSent }: Props): ReactElement {
       parseIdentifier(method, values.identifier) ?? values.identifier;
     setRequestError(null);
     try {
-      await codeRequest.mutateAsync(identifier);
+      await ensureCode(identifier);
       onCodeSent(identifier);
     } catch (error) {
-      if (hasErrorCode(error, 'resend_too_soon')) {
-        // The code that was sent less than 30 seconds ago is still valid.
-        onCodeSent(identifier);
-      } else if (hasErrorCode(error, 'validation_failed')) {
+      if (hasErrorCode(error, 'validation_failed')) {
         setError('identifier', { message: `invalid_${method}` });
       } else {
         setRequestError(error);
