@@ -157,3 +157,13 @@ test('dragging the header of the prefecture sheet down closes it', async ({
 
   await expect(sheetTitle).toBeHidden();
 });
+
+test('the whole welcome form fits a 320 × 568 screen', async ({ openApp }) => {
+  const page = await openApp(undefined, {
+    viewport: { width: 320, height: 568 },
+  });
+
+  await expect(page.getByText(/guarantee a match/)).toBeInViewport({
+    ratio: 1,
+  });
+});

@@ -16,7 +16,7 @@ export default {
     read: 'Read',
     readDocument: 'Read the {{title}}',
     sendCode: 'Send my code',
-    disclaimer: 'Yuito doesn’t introduce partners or guarantee a match.',
+    disclaimer: 'We don’t introduce partners or guarantee a match.',
     sessionExpired: 'You were signed out. Please sign in again.',
   },
   code: {

@@ -18,8 +18,8 @@ export default {
     read: '読む',
     readDocument: '{{title}}を読む',
     sendCode: '認証コードを受け取る',
-    disclaimer: 'Yuitoはお相手の紹介や、出会いの保証は行いません。',
-    sessionExpired: 'ログアウトしました。もう一度ログインしてください。',
+    disclaimer: 'お相手の紹介や出会いの保証は行いません。',
+    sessionExpired: 'ログアウトされました。もう一度ログインしてください。',
   },
   code: {
     title: '6桁のコードを入力',
@@ -44,7 +44,7 @@ export default {
         title: 'お誕生日はいつ？',
         accent: 'お誕生日',
         description:
-          '公開されるのは年齢だけです。変更できないため、身分証と同じ日付を入力してください。',
+          '公開されるのは年齢だけです。変更できないため、証明書と同じ日付を入力してください。',
       },
       nickname: {
         title: 'ニックネームは？',
@@ -106,7 +106,7 @@ export default {
     appeal: '異議を申し立てる',
     checkAgain: '最新の状況を確認',
     unchanged: '状況に変更はありません。',
-    deleteAccount: '退会する',
+    deleteAccount: 'アカウントを削除',
   },
   errors: {
     invalid_phone:

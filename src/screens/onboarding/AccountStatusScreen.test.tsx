@@ -2,6 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createCurrentUser } from '../../../dev/testing/createCurrentUser';
 import { renderApp } from '../../../dev/testing/render';
 
+// The tab bar's transition timers would otherwise fire between two `act` scopes.
+jest.useFakeTimers();
+
 test('a suspension shows when it ends', async () => {
   await renderApp({
     user: createCurrentUser({

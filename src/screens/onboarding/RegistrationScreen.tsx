@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../api/catalog';
 import { useRegistrationDraft } from '../../api/registration';
-import ErrorState from '../../components/ErrorState';
+import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
+import Skeleton from '../../components/Skeleton';
+import { radii, spacing } from '../../theme';
 import RegistrationHeader from './registration/RegistrationHeader';
 import RegistrationNavigator from './registration/RegistrationNavigator';
 
@@ -13,10 +16,24 @@ export default function RegistrationScreen(): ReactElement {
     return <RegistrationNavigator catalog={catalogQuery.data} draft={draft} />;
   }
   return (
-    <Screen header={<RegistrationHeader stepIndex={0} />}>
-      {catalogQuery.isError && (
-        <ErrorState error={catalogQuery.error} onRetry={catalogQuery.refetch} />
-      )}
+    <Screen gutter="form" header={<RegistrationHeader stepIndex={0} />}>
+      <QueryContent
+        query={catalogQuery}
+        skeleton={
+          <View style={styles.skeleton}>
+            <Skeleton width={72} height={72} radius={radii.pill} />
+            <Skeleton width="70%" height={34} />
+            <Skeleton width="90%" />
+            <Skeleton width="100%" height={52} radius={radii.input} />
+          </View>
+        }
+      >
+        {() => null}
+      </QueryContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { alignItems: 'center', gap: spacing.lg, paddingTop: spacing.sm },
+});

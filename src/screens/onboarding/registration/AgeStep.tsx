@@ -3,9 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Eye from 'lucide-react-native/icons/eye';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Checkbox from '../../../components/Checkbox';
-import FieldError from '../../../components/FieldError';
 import Notice from '../../../components/Notice';
 import SelectField from '../../../components/SelectField';
 import { useAdapters } from '../../../context/AdaptersContext';
@@ -33,7 +31,12 @@ export default function AgeStep(): ReactElement {
   const age = birthDate.value ? calculateAge(birthDate.value) : 0;
 
   return (
-    <StepLayout step="age" icon={Cake} onSubmit={completeStep}>
+    <StepLayout
+      step="age"
+      icon={Cake}
+      error={isNotStudent.error}
+      onSubmit={completeStep}
+    >
       <SelectField
         label={t('onboarding.registration.birthDate')}
         placeholder={t('onboarding.registration.birthDatePlaceholder')}
@@ -48,15 +51,13 @@ export default function AgeStep(): ReactElement {
           message={t('onboarding.registration.displayedAge', { age })}
         />
       )}
-      <View>
-        <Checkbox
-          label={t('onboarding.registration.notStudent')}
-          isChecked={isNotStudent.value === true}
-          onChange={isNotStudent.setValue}
-          hasError={Boolean(isNotStudent.error)}
-        />
-        <FieldError message={isNotStudent.error} />
-      </View>
+      <Checkbox
+        label={t('onboarding.registration.notStudent')}
+        isChecked={isNotStudent.value === true}
+        onChange={isNotStudent.setValue}
+        hasError={Boolean(isNotStudent.error)}
+      />
+
       <DatePicker
         isVisible={isPickerVisible}
         // The picker opens at today, so that it suggests no date that passes the age check.

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useCatalogNames } from '../../../api/catalog';
 import AppText from '../../../components/AppText';
 import BottomSheet from '../../../components/BottomSheet';
-import FieldError from '../../../components/FieldError';
 import PrefecturePicker from '../../../components/PrefecturePicker';
 import RadioList from '../../../components/RadioList';
 import SelectField from '../../../components/SelectField';
@@ -24,7 +23,12 @@ export default function BasicsStep(): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
-    <StepLayout step="basics" icon={MapPin} onSubmit={completeStep}>
+    <StepLayout
+      step="basics"
+      icon={MapPin}
+      error={gender.error}
+      onSubmit={completeStep}
+    >
       <SelectField
         label={t('onboarding.registration.prefecture')}
         placeholder={t('onboarding.registration.prefecturePlaceholder')}
@@ -43,7 +47,6 @@ export default function BasicsStep(): ReactElement {
           value={gender.value}
           onChange={gender.setValue}
         />
-        <FieldError message={gender.error} />
       </View>
       <BottomSheet
         isVisible={isSheetVisible}

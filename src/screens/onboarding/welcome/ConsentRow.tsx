@@ -38,5 +38,5 @@ export default function ConsentRow({ control, document }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  checkbox: { flex: 1 },
+  checkbox: { flex: 1, paddingVertical: spacing.xs },
 });
