@@ -1,7 +1,7 @@
 import {
   fireEvent,
+  fireEventAsync,
   screen,
-  userEvent,
   waitFor,
 } from '@testing-library/react-native';
 import { FakeServer } from '../../../dev/testing/FakeServer';
@@ -10,6 +10,7 @@ import {
   type RenderOptions,
 } from '../../../dev/testing/render';
 import { useCurrentUserQuery } from '../../api/account';
+import type { LocalImage } from '../../device/adapters';
 import AgeVerificationScreen from './AgeVerificationScreen';
 
 const NOT_SUBMITTED = {
@@ -38,7 +39,7 @@ function renderScreen(
 }
 
 async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function openMaskingTool() {
@@ -118,6 +119,28 @@ describe('AgeVerificationScreen', () => {
         'file:///cache/picked.jpg',
         'file:///cache/resized.jpg',
       ]),
+    );
+  });
+
+  it('deletes an image whose resizing ends after the screen has closed', async () => {
+    let finishResize = (_image: LocalImage) => {};
+    const { adapters } = await renderScreen(NOT_SUBMITTED, {
+      imageResizer: {
+        resizeImage: () =>
+          new Promise(resolve => {
+            finishResize = resolve;
+          }),
+      },
+    });
+    await pressButton('Take a photo');
+
+    screen.unmount();
+    finishResize({ uri: 'file:///cache/late.jpg', width: 8, height: 6 });
+
+    await waitFor(() =>
+      expect(adapters.temporaryFiles.deleteFile).toHaveBeenCalledWith(
+        'file:///cache/late.jpg',
+      ),
     );
   });
 

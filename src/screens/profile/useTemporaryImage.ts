@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAdapters } from '../../context/AdaptersContext';
 import type { LocalImage } from '../../device/adapters';
 
@@ -9,6 +9,15 @@ export function useTemporaryImage(): [
 ] {
   const { temporaryFiles } = useAdapters();
   const [image, setImage] = useState<LocalImage | null>(null);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   useEffect(
     () => () => {
       if (image) {
@@ -17,5 +26,15 @@ export function useTemporaryImage(): [
     },
     [image, temporaryFiles],
   );
-  return [image, setImage];
+
+  function replaceImage(newImage: LocalImage | null): void {
+    if (isMounted.current) {
+      setImage(newImage);
+    } else if (newImage) {
+      // A resize or a capture can finish after its screen has closed.
+      temporaryFiles.deleteFile(newImage.uri);
+    }
+  }
+
+  return [image, replaceImage];
 }
