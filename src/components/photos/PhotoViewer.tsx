@@ -6,19 +6,13 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhotoImage, type VisiblePhoto } from '../../api/photos';
-import {
-  durations,
-  MIN_TOUCH_TARGET,
-  spacing,
-  ThemeProvider,
-  THEMES,
-} from '../../theme';
+import { MIN_TOUCH_TARGET, spacing, ThemeProvider } from '../../theme';
 import AppText from '../AppText';
 import ErrorState from '../ErrorState';
 import IconButton from '../IconButton';
+import ModalOverlay from '../ModalOverlay';
 import PrivatePhoto from './PrivatePhoto';
 import ZoomableView from './ZoomableView';
 
@@ -53,18 +47,11 @@ export default function PhotoViewer({
   }
 
   return (
-    <Modal
+    <ModalOverlay
       isVisible={firstPhoto !== undefined}
-      animationIn="fadeIn"
-      animationOut="fadeOut"
-      animationInTiming={durations.select}
-      animationOutTiming={durations.select}
-      backdropColor={THEMES.dark.colors.scrim}
-      backdropOpacity={1}
-      onBackButtonPress={onClose}
-      onModalHide={openReport}
-      statusBarTranslucent
-      style={styles.modal}
+      position="fill"
+      onClose={onClose}
+      onHidden={openReport}
     >
       <ThemeProvider preference="dark">
         {firstPhoto && (
@@ -76,7 +63,7 @@ export default function PhotoViewer({
           />
         )}
       </ThemeProvider>
-    </Modal>
+    </ModalOverlay>
   );
 }
 
@@ -100,7 +87,6 @@ function PhotoPager({
   return (
     // On Android, gestures inside a modal need a root view of their own.
     <GestureHandlerRootView
-      onAccessibilityEscape={onClose}
       style={[
         styles.pager,
         { paddingTop: insets.top, paddingBottom: insets.bottom },
@@ -163,7 +149,6 @@ function PhotoPager({
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0 },
   pager: { flex: 1 },
   bar: {
     flexDirection: 'row',
