@@ -3,15 +3,18 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Shirt from 'lucide-react-native/icons/shirt';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useCurrentUser } from '../../../api/account';
 import MemberAvatar from '../../../components/avatar/MemberAvatar';
+import { useIsScrolledPast } from '../../../components/avatar/useIsScrolledPast';
 import Button from '../../../components/Button';
 import Sparkle from '../../../components/Sparkle';
 import StatusPill from '../../../components/StatusPill';
 import Touchable from '../../../components/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../../theme';
 import MemberHeadline from '../MemberHeadline';
 
@@ -40,19 +43,27 @@ const VERIFICATION_PILLS = {
   },
 } as const;
 
-export default function MyPageHeader(): ReactElement {
+type Props = { scrollOffset: SharedValue<number> };
+
+export default function MyPageHeader({ scrollOffset }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const isStacked = useIsLargeText();
   const width = Math.floor(
     Math.min(MAX_ARCH_WIDTH, useWindowDimensions().width - RESERVED_WIDTH),
   );
   const height = Math.round(width / ARCH_ASPECT_RATIO);
+  const [headerHeight, setHeaderHeight] = useState(Infinity);
+  const isOffScreen = useIsScrolledPast(scrollOffset, headerHeight);
   const { labelKey, ...pill } = VERIFICATION_PILLS[user.verification];
   return (
-    <View style={styles.header}>
-      <View style={styles.summary}>
+    <View
+      style={[styles.header, !isStacked && styles.row]}
+      onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+    >
+      <View style={[styles.summary, !isStacked && styles.fill]}>
         <MemberHeadline />
         <Touchable
           hitSlop={10}
@@ -69,13 +80,16 @@ export default function MyPageHeader(): ReactElement {
           onPress={() => navigation.navigate('DressUp')}
         />
       </View>
-      <View style={[styles.figure, { width, height }]}>
+      <View
+        style={[styles.figure, isStacked && styles.centered, { width, height }]}
+      >
         <View style={styles.arch} />
         <MemberAvatar
           memberId={user.id}
           crop="card"
           height={height}
           motion="wave"
+          isPaused={isOffScreen}
         />
         <Sparkle size={16} style={styles.sparkle} />
       </View>
@@ -84,15 +98,15 @@ export default function MyPageHeader(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
   header: {
-    flexDirection: 'row',
     gap: spacing.sm,
     paddingTop: spacing.xl,
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
   },
   summary: {
-    flex: 1,
     alignItems: 'flex-start',
     justifyContent: 'center',
     gap: spacing.sm,
@@ -112,5 +126,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderTopRightRadius: MAX_ARCH_WIDTH / 2,
     backgroundColor: colors.backdropHighlight,
   },
+  centered: { alignSelf: 'center' },
   sparkle: { position: 'absolute', top: 0, right: 0 },
 }));
