@@ -14,6 +14,7 @@ import {
 } from '../support/onboarding';
 import {
   captureLoadingAndError,
+  captureOffline,
   captureScreen,
   captureVariants,
 } from '../support/screenshots';
@@ -95,6 +96,11 @@ test('registration', async ({ openApp }) => {
 
   await page.getByRole('radio', { name: 'Dating' }).click();
   await captureVariants(page, 'registration-purpose');
+  await captureOffline(page, 'registration');
+  await captureLoadingAndError(page, 'registration', {
+    path: /^\/catalog$/,
+    openScreen: () => page.getByText('1 of 5').waitFor(),
+  });
 });
 
 test('legal document', async ({ openApp }) => {

@@ -58,6 +58,12 @@ test('profile editor', async ({ openApp }) => {
   await page.getByRole('textbox', { name: 'Nickname' }).waitFor();
   await captureVariants(page, 'profile-editor');
 
+  await page
+    .getByRole('textbox', { name: 'About you' })
+    .fill('週末はパンを焼いて、晴れた日は山を歩きます。'.repeat(24));
+  await captureScreen(page, 'profile-editor-long-text');
+  await page.getByRole('textbox', { name: 'About you' }).fill('I bake.');
+
   await pressButton(page, 'Edit hobbies and values');
   await captureScreen(page, 'profile-editor-tags');
   await pressButton(page, 'Done');
@@ -116,6 +122,10 @@ test('profile preview', async ({ openApp }) => {
   await captureScreen(page, 'profile-preview');
   await page.getByRole('tab', { name: 'Special friends' }).click();
   await captureVariants(page, 'profile-preview-special');
+  await captureLoadingAndError(page, 'profile-preview', {
+    path: /^\/me\/profile$/,
+    openScreen: () => openMenuRow(page, /^Preview my profile/),
+  });
 });
 
 test('age verification', async ({ openApp }) => {

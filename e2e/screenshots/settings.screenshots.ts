@@ -42,6 +42,13 @@ test('identifier change and devices', async ({ openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Signed-in devices');
   await captureVariants(page, 'settings-devices');
+  await captureOffline(page, 'settings-devices');
+  await pressButton(page, 'Sign out all other devices');
+  await captureScreen(page, 'settings-devices-confirmation');
+  await captureLoadingAndError(page, 'settings-devices', {
+    path: /^\/me\/sessions$/,
+    openScreen: () => openSettings(page, 'Signed-in devices'),
+  });
 });
 
 test('help', async ({ openApp }) => {
