@@ -3,7 +3,7 @@ import type { Tag } from '../api/catalog';
 import { MIN_HOBBY_COUNT } from '../components/TagPicker';
 import { countCodePoints } from './text';
 
-export const MIN_NICKNAME_LENGTH = 2;
+const MIN_NICKNAME_LENGTH = 2;
 export const MAX_NICKNAME_LENGTH = 12;
 
 // Error messages are codes for `translateError`.

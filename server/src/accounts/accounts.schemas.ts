@@ -39,6 +39,7 @@ export const accountSchema = z
   })
   .meta({ id: 'Account' });
 
+/** Its id adds the payload of `account.updated` to openapi.json. */
 export const accountUpdatedEventSchema = z
   .object({})
   .meta({ id: 'AccountUpdatedEvent' });

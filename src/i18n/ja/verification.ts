@@ -21,7 +21,7 @@ export default {
     documentType: '見本証明書（無効）',
     address: '住所',
     birthDate: '1999/4/1',
-    issuer: '見本市',
+    issuer: '〇〇市',
     expiryLabel: '有効期限',
     expiryDate: '2099年12月31日',
     stamp: '見　本',

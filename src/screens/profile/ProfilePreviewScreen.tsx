@@ -13,7 +13,8 @@ import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SegmentedTabs from '../../components/SegmentedTabs';
-import { spacing } from '../../theme';
+import Skeleton from '../../components/Skeleton';
+import { radii, spacing } from '../../theme';
 import MemberHeadline from './MemberHeadline';
 
 type Viewer = 'stranger' | 'special';
@@ -24,6 +25,8 @@ export default function ProfilePreviewScreen(): ReactElement {
   const profileQuery = useOwnProfile();
   const photosQuery = useOwnPhotos();
   const [viewer, setViewer] = useState<Viewer>('stranger');
+
+  const skeleton = <Skeleton height={280} radius={radii.card} />;
 
   function renderProfile(
     { published, tags, reviews }: OwnProfile,
@@ -81,9 +84,9 @@ export default function ProfilePreviewScreen(): ReactElement {
           <MemberHeadline />
         </View>
       </View>
-      <QueryContent query={profileQuery}>
+      <QueryContent query={profileQuery} skeleton={skeleton}>
         {profile => (
-          <QueryContent query={photosQuery}>
+          <QueryContent query={photosQuery} skeleton={skeleton}>
             {photos => renderProfile(profile, photos)}
           </QueryContent>
         )}

@@ -4,6 +4,9 @@ import { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderApp } from '../../../dev/testing/render';
 import { navigationRef } from '../../navigation/navigationRef';
 
+// The tab bar's transition timers would otherwise fire between two `act` scopes.
+jest.useFakeTimers();
+
 async function openAsSuspendedMember() {
   const environment = await renderApp({
     user: createCurrentUser({ status: 'suspended' }),

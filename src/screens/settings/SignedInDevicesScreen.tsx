@@ -13,6 +13,7 @@ import ConfirmationDialog from '../../components/ConfirmationDialog';
 import IconButton from '../../components/IconButton';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
+import ListSkeleton from '../../components/ListSkeleton';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -77,7 +78,7 @@ export default function SignedInDevicesScreen(): ReactElement {
       header={<ScreenHeader title={t('settings.devices.title')} />}
       contentStyle={styles.content}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<ListSkeleton rowCount={2} />}>
         {sessions => (
           <>
             <ListGroup

@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing, ThemeProvider, THEMES } from '../../../theme';
 import { CANVAS_MARGIN } from './MaskCanvas';
 import {
@@ -50,6 +51,7 @@ export default function MaskToolbar({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [areNudgesVisible, setAreNudgesVisible] = useState(false);
+  const isLargeText = useIsLargeText();
   const hasSelection = selectedIndex !== null;
   return (
     <View style={styles.toolbar}>
@@ -62,7 +64,7 @@ export default function MaskToolbar({
             size="small"
             isPill
             isDisabled={masks.length >= MAX_MASK_COUNT}
-            style={styles.addButton}
+            style={[styles.addButton, isLargeText && styles.fullWidth]}
             onPress={() => dispatch({ type: 'add' })}
           />
         </ThemeProvider>
@@ -134,6 +136,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   addButton: { flexGrow: 1 },
+  fullWidth: { flexBasis: '100%' },
   iconButton: { backgroundColor: THEMES.dark.colors.outline },
   nudgeButton: { flexGrow: 1, flexBasis: '21%' },
 });

@@ -25,6 +25,7 @@ import TextLink from '../../../components/TextLink';
 import Touchable from '../../../components/Touchable';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCaptureProtection } from '../../../hooks/useCaptureProtection';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { translateError } from '../../../i18n/translateError';
 import { MIN_TOUCH_TARGET, spacing } from '../../../theme';
 import RejectionNotice from '../RejectionNotice';
@@ -36,6 +37,7 @@ import UploadTile from './UploadTile';
 import type { PhotoUploadState } from './usePhotoUpload';
 
 const COLUMN_COUNTS = { sub: 2, face: 3 };
+const LARGE_TEXT_COLUMN_COUNT = 2;
 const AUDIENCE_PILLS = {
   sub: { icon: Globe, tone: 'neutral' },
   face: { icon: Lock, tone: 'primary' },
@@ -53,6 +55,7 @@ export default function PhotoSection({
     t(`profile.photos.add.${kind}`),
     upload.startUpload,
   );
+  const isLargeText = useIsLargeText();
   const [viewedId, setViewedId] = useState<string | null>(null);
   const [deletedId, setDeletedId] = useState<string | null>(null);
   useCaptureProtection(kind === 'face' && upload.image !== null);
@@ -81,7 +84,9 @@ export default function PhotoSection({
         </AppText>
       </View>
       <PhotoGrid
-        columnCount={COLUMN_COUNTS[kind]}
+        columnCount={
+          isLargeText ? LARGE_TEXT_COLUMN_COUNT : COLUMN_COUNTS[kind]
+        }
         aspectRatio={TILE_ASPECT_RATIOS[kind]}
       >
         {photos.map((photo, index) => (

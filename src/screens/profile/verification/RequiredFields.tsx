@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import SectionHeader from '../../../components/SectionHeader';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../../theme';
 
 /** In the order of the numbers on `SampleDocument`. */
@@ -16,12 +17,17 @@ const REQUIRED_FIELDS = [
 export default function RequiredFields(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.section}>
       <SectionHeader title={t('verification.requiredTitle')} />
       <View style={styles.grid}>
         {REQUIRED_FIELDS.map((field, index) => (
-          <View key={field} accessible style={styles.field}>
+          <View
+            key={field}
+            accessible
+            style={[styles.field, isLargeText && styles.fullWidth]}
+          >
             <View style={styles.number}>
               <AppText
                 variant="caption"
@@ -60,6 +66,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.successFill,
   },
+  fullWidth: { flexBasis: '100%' },
   number: {
     width: 20,
     height: 20,
