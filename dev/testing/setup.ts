@@ -1,6 +1,6 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { timeoutManager } from '@tanstack/react-query';
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -20,11 +20,6 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearTimeout: timer => clearTimeout(timer),
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: timer => clearInterval(timer),
-});
-
-// Query results arrive in a timer, outside the `act` scope of the test.
-notifyManager.setNotifyFunction(notify => {
-  act(notify);
 });
 
 configure({ asyncUtilTimeout: 10_000 });
