@@ -62,15 +62,21 @@ test('draw tab', async ({ openApp }) => {
   await pressButton(page, /^10 draws/);
   await captureVariants(page, 'shop-draw-confirmation');
   await pressButton(page, 'Cancel');
+
+  await page.getByText('Your balance, spending').scrollIntoViewIfNeeded();
+  await captureVariants(page, 'shop-packs');
 });
 
-test('odds and history', async ({ openApp }) => {
+test('odds', async ({ openApp }) => {
   const page = await openApp(await signIn('hana@example.com'));
   await openShop(page);
   await pressButton(page, 'See odds');
   await captureVariants(page, 'shop-odds');
-  await pressButton(page, 'Back');
+});
 
+test('history', async ({ openApp }) => {
+  const page = await openApp(await signIn('hana@example.com'));
+  await openShop(page);
   await pressButton(page, /Points and history$/);
   await page.getByText('Spent this month').waitFor();
   await captureVariants(page, 'shop-history');
@@ -179,7 +185,7 @@ test('a large collection', async ({ openApp }) => {
   await pressButton(page, /^Recycle$/);
   await page.getByText(/^You got/).waitFor();
   await pressButton(page, /Points and history$/);
-  await page.getByText('Recycled').waitFor();
+  await page.getByText('Recycled', { exact: true }).waitFor();
   await captureScreen(page, 'shop-history-large');
 });
 

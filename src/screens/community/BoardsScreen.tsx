@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import BoardCard from './BoardCard';
 import { BOARD_IDS } from './BoardCover';
 
 export default function BoardsScreen(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Screen
       isScrollable
@@ -21,7 +23,7 @@ export default function BoardsScreen(): ReactElement {
             key={board}
             board={board}
             hasDescription
-            style={styles.cell}
+            style={isLargeText ? styles.fullWidthCell : styles.cell}
           />
         ))}
       </View>
@@ -36,5 +38,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingTop: spacing.xs,
   },
+  fullWidthCell: { width: '100%' },
   cell: { flexGrow: 1, flexBasis: '40%' },
 });

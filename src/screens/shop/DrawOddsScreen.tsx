@@ -10,6 +10,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import { useLanguage } from '../../i18n';
 import { createThemedStyles } from '../../theme';
 import ItemThumbnail from './items/ItemThumbnail';
+import { formatTileName } from './items/formatTileName';
 import RarityLabel from './items/RarityLabel';
 import { type ShopData, useShopData } from './useShopData';
 
@@ -67,6 +68,7 @@ function OddsList({
     <SectionList
       sections={sections}
       stickySectionHeadersEnabled
+      windowSize={5}
       keyExtractor={({ item_id }) => item_id}
       ListHeaderComponent={header}
       renderSectionHeader={({ section }) => (
@@ -89,7 +91,7 @@ function OddsList({
               size={34}
             />
             <AppText variant="secondary" style={styles.name}>
-              {name}
+              {formatTileName(name)}
             </AppText>
           </OddsRow>
         );
@@ -182,7 +184,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 6,
     paddingHorizontal: spacing.lg,
     paddingVertical: 6,
   },

@@ -18,7 +18,7 @@ import ItemCard from './items/ItemCard';
 import ItemSheet from './items/ItemSheet';
 import { listCollection } from './items/shopItems';
 import SlotFilter from './items/SlotFilter';
-import { COLUMN_COUNT, TILE_GAP } from './items/useTileWidth';
+import { TILE_GAP, useItemGrid } from './items/useItemGrid';
 import { type ShopData, useShopData } from './useShopData';
 
 const OWNERSHIPS = ['all', 'missing', 'owned'] as const;
@@ -65,6 +65,7 @@ function Collection({
   data: ShopData;
   initialOwnership: Ownership;
 }): ReactElement {
+  const { columnCount } = useItemGrid();
   const { t } = useTranslation();
   const [ownership, setOwnership] = useState(initialOwnership);
   const [slot, setSlot] = useState<Slot | null>(null);
@@ -115,7 +116,8 @@ function Collection({
     <>
       <FlatList
         data={entries}
-        numColumns={COLUMN_COUNT}
+        key={columnCount}
+        numColumns={columnCount}
         initialNumToRender={5}
         windowSize={5}
         keyExtractor={({ item }) => item.id}

@@ -2,14 +2,17 @@ import Check from 'lucide-react-native/icons/check';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useClaimDailyBonus, type Wallet } from '../../../api/wallet';
 import Button from '../../../components/Button';
+import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
-import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import { useToast } from '../../../components/ToastProvider';
 import { useAdapters } from '../../../context/AdaptersContext';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { spacing } from '../../../theme';
 
 export default function DailyBonusCard({
   bonus,
@@ -19,6 +22,7 @@ export default function DailyBonusCard({
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const { showToast, showErrorToast } = useToast();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const claim = useClaimDailyBonus();
   const { points, is_available: isAvailable } = bonus;
@@ -33,8 +37,19 @@ export default function DailyBonusCard({
     });
   }
 
+  const claimButton = isAvailable && (
+    <Button
+      label={t('shop.bonus.claim')}
+      variant="tinted"
+      size="small"
+      isPill
+      isDisabled={!isOnline}
+      isPending={claim.isPending}
+      onPress={claimBonus}
+    />
+  );
   return (
-    <ListGroup>
+    <Card hasPadding={false}>
       <ListRow
         leading={
           isAvailable ? (
@@ -49,20 +64,15 @@ export default function DailyBonusCard({
             ? t('shop.bonus.available', { points })
             : t('shop.bonus.claimed')
         }
-        trailing={
-          isAvailable && (
-            <Button
-              label={t('shop.bonus.claim')}
-              variant="tinted"
-              size="small"
-              isPill
-              isDisabled={!isOnline}
-              isPending={claim.isPending}
-              onPress={claimBonus}
-            />
-          )
-        }
+        trailing={!isLargeText && claimButton}
       />
-    </ListGroup>
+      {isLargeText && claimButton && (
+        <View style={styles.footer}>{claimButton}</View>
+      )}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

@@ -5,6 +5,7 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import CoinIcon from '../../../components/CoinIcon';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 
@@ -26,9 +27,10 @@ export default function PackCard({
   onBuy,
 }: Props): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isLargeText && styles.fullWidthCard]}>
       <View style={styles.coins}>
         {Array.from({ length: coinCount }, (_, index) => (
           <View key={index} style={styles.coin}>
@@ -66,6 +68,7 @@ export default function PackCard({
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   card: { flex: 1, padding: spacing.sm },
+  fullWidthCard: { minWidth: '100%' },
   coins: { flexDirection: 'row', justifyContent: 'center', marginVertical: 6 },
   coin: {
     marginHorizontal: -7,

@@ -12,7 +12,8 @@ import StatusPill from '../../../components/StatusPill';
 import { useLanguage } from '../../../i18n';
 import { createThemedStyles, useMemberBackdrop } from '../../../theme';
 import Amount from '../Amount';
-import { useTileWidth } from './useTileWidth';
+import { formatTileName } from './formatTileName';
+import { useItemGrid } from './useItemGrid';
 
 type Props = {
   item: Item;
@@ -32,7 +33,7 @@ export default function ItemCard({
   const styles = useStyles();
   const { t } = useTranslation();
   const name = item.name[useLanguage()];
-  const width = useTileWidth();
+  const width = useItemGrid().tileWidth;
   const backgroundColor = useMemberBackdrop(item.id);
   const status = isOwned
     ? t('shop.collection.owned')
@@ -55,7 +56,7 @@ export default function ItemCard({
       </View>
       <View style={styles.texts}>
         <AppText variant="caption" font="semibold">
-          {name}
+          {formatTileName(name)}
         </AppText>
         <View style={styles.status}>
           {isOwned ? (

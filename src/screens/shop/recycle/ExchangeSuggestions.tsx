@@ -9,7 +9,7 @@ import TextLink from '../../../components/TextLink';
 import ItemCard from '../items/ItemCard';
 import ItemSheet from '../items/ItemSheet';
 import { suggestExchanges } from '../items/shopItems';
-import { COLUMN_COUNT, TILE_GAP } from '../items/useTileWidth';
+import { TILE_GAP, useItemGrid } from '../items/useItemGrid';
 import ShopHeading from '../ShopHeading';
 import type { ShopData } from '../useShopData';
 
@@ -19,9 +19,10 @@ export default function ExchangeSuggestions({
   data: ShopData;
 }): ReactElement {
   const navigation = useNavigation();
+  const { columnCount } = useItemGrid();
   const { t } = useTranslation();
   const [openItem, setOpenItem] = useState<Item | null>(null);
-  const items = suggestExchanges(data, COLUMN_COUNT);
+  const items = suggestExchanges(data, columnCount);
   return (
     <>
       <ShopHeading

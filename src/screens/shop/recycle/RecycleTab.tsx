@@ -13,7 +13,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing, useTheme } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 import SlotFilter from '../items/SlotFilter';
-import { COLUMN_COUNT, TILE_GAP } from '../items/useTileWidth';
+import { TILE_GAP, useItemGrid } from '../items/useItemGrid';
 import OfflineReason from '../OfflineReason';
 import ShopHeading from '../ShopHeading';
 import type { ShopData } from '../useShopData';
@@ -31,6 +31,7 @@ import {
 import RecycleTile from './RecycleTile';
 
 export default function RecycleTab({ data }: { data: ShopData }): ReactElement {
+  const { columnCount } = useItemGrid();
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { haptics } = useAdapters();
@@ -110,7 +111,8 @@ export default function RecycleTab({ data }: { data: ShopData }): ReactElement {
       <FlatList
         data={visibleEntries}
         extraData={selection}
-        numColumns={COLUMN_COUNT}
+        key={columnCount}
+        numColumns={columnCount}
         initialNumToRender={4}
         windowSize={5}
         keyExtractor={({ item }) => item.id}

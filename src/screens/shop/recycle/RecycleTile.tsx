@@ -11,7 +11,7 @@ import { useLanguage } from '../../../i18n';
 import { createThemedStyles, useTheme } from '../../../theme';
 import Amount from '../Amount';
 import ItemThumbnail from '../items/ItemThumbnail';
-import { useTileWidth } from '../items/useTileWidth';
+import { useItemGrid } from '../items/useItemGrid';
 import type { RecycleEntry } from './recycleSelection';
 
 type Props = {
@@ -31,7 +31,7 @@ export default function RecycleTile({
   const { colors, scheme } = useTheme();
   const { t } = useTranslation();
   const name = item.name[useLanguage()];
-  const width = useTileWidth();
+  const width = useItemGrid().tileWidth;
   const isSelected = selectedCount > 0;
   const isLocked = recyclableCount === 0;
   return (

@@ -8,7 +8,7 @@ import { useAdapters } from '../../../context/AdaptersContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLanguage } from '../../../i18n';
 import { spacing, ThemeProvider } from '../../../theme';
-import { TILE_GAP } from '../items/useTileWidth';
+import { TILE_GAP } from '../items/useItemGrid';
 import { TRANSLUCENT_WHITE } from '../palette';
 import type { ShopData } from '../useShopData';
 import FeaturedResult from './FeaturedResult';

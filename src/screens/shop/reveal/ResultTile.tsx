@@ -9,8 +9,9 @@ import GradientBackground from '../../../components/GradientBackground';
 import Touchable from '../../../components/Touchable';
 import { useLanguage } from '../../../i18n';
 import { radii, spacing } from '../../../theme';
+import { formatTileName } from '../items/formatTileName';
 import RarityLabel from '../items/RarityLabel';
-import { useTileWidth } from '../items/useTileWidth';
+import { useItemGrid } from '../items/useItemGrid';
 import { RARITY_PALETTES } from '../palette';
 import type { DrawnItem } from './revealSteps';
 
@@ -23,7 +24,7 @@ export default function ResultTile({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const name = item.name[useLanguage()];
-  const width = useTileWidth();
+  const width = useItemGrid().tileWidth;
   const { gradient, border } = RARITY_PALETTES[item.rarity];
   return (
     <Touchable
@@ -46,7 +47,7 @@ export default function ResultTile({
         align="center"
         style={styles.name}
       >
-        {name}
+        {formatTileName(name)}
       </AppText>
       <RarityLabel rarity={item.rarity} />
       {isNew && <NewBadge style={styles.badge} />}
