@@ -53,7 +53,7 @@ test('dress-up', async ({ openApp }) => {
   await openEditorTab(page, 'Outfits');
   await page.getByRole('button', { name: 'Keep what I’m wearing' }).click();
   await page.getByRole('button', { name: 'Pose', exact: true }).click();
-  await captureScreen(page, 'dress-up-outfits');
+  await captureVariants(page, 'dress-up-outfits');
 
   await page.getByRole('button', { name: 'Close' }).click();
   await captureScreen(page, 'dress-up-discard');

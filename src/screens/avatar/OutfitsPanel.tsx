@@ -84,6 +84,7 @@ export default function OutfitsPanel({
               <SavedOutfitRow
                 key={outfit.index}
                 outfit={outfit}
+                wardrobe={wardrobe}
                 frame={appearance.body.frame}
                 isWorn={isWorn(outfit)}
                 onWear={() => wearSavedOutfit(outfit)}

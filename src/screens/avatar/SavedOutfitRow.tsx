@@ -5,13 +5,15 @@ import { View } from 'react-native';
 import { type Frame, listOutfitItemIds } from '../../../avatar/appearance';
 import type { SavedOutfit } from '../../api/avatars';
 import AppText from '../../components/AppText';
-import ItemImage from '../../components/avatar/ItemImage';
+import ItemThumbnail from '../../components/avatar/ItemThumbnail';
 import IconButton from '../../components/IconButton';
 import Touchable from '../../components/Touchable';
 import { createThemedStyles } from '../../theme';
+import { hasItem, type WardrobeItem } from './wardrobe';
 
 type Props = {
   outfit: SavedOutfit;
+  wardrobe: WardrobeItem[];
   frame: Frame;
   isWorn: boolean;
   onWear: () => void;
@@ -20,6 +22,7 @@ type Props = {
 
 export default function SavedOutfitRow({
   outfit,
+  wardrobe,
   frame,
   isWorn,
   onWear,
@@ -46,7 +49,13 @@ export default function SavedOutfitRow({
           {number}
         </AppText>
         {listOutfitItemIds(outfit.equipped).map(itemId => (
-          <ItemImage key={itemId} itemId={itemId} frame={frame} size={42} />
+          <ItemThumbnail
+            key={itemId}
+            itemId={itemId}
+            frame={frame}
+            size={36}
+            style={!hasItem(wardrobe, itemId) && styles.recycledItem}
+          />
         ))}
       </Touchable>
       <IconButton
@@ -78,5 +87,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     gap: spacing.xs,
     padding: spacing.sm,
   },
+  recycledItem: { opacity: 0.3 },
   number: { paddingHorizontal: spacing.xs },
 }));

@@ -12,6 +12,7 @@ import type { Frame } from '../../../../avatar/appearance';
 import { useAvatarCatalog } from '../../../api/avatars';
 import type { HistoryEntry } from '../../../api/shop';
 import AppText from '../../../components/AppText';
+import ItemThumbnail from '../../../components/avatar/ItemThumbnail';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
@@ -20,7 +21,6 @@ import { createThemedStyles, type Tone } from '../../../theme';
 import { formatDateTime } from '../../../utils/format';
 import Amount from '../Amount';
 import { formatYen } from '../formatYen';
-import ItemThumbnail from '../items/ItemThumbnail';
 
 const MAX_THUMBNAIL_COUNT = 10;
 

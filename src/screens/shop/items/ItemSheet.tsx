@@ -7,6 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Item } from '../../../../avatar/catalog';
 import { useExchangeTokens } from '../../../api/shop';
 import AppText from '../../../components/AppText';
+import ItemThumbnail from '../../../components/avatar/ItemThumbnail';
 import BottomSheet from '../../../components/BottomSheet';
 import Button from '../../../components/Button';
 import FieldError from '../../../components/FieldError';
@@ -19,7 +20,6 @@ import { createThemedStyles, useMemberBackdrop } from '../../../theme';
 import Amount from '../Amount';
 import OfflineReason from '../OfflineReason';
 import type { ShopData } from '../useShopData';
-import ItemThumbnail from './ItemThumbnail';
 import RarityLabel from './RarityLabel';
 import TryOnAvatar from './TryOnAvatar';
 

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Frame } from '../../../../avatar/appearance';
 import AppText from '../../../components/AppText';
+import ItemThumbnail from '../../../components/avatar/ItemThumbnail';
 import StatusPill from '../../../components/StatusPill';
 import Touchable from '../../../components/Touchable';
 import { useLanguage } from '../../../i18n';
 import { createThemedStyles, useTheme } from '../../../theme';
 import Amount from '../Amount';
-import ItemThumbnail from '../items/ItemThumbnail';
 import { useItemGrid } from '../items/useItemGrid';
 import type { RecycleEntry } from './recycleSelection';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import type { Frame } from '../../../../avatar/appearance';
-import ItemImage from '../../../components/avatar/ItemImage';
-import { createThemedStyles } from '../../../theme';
+import type { Frame } from '../../../avatar/appearance';
+import { createThemedStyles } from '../../theme';
+import ItemImage from './ItemImage';
 
 type Props = {
   itemId: string;
