@@ -6,9 +6,11 @@ import {
   signIn,
   type TestAccount,
 } from '../support/api';
+import { PHONE_VIEWPORT } from '../support/createConfig';
 import { PROJECT_DIRECTORY } from '../support/environment';
 import { test } from '../support/fixtures';
 import {
+  captureLargeText,
   captureLoadingAndError,
   captureOffline,
   captureScreen,
@@ -63,8 +65,8 @@ test('draw tab', async ({ openApp }) => {
   await captureVariants(page, 'shop-draw-confirmation');
   await pressButton(page, 'Cancel');
 
-  await page.getByText('Your balance, spending').scrollIntoViewIfNeeded();
-  await captureVariants(page, 'shop-packs');
+  await page.setViewportSize({ ...PHONE_VIEWPORT, height: 2200 });
+  await captureLargeText(page, 'shop-full-height');
 });
 
 test('odds', async ({ openApp }) => {

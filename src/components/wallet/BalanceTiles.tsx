@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -13,8 +14,9 @@ const SHOP_TABS = { points: 'draw', tokens: 'recycle' } as const;
 /** Both balances, each opening its tab of the shop. */
 export default function BalanceTiles(): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.tiles, !isLargeText && styles.row]}>
       <BalanceTile currency="points" />
       <BalanceTile currency="tokens" />
     </View>
@@ -23,6 +25,7 @@ export default function BalanceTiles(): ReactElement {
 
 function BalanceTile({ currency }: { currency: Currency }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { text, accessibilityLabel } = useBalance(currency);
@@ -30,7 +33,7 @@ function BalanceTile({ currency }: { currency: Currency }): ReactElement {
     <Card
       accessibilityLabel={`${accessibilityLabel}, ${t('shop.title')}`}
       onPress={() => navigation.navigate('Shop', { tab: SHOP_TABS[currency] })}
-      style={styles.tile}
+      style={[styles.tile, !isLargeText && styles.halfWidthTile]}
     >
       <View style={[styles.icon, styles[currency]]}>
         <CurrencyIcon currency={currency} size={24} />
@@ -48,9 +51,10 @@ function BalanceTile({ currency }: { currency: Currency }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.md },
+  tiles: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  halfWidthTile: { flex: 1 },
   tile: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

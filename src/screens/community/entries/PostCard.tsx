@@ -9,7 +9,7 @@ import Card from '../../../components/Card';
 import MemberPortrait from '../../../components/MemberPortrait';
 import TextLink from '../../../components/TextLink';
 import Touchable from '../../../components/Touchable';
-import { createThemedStyles } from '../../../theme';
+import { createThemedStyles, MIN_TOUCH_TARGET } from '../../../theme';
 import { formatCount } from '../formatCount';
 import EntryHeader from './EntryHeader';
 import EntryStatus from './EntryStatus';
@@ -82,7 +82,11 @@ export default memo(PostCard);
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   card: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: 9 },
-  body: { paddingVertical: 6 },
+  body: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: 6,
+  },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   replies: {
     flex: 1,

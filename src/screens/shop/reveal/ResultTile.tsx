@@ -39,7 +39,7 @@ export default function ResultTile({
       <ItemImage
         itemId={item.id}
         frame={frame}
-        size={Math.round(width * 0.62)}
+        size={Math.round(width * 0.55)}
       />
       <AppText
         variant="caption"
