@@ -32,3 +32,13 @@ test('a corrupt stored part is fetched again', async () => {
 
   expect(await fetchPart(storage, 'new')).toEqual({ groups: { new: [] } });
 });
+
+test('a part in the released storage format is read', async () => {
+  const storage = createMemoryStorage();
+  await storage.setItem(
+    'avatarPart:feminine:top/knit',
+    '{"version":"new","part":{"groups":{"stored":[]}}}',
+  );
+
+  expect(await fetchPart(storage, 'new')).toEqual({ groups: { stored: [] } });
+});

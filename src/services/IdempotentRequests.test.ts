@@ -104,3 +104,15 @@ test('a result is not lost when the lookup of another key fails', async () => {
 
   expect(await requests.resolveKeys(returnKey)).toContain(key);
 });
+
+test('a key in the released storage format is reused', async () => {
+  const storage = createMemoryStorage();
+  await storage.setItem('idempotencyKey:stored-key', '{"count":1}');
+
+  expect(
+    await new IdempotentRequests<string>(storage).sendRequest(
+      REQUEST,
+      returnKey,
+    ),
+  ).toBe('stored-key');
+});

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createMemoryStorage } from '../../../dev/adapters/memoryStorage';
 import {
   createLastPage,
   createPost,
@@ -174,6 +175,38 @@ test('resending a restored draft reuses the client_id', async () => {
 
   const [firstId, retryId] = listClientIds(server);
   expect(retryId).toBe(firstId);
+});
+
+describe('drafts in the released storage format', () => {
+  async function openWithStoredDrafts() {
+    const keyValueStorage = createMemoryStorage();
+    await keyValueStorage.setItem(
+      `account:${SELF.id}:drafts`,
+      '{"newPost":"Half a post","post":"Udon.","post:submittedBody":"Udon.","post:clientId":"stored-id"}',
+    );
+    return openCommunity(createPost(), { adapters: { keyValueStorage } });
+  }
+
+  test('fill the form of a new post', async () => {
+    await openWithStoredDrafts();
+
+    await pressButton('Write a post');
+
+    expect(await screen.findByLabelText('Your post')).toHaveDisplayValue(
+      'Half a post',
+    );
+  });
+
+  test('resend a reply with its client_id', async () => {
+    const server = await openWithStoredDrafts();
+    server.setError('POST /posts/post/replies', 503, 'service_unavailable');
+    await pressButton('Reply to Ren');
+
+    await pressButton('Send reply');
+
+    await screen.findByText(/^Yuito is unavailable/);
+    expect(listClientIds(server)).toEqual(['stored-id']);
+  });
 });
 
 test('a double tap sends one reply and clears the input', async () => {
