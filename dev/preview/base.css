@@ -38,3 +38,12 @@ body,
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+/*
+ * The browser's stack removes a covered screen from the layout, so its list would
+ * measure zero and lose its scroll position. Phones keep the layout.
+ */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
