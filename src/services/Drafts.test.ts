@@ -25,3 +25,13 @@ test.each(['{"conversation":', 'null', '{"conversation":7}'])(
     expect(drafts.getDraft('conversation')).toBe('');
   },
 );
+
+test('the released storage format is restored', async () => {
+  const storage = createMemoryStorage();
+  await storage.setItem('drafts', '{"c1":"Hello"}');
+
+  const drafts = new Drafts(storage);
+  await drafts.texts.waitUntilIdle();
+
+  expect(drafts.getDraft('c1')).toBe('Hello');
+});

@@ -205,3 +205,35 @@ test.each(['[{"event"', '{}', '[null, {"status":"not_sent"}]'])(
     expect((await createOutbox('offline', storage)).listStatuses()).toEqual([]);
   },
 );
+
+test('the released storage format is restored', async () => {
+  const storage = createMemoryStorage();
+  await storage.setItem(
+    'outbox',
+    '[{"event":{"type":"text","body":"Hello","conversation_id":"c1","client_id":"m1"},"status":"not_sent"},{"event":{"type":"face_share","photo_id":"p1","conversation_id":"c1","client_id":"m2"},"status":"refused","reason":"photo_not_shareable"}]',
+  );
+
+  const { outbox } = await createOutbox('offline', storage);
+
+  expect(outbox.entries.getValue()).toEqual([
+    {
+      event: {
+        type: 'text',
+        body: 'Hello',
+        conversation_id: 'c1',
+        client_id: 'm1',
+      },
+      status: 'not_sent',
+    },
+    {
+      event: {
+        type: 'face_share',
+        photo_id: 'p1',
+        conversation_id: 'c1',
+        client_id: 'm2',
+      },
+      status: 'refused',
+      reason: 'photo_not_shareable',
+    },
+  ]);
+});

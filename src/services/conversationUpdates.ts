@@ -5,7 +5,7 @@ import type { Message } from './socketEvents';
 
 export type Conversation = Schemas['Conversation'];
 
-export function getLastSequence(conversation: Conversation): number {
+function getLastSequence(conversation: Conversation): number {
   return conversation.last_message?.sequence ?? 0;
 }
 
