@@ -69,6 +69,8 @@ export function trimConversationList(queryClient: QueryClient): void {
         pageParams: list.pageParams.slice(0, 1),
       },
   );
+  // A conversation of a dropped page may have moved to the first one.
+  queryClient.invalidateQueries({ queryKey: CONVERSATION_LIST_KEY });
 }
 
 /** Applies `update` to the conversation in the list and in its own query. */
@@ -108,9 +110,10 @@ export function useConversations(
   const api = useApiClient();
   return useInfiniteQuery({
     queryKey: CONVERSATION_LIST_KEY,
-    queryFn: ({ pageParam }) =>
+    queryFn: ({ pageParam, signal }) =>
       api.get('/conversations', {
         query: { cursor: pageParam || undefined, limit: 50 },
+        signal,
       }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,

@@ -20,8 +20,11 @@ export function useFavorites(): UseInfiniteQueryResult<MemberCard[]> {
   const api = useApiClient();
   return useInfiniteQuery({
     queryKey: [...MEMBER_CARDS_KEY, 'favorites'],
-    queryFn: ({ pageParam }) =>
-      api.get('/favorites', { query: { cursor: pageParam || undefined } }),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/favorites', {
+        query: { cursor: pageParam || undefined },
+        signal,
+      }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
     select: flattenCardPages<MemberCard>,

@@ -20,9 +20,10 @@ export function useFriendRequests(
   const api = useApiClient();
   return useInfiniteQuery({
     queryKey: [...FRIEND_REQUESTS_KEY, direction],
-    queryFn: ({ pageParam }) =>
+    queryFn: ({ pageParam, signal }) =>
       api.get('/friend-requests', {
         query: { direction, cursor: pageParam || undefined },
+        signal,
       }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,

@@ -23,8 +23,11 @@ export function useNotifications(): UseInfiniteQueryResult<Notification[]> {
   const api = useApiClient();
   return useInfiniteQuery({
     queryKey: NOTIFICATION_LIST_KEY,
-    queryFn: ({ pageParam }) =>
-      api.get('/notifications', { query: { cursor: pageParam || undefined } }),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/notifications', {
+        query: { cursor: pageParam || undefined },
+        signal,
+      }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
     select: flattenPages<Notification>,

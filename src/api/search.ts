@@ -33,8 +33,8 @@ export function useSearchResults(
       filters,
       { tags, purpose, prefecture },
     ],
-    queryFn: ({ pageParam: cursor }) =>
-      api.post('/search', { body: cursor ? { cursor } : filters }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.post('/search', { body: cursor ? { cursor } : filters, signal }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
     select: selectResults,

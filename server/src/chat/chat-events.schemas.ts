@@ -8,7 +8,7 @@ import {
 import { createTextSchema } from '../text/text.schemas.ts';
 import { sequenceSchema } from './chat.schemas.ts';
 
-export const MAX_MESSAGE_LENGTH = 1000;
+const MAX_MESSAGE_LENGTH = 1000;
 
 const messageKeyShape = {
   conversation_id: idSchema,

@@ -8,7 +8,7 @@ import { createPageSchema } from '../http/pagination.ts';
 import { memberSummarySchema } from '../members/members.schemas.ts';
 import { NOTIFICATION_KINDS } from './notification-kinds.ts';
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     id: idSchema,
     kind: z.enum(NOTIFICATION_KINDS).meta({ id: 'NotificationKind' }),

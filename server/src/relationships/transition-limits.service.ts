@@ -7,7 +7,7 @@ import type { CooldownKind } from './cooldowns.ts';
 import { RelationshipsRepository } from './relationships.repository.ts';
 import { getProposal, type Pair, type Transition } from './state-machine.ts';
 
-export const MAX_DAILY_REQUEST_COUNT = 30;
+const MAX_DAILY_REQUEST_COUNT = 30;
 
 /** The rules that the state machine cannot see: time, preferences and a member's other relationships. */
 @Injectable()
