@@ -4,6 +4,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { MemberCard } from '../../api/memberCards';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePagedListProps } from '../../hooks/usePagedListProps';
 import { spacing } from '../../theme';
 import MemberGridCard from './MemberGridCard';
@@ -32,6 +33,7 @@ export default function MemberGrid({
   emptyState,
 }: Props): ReactElement {
   const listRef = useRef<FlashListRef<MemberCard>>(null);
+  const columnCount = useIsLargeText() ? 1 : 2;
   const listProps = usePagedListProps(query);
   useScrollToTop(listRef);
 
@@ -49,7 +51,7 @@ export default function MemberGrid({
     <FlashList
       ref={listRef}
       data={cards}
-      numColumns={2}
+      numColumns={columnCount}
       keyExtractor={card => card.id}
       renderItem={renderCard}
       // After a refresh the best match is shown, even if it is new.

@@ -2,33 +2,54 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MemberCard } from '../../api/memberCards';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { countCodePoints } from '../../utils/text';
 import AppText from '../AppText';
 import VerifiedMark from '../VerifiedMark';
 
-const MAX_DISPLAY_LENGTH = 6;
+/** In Latin letters. A wider nickname is set in smaller type before it is truncated or wrapped. */
+const MAX_SHORT_WIDTH = 7;
+const FULL_WIDTH_PATTERN = /[\u1100-\uFF60]/g;
+
+const CARD_VARIANTS = {
+  short: { nickname: 'header', age: 'button' },
+  long: { nickname: 'label', age: 'secondary' },
+} as const;
+const HEADING_VARIANTS = {
+  short: { nickname: 'display', age: 'display' },
+  long: { nickname: 'title', age: 'title' },
+} as const;
 
 type Props = { member: MemberCard; isLarge?: boolean };
 
+/** A full-width character counts as two Latin letters. */
+function estimateWidth(text: string): number {
+  return countCodePoints(text.replace(FULL_WIDTH_PATTERN, '  '));
+}
+
+/** The nickname gives way when the row is narrow; the age and the verified mark never do. */
 export default function MemberName({
   member,
   isLarge = false,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const largeVariant =
-    countCodePoints(member.nickname) > MAX_DISPLAY_LENGTH ? 'title' : 'display';
+  const isWrapping = useIsLargeText() || isLarge;
+  const variants = (isLarge ? HEADING_VARIANTS : CARD_VARIANTS)[
+    estimateWidth(member.nickname) > MAX_SHORT_WIDTH ? 'long' : 'short'
+  ];
+
   return (
-    <View style={[styles.row, isLarge && styles.wrapping]}>
+    <View style={[styles.row, isWrapping && styles.wrapping]}>
       <AppText
         role={isLarge ? 'heading' : undefined}
-        variant={isLarge ? largeVariant : 'header'}
-        numberOfLines={isLarge ? undefined : 1}
+        variant={variants.nickname}
+        numberOfLines={isWrapping ? undefined : 1}
         style={styles.nickname}
       >
         {member.nickname}
       </AppText>
       <View style={styles.age}>
-        <AppText variant={isLarge ? largeVariant : 'button'} font="regular">
+        <AppText variant={variants.age} font="regular">
           {t('common.age', { age: member.age })}
         </AppText>
         {member.is_verified && <VerifiedMark size={isLarge ? 22 : 17} />}
@@ -38,13 +59,15 @@ export default function MemberName({
 }
 
 const styles = StyleSheet.create({
+  // The minimum height keeps two cards of one row level when their type sizes differ.
   row: {
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: 5,
+    minHeight: 24,
   },
   wrapping: { flexWrap: 'wrap', columnGap: 8 },
-  age: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  age: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   nickname: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRelationship } from '../../api/relationships';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles, useTheme } from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -20,6 +21,7 @@ export default function StageProposalCard({
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const proposal = useRelationship(memberId).data?.proposal;
   const { confirmAction, confirmation } = useActionConfirmation();
 
@@ -29,8 +31,8 @@ export default function StageProposalCard({
         <View testID="stage-proposal" style={styles.card}>
           <GradientBackground colors={[colors.tint, colors.surface]} />
           {proposal.is_own ? (
-            <View style={styles.ownProposal}>
-              <View style={styles.ownTexts}>
+            <View style={[styles.ownProposal, !isLargeText && styles.row]}>
+              <View style={!isLargeText && styles.fill}>
                 <AppText variant="label">
                   {t(`relationships.proposal.${proposal.stage}.outgoing`)}
                 </AppText>
@@ -78,11 +80,10 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.card,
   },
   ownProposal: {
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingVertical: 10,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  ownTexts: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
 }));

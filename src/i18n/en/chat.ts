@@ -46,7 +46,7 @@ export default {
     friendsFor_one: 'Friends for {{count}} day',
     friendsFor_other: 'Friends for {{count}} days',
     typing: 'typing…',
-    openProfile: 'View {{nickname}}’s profile',
+    viewPartnerProfile: 'View {{nickname}}’s profile',
     jumpToNewest: 'Jump to the newest message',
     jumpToNew_one: 'Jump to {{count}} new message',
     jumpToNew_other: 'Jump to {{count}} new messages',
@@ -77,7 +77,7 @@ export default {
   },
   composer: {
     label: 'Message {{nickname}}',
-    placeholder: 'Write a message',
+    placeholder: 'Message',
     send: 'Send',
     showMotions: 'Choose a motion',
     showKeyboard: 'Back to the keyboard',

@@ -9,7 +9,7 @@ export default {
     sharedTags_one: '{{count}} shared tag',
     sharedTags_other: '{{count}} shared tags',
     noSharedTags: 'No shared tags',
-    requested: 'Request pending',
+    requested: 'Requested',
   },
   filters: {
     button: 'Filters',
@@ -39,7 +39,7 @@ export default {
     showResults: 'Show results',
   },
   empty: {
-    title: 'No one matches yet —\nwiden your filters.',
+    title: 'No one matches yet\u00A0—\nwiden your filters.',
     titleAccent: 'widen your filters.',
     message: 'One small change is often enough.',
     anyPrefecture: 'Any prefecture',

@@ -8,7 +8,7 @@ export default {
   messageWithoutPreview: 'メッセージが届きました。',
   emptyTitle: 'お知らせはありません',
   emptyAccent: 'お知らせ',
-  emptyMessage: '友達リクエストや提案、審査の結果がここに届きます。',
+  emptyMessage: '友達リクエストや提案、審査の結果が\nここに届きます。',
   permissionTitle: '返信を見逃さないために',
   permissionMessage:
     'プレビューをオンにしない限り、通知にメッセージの内容は表示されません。',

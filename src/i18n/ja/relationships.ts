@@ -108,14 +108,14 @@ export default {
   },
   proposal: {
     special: {
-      incoming: '{{nickname}}さんから、特別な友達になる提案が届きました',
+      incoming: '{{nickname}}さんから\n特別な友達になる提案です',
       outgoing: '特別な友達になる提案をしました',
       accent: '特別な友達',
       message:
         'お互いの顔写真と詳細プロフィールが見られます。\n見送っても、友達のままです。',
     },
     couple: {
-      incoming: '{{nickname}}さんから、カップルになる提案が届きました',
+      incoming: '{{nickname}}さんから\nカップルになる提案です',
       outgoing: 'カップルになる提案をしました',
       accent: 'カップル',
       message:
@@ -135,7 +135,7 @@ export default {
       special: 'ふたつめの結び目',
       couple: 'みっつめの結び目',
     },
-    title: '{{nickname}}さんとあなたは、今日から',
+    title: '{{nickname}}さんと\n今日から',
     headline: {
       friend: '友達',
       special: '特別な友達',

@@ -126,6 +126,32 @@ test('a search in hiragana finds a katakana nickname on a later page', async () 
   expect(screen.queryByRole('button', { name: /^Ren, / })).toBeNull();
 });
 
+test('closing the search lists a conversation that moved up from a later page', async () => {
+  const aoi = createConversation({
+    id: 'aoi',
+    partner: { ...createConversation().partner, id: 'aoi', nickname: 'Aoi' },
+  });
+  const ren = createConversation({ id: backend.conversationId });
+  const setOrder = (first: object, second: object) =>
+    backend.httpServer.setResponse('GET /conversations', ({ query }) =>
+      query.cursor
+        ? { items: [second], next_cursor: null }
+        : { items: [first], next_cursor: 'next' },
+    );
+  setOrder(aoi, ren);
+  await renderChatApp(backend);
+  await openChatList();
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Search by nickname' }),
+  );
+  await screen.findByRole('button', { name: /^Ren, / });
+  setOrder({ ...ren, last_message: createMessage(1, { body: 'Moved' }) }, aoi);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(await screen.findByText('Moved')).toBeOnTheScreen();
+});
+
 test.each([
   ['Ren laughed', PARTNER_ID],
   ['You laughed', TEST_USER_ID],

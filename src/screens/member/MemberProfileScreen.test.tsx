@@ -18,7 +18,7 @@ const PROPOSAL = {
   partner_face_photo_count: 2,
 } as const;
 
-async function openProfile(
+async function openMemberProfile(
   relationship: Partial<Relationship>,
   profile: Partial<MemberProfile> = {},
   options: RenderOptions = {},
@@ -40,7 +40,7 @@ async function openProfile(
 }
 
 test('a member who must wait sees the date and cannot send a request', async () => {
-  await openProfile({ next_request_at: '2099-02-09T12:00:00Z' });
+  await openMemberProfile({ next_request_at: '2099-02-09T12:00:00Z' });
 
   expect(await screen.findByText(/request again from .*Feb/)).toBeOnTheScreen();
   expect(
@@ -49,7 +49,7 @@ test('a member who must wait sees the date and cannot send a request', async () 
 });
 
 test('a refused request shows its reason', async () => {
-  const { server } = await openProfile({});
+  const { server } = await openMemberProfile({});
   server.setError(
     'POST /relationships/ren/request',
     429,
@@ -64,7 +64,7 @@ test('a refused request shows its reason', async () => {
 });
 
 test('a proposal says how many face photos each side has', async () => {
-  await openProfile({ stage: 'friend', proposal: PROPOSAL });
+  await openMemberProfile({ stage: 'friend', proposal: PROPOSAL });
 
   expect(
     await screen.findByText('Face photos: Ren has 2, you have 1'),
@@ -72,7 +72,7 @@ test('a proposal says how many face photos each side has', async () => {
 });
 
 test('an unverified member is sent to verification instead of accepting', async () => {
-  await openProfile(
+  await openMemberProfile(
     { stage: 'friend', proposal: PROPOSAL },
     {},
     { user: createCurrentUser({ verification: 'none' }) },
@@ -88,7 +88,7 @@ test('an unverified member is sent to verification instead of accepting', async 
 });
 
 test('details and face photos are not stored on the device', async () => {
-  const { adapters } = await openProfile(
+  const { adapters } = await openMemberProfile(
     { stage: 'special' },
     {
       detail: {

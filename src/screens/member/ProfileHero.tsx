@@ -12,6 +12,7 @@ import MemberAvatar from '../../components/avatar/MemberAvatar';
 import { useIsScrolledPast } from '../../components/avatar/useIsScrolledPast';
 import MemberName from '../../components/members/MemberName';
 import { PURPOSE_ICONS } from '../../components/PurposePicker';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing, useTheme } from '../../theme';
 import ProfileLandscape from './ProfileLandscape';
 import ScoreBreakdown from './ScoreBreakdown';
@@ -34,6 +35,7 @@ export default function ProfileHero({
   const { t } = useTranslation();
   const { getPrefectureName } = useCatalogNames();
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const paddingTop = useSafeAreaInsets().top;
   const avatarHeight = Math.min(
     MAX_AVATAR_HEIGHT,
@@ -46,8 +48,14 @@ export default function ProfileHero({
   return (
     <View>
       <ProfileLandscape memberId={member.id} />
-      <View style={[styles.columns, { paddingTop }]}>
-        <View style={styles.avatar}>
+      <View
+        style={[
+          styles.hero,
+          isLargeText ? styles.stacked : styles.columns,
+          { paddingTop },
+        ]}
+      >
+        <View style={[styles.avatar, !isLargeText && styles.avatarColumn]}>
           <MemberAvatar
             memberId={member.id}
             crop="full"
@@ -55,7 +63,7 @@ export default function ProfileHero({
             isPaused={isOffScreen}
           />
         </View>
-        <View style={styles.summary}>
+        <View style={[styles.summary, !isLargeText && styles.summaryColumn]}>
           <MemberName member={member} isLarge />
           <View style={styles.attributes}>
             <Attribute
@@ -93,24 +101,13 @@ function Attribute({
 
 const styles = StyleSheet.create({
   // The profile's sections overlap the bottom by their corner radius.
-  columns: {
-    flexDirection: 'row',
-    paddingRight: spacing.lg,
-    paddingBottom: radii.sheet + spacing.xs,
-  },
-  avatar: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingLeft: spacing.md,
-  },
-  summary: {
-    width: '50%',
-    minWidth: 168,
-    justifyContent: 'center',
-    paddingTop: HEADER_HEIGHT,
-    paddingBottom: spacing.lg,
-  },
+  hero: { paddingRight: spacing.lg, paddingBottom: radii.sheet + spacing.xs },
+  columns: { flexDirection: 'row' },
+  stacked: { paddingLeft: spacing.lg },
+  avatar: { alignItems: 'center', justifyContent: 'flex-end' },
+  avatarColumn: { flex: 1, paddingLeft: spacing.md },
+  summary: { justifyContent: 'center', paddingBottom: spacing.lg },
+  summaryColumn: { width: '50%', minWidth: 168, paddingTop: HEADER_HEIGHT },
   attributes: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderApp } from '../../../dev/testing/render';
@@ -41,10 +41,9 @@ function listMarkedIds(server: FakeServer) {
     .map(({ body }) => (body as { through_id: string }).through_id);
 }
 
-async function refreshList() {
-  await act(() =>
-    screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props.onRefresh(),
-  );
+function pullToRefresh() {
+  const controls = screen.UNSAFE_getAllByType(RefreshControl);
+  controls.forEach(control => fireEvent(control, 'refresh'));
 }
 
 test('opening the list marks it as read', async () => {
@@ -68,7 +67,7 @@ test('a failed read mark is sent again after the next refetch', async () => {
   server.setError('POST /notifications/read', 503, 'service_unavailable');
   await openNotifications(server);
 
-  await refreshList();
+  pullToRefresh();
 
   await waitFor(() => expect(listMarkedIds(server)).toEqual(['new', 'new']));
 });
@@ -82,7 +81,7 @@ test('a notification that arrives while another screen covers the list stays unr
     next_cursor: null,
   });
 
-  await refreshList();
+  pullToRefresh();
   await screen.findByText('Notification newer', {
     includeHiddenElements: true,
   });

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -21,16 +21,19 @@ export default function NotificationCenterScreen(): ReactElement {
   const query = useNotifications();
   const listProps = usePagedListProps(query);
   const { mutate: markRead } = useMarkNotificationsRead();
+  const [markedId, setMarkedId] = useState<string>();
   const isFocused = useIsFocused();
   const newestUnreadId = query.data?.find(({ is_read }) => !is_read)?.id;
 
   // The list is not refetched afterwards, so the new rows stay tinted during this visit.
   // `dataUpdatedAt` repeats a failed request with the refetch that follows a reconnection.
   useEffect(() => {
-    if (newestUnreadId && isFocused) {
-      markRead(newestUnreadId);
+    if (newestUnreadId && newestUnreadId !== markedId && isFocused) {
+      markRead(newestUnreadId, {
+        onSuccess: () => setMarkedId(newestUnreadId),
+      });
     }
-  }, [newestUnreadId, isFocused, markRead, query.dataUpdatedAt]);
+  }, [newestUnreadId, markedId, isFocused, markRead, query.dataUpdatedAt]);
 
   return (
     <Screen header={<ScreenHeader title={t('notifications.title')} />}>

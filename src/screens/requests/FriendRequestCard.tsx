@@ -11,6 +11,7 @@ import MemberName from '../../components/members/MemberName';
 import SharedTagCount from '../../components/members/SharedTagCount';
 import { useCardTexts } from '../../components/members/useCardTexts';
 import Touchable from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../theme';
 import { formatRelativeTime } from '../../utils/format';
 
@@ -24,45 +25,49 @@ export default function FriendRequestCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getTagName } = useCatalogNames();
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? undefined : 1;
   const texts = useCardTexts(request);
-  const openProfile = (): void =>
+  const openMemberProfile = (): void =>
     navigation.navigate('MemberProfile', { memberId: request.id });
   return (
-    <Card testID="request-card" style={styles.card}>
-      <Touchable aria-hidden onPress={openProfile} style={styles.coverColumn}>
+    <Card
+      testID="request-card"
+      style={[styles.card, isLargeText && styles.stacked]}
+    >
+      <Touchable
+        aria-hidden
+        onPress={openMemberProfile}
+        style={isLargeText ? styles.coverRow : styles.coverColumn}
+      >
         <MemberCover member={request} variant="wave" style={styles.cover} />
       </Touchable>
-      <View style={styles.details}>
+      <View style={[styles.details, !isLargeText && styles.detailsColumn]}>
         <Touchable
           aria-label={texts.accessibilityLabel}
           feedback="fade"
-          onPress={openProfile}
+          onPress={openMemberProfile}
           style={styles.texts}
         >
-          <View style={styles.nameRow}>
-            <MemberName member={request} />
+          <MemberName member={request} />
+          <View style={[styles.subtitleRow, isLargeText && styles.wrapping]}>
             <AppText
-              variant="caption"
+              variant="secondary"
               color="textSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              numberOfLines={lineCount}
+              style={styles.subtitle}
             >
+              {texts.subtitle}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
               {formatRelativeTime(request.requested_at)}
             </AppText>
           </View>
-          <AppText
-            variant="secondary"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.subtitle}
-          >
-            {texts.subtitle}
-          </AppText>
           <SharedTagCount
             label={texts.sharedTagCount}
             hasSharedTags={request.shared_tags.length > 0}
           />
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={lineCount}>
             {request.shared_tags
               .map(getTagName)
               .join(t('search.card.listSeparator'))}
@@ -76,16 +81,21 @@ export default function FriendRequestCard({
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   card: { flexDirection: 'row', gap: spacing.md, padding: 10 },
+  stacked: { flexDirection: 'column' },
+  coverRow: { height: 156 },
   coverColumn: { width: '35%', flexShrink: 1, minHeight: 156 },
   cover: { flex: 1, borderRadius: radii.input },
-  details: { flex: 1, minWidth: 174, gap: spacing.sm },
+  details: { gap: spacing.sm },
+  detailsColumn: { flex: 1, minWidth: 174 },
   texts: { flexGrow: 1, paddingTop: 2 },
-  nameRow: {
+  subtitleRow: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
+    marginBottom: spacing.sm,
     paddingRight: 2,
   },
-  subtitle: { marginBottom: spacing.sm },
+  subtitle: { flexShrink: 1 },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
 }));

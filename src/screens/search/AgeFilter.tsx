@@ -15,7 +15,7 @@ import {
   setAgeRange,
   widenRange,
 } from './searchFilters';
-import { formatAgeRange } from './searchTexts';
+import { getAgeRangeLabel } from './searchTexts';
 
 /** Each preset spans this many years on both sides of the member's own age. */
 const PRESET_YEAR_COUNTS = [3, 5, 10];
@@ -41,7 +41,7 @@ export default function AgeFilter({
           variant="label"
           color={isSameRange(range, ANY_AGE) ? 'textSecondary' : 'primaryText'}
         >
-          {formatAgeRange(t, range)}
+          {getAgeRangeLabel(t, range)}
         </AppText>
       }
     >
@@ -53,7 +53,7 @@ export default function AgeFilter({
         {presets.map(preset => (
           <Chip
             key={`${preset.min}-${preset.max}`}
-            label={formatAgeRange(t, preset)}
+            label={getAgeRangeLabel(t, preset)}
             isSelected={isSameRange(preset, range)}
             onPress={() => onChange(setAgeRange(filters, preset))}
           />

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { createMemoryStorage } from '../../../dev/adapters/memoryStorage';
 import { createMemberCard } from '../../../dev/testing/createMemberData';
+import { TEST_USER_ID } from '../../../dev/testing/createTokens';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderApp } from '../../../dev/testing/render';
 
@@ -103,4 +105,23 @@ test('a failed refresh keeps the cards', async () => {
 
   await screen.findByText(/too many tries/);
   expect(screen.getByRole('button', { name: /^Ren, / })).toBeOnTheScreen();
+});
+
+test('filters in the released storage format are applied', async () => {
+  const keyValueStorage = createMemoryStorage();
+  await keyValueStorage.setItem(
+    `account:${TEST_USER_ID}:searchFilters`,
+    '{"min_age":24,"tags":["cooking"]}',
+  );
+
+  const { server } = await renderApp({
+    server: createServer(),
+    adapters: { keyValueStorage },
+  });
+  await screen.findByRole('button', { name: /^Ren, / });
+
+  expect(server.getRequests('POST /search')[0]?.body).toEqual({
+    min_age: 24,
+    tags: ['cooking'],
+  });
 });

@@ -22,7 +22,7 @@ import {
   toggleFilterValue,
   widenRange,
 } from './searchFilters';
-import { formatAgeRange } from './searchTexts';
+import { getAgeRangeLabel } from './searchTexts';
 import { useActiveConditions } from './useActiveConditions';
 
 const MAX_SUGGESTION_COUNT = 2;
@@ -48,7 +48,7 @@ function useSuggestions(filters: SearchFilters): Suggestion[] {
   if (!isSameRange(widerRange, ANY_AGE)) {
     suggestions.push({
       label: t('search.empty.widerAges', {
-        range: formatAgeRange(t, widerRange),
+        range: getAgeRangeLabel(t, widerRange),
       }),
       icon: MoveHorizontal,
       filters: setAgeRange(filters, widerRange),

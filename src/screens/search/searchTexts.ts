@@ -3,7 +3,7 @@ import { MAX_RESULT_COUNT } from '../../api/search';
 import { formatNumber } from '../../utils/format';
 import { type AgeRange, ANY_AGE, isSameRange, OPEN_AGE } from './searchFilters';
 
-export function formatAgeRange(t: TFunction, range: AgeRange): string {
+export function getAgeRangeLabel(t: TFunction, range: AgeRange): string {
   if (isSameRange(range, ANY_AGE)) {
     return t('search.filters.any');
   }

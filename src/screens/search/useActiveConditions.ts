@@ -8,7 +8,7 @@ import {
   setAgeRange,
   toggleFilterValue,
 } from './searchFilters';
-import { formatAgeRange } from './searchTexts';
+import { getAgeRangeLabel } from './searchTexts';
 
 export type Condition = {
   key: string;
@@ -34,7 +34,7 @@ export function useActiveConditions(filters: SearchFilters): Condition[] {
   if (!isSameRange(ageRange, ANY_AGE)) {
     addCondition(
       'age',
-      formatAgeRange(t, ageRange),
+      getAgeRangeLabel(t, ageRange),
       setAgeRange(filters, ANY_AGE),
     );
   }

@@ -57,10 +57,6 @@ export default function ConversationList({
     }
   }, [isSearching, canLoadNextPage, fetchNextPage, conversations]);
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchText]);
-
   const searchTerm = normalizeSearchText(searchText ?? '');
   const matches = conversations.filter(({ partner }) =>
     normalizeSearchText(partner.nickname).includes(searchTerm),
@@ -93,6 +89,8 @@ export default function ConversationList({
 
   return (
     <FlashList
+      // Each search starts at the top.
+      key={JSON.stringify(searchText)}
       ref={listRef}
       {...listProps}
       data={matches}

@@ -8,6 +8,7 @@ import CounterBadge from '../../../components/CounterBadge';
 import MemberPortrait from '../../../components/MemberPortrait';
 import StageBadge from '../../../components/StageBadge';
 import Touchable from '../../../components/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { Conversation } from '../../../services/conversationUpdates';
 import { createThemedStyles, useTheme } from '../../../theme';
 import { formatTimeOrDay } from '../../../utils/format';
@@ -19,6 +20,7 @@ function ConversationRow({ conversation }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { id, partner, stage, unread_count, is_muted } = conversation;
   const {
@@ -48,7 +50,7 @@ function ConversationRow({ conversation }: Props): ReactElement {
     >
       <MemberPortrait member={partner} size={56} />
       <View style={styles.content}>
-        <View style={styles.line}>
+        <View style={[styles.line, isLargeText && styles.wrapping]}>
           <AppText variant="button" numberOfLines={1} style={styles.nickname}>
             {partner.nickname}
           </AppText>
@@ -114,6 +116,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     borderBottomColor: colors.divider,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wrapping: { flexWrap: 'wrap' },
   nickname: { flexShrink: 1, marginRight: 2 },
   time: { flexShrink: 0, marginLeft: 'auto' },
   previewText: { fontSize: 14 },

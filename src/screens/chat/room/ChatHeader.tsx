@@ -55,7 +55,9 @@ export default function ChatHeader({
     >
       <Touchable
         feedback="fade"
-        aria-label={t('chat.room.openProfile', { nickname: partner.nickname })}
+        aria-label={t('chat.room.viewPartnerProfile', {
+          nickname: partner.nickname,
+        })}
         onPress={() =>
           navigation.navigate('MemberProfile', { memberId: partner.id })
         }

@@ -7,6 +7,7 @@ import { useRelationship } from '../../../api/relationships';
 import AvatarScene, {
   type SceneMotion,
 } from '../../../components/avatar/AvatarScene';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { Conversation } from '../../../services/conversationUpdates';
 import type { Message } from '../../../services/socketEvents';
 import { spacing } from '../../../theme';
@@ -46,9 +47,11 @@ export default function ChatScene({
   const userId = useCurrentUser().id;
   const [prefersCollapsed, setPrefersCollapsed] = useState<boolean>();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const isWindowTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const hasSpareHeight =
+    useWindowDimensions().height >= TALL_WINDOW_HEIGHT && !isLargeText;
   const hasProposal = Boolean(useRelationship(partner.id).data?.proposal);
-  const isCollapsed = prefersCollapsed ?? (hasProposal && !isWindowTall);
+  const isCollapsed = prefersCollapsed ?? (hasProposal && !hasSpareHeight);
   const pendingMotion = useOutboxEntries(id)
     .flatMap(({ event, status }) =>
       event.type === 'motion' && status === 'sending'
@@ -61,10 +64,10 @@ export default function ChatScene({
     if (isPickerOpen) {
       return 'compact';
     }
-    if (isCollapsed || (isKeyboardVisible && !isWindowTall)) {
+    if (isCollapsed || (isKeyboardVisible && !hasSpareHeight)) {
       return 'collapsed';
     }
-    return isKeyboardVisible || hasProposal || !isWindowTall
+    return isKeyboardVisible || hasProposal || !hasSpareHeight
       ? 'compact'
       : 'regular';
   }
@@ -83,7 +86,7 @@ export default function ChatScene({
         }
         size={getSize()}
         onToggle={
-          isPickerOpen || (isKeyboardVisible && !isWindowTall)
+          isPickerOpen || (isKeyboardVisible && !hasSpareHeight)
             ? undefined
             : () => setPrefersCollapsed(!isCollapsed)
         }
