@@ -129,6 +129,16 @@ describe('when another screen opens', () => {
     expect(onHidden).not.toHaveBeenCalled();
   });
 
+  test('an overlay closed in the meantime calls onHidden on going back', async () => {
+    const onHidden = jest.fn();
+    const navigation = await openOtherScreen({ onHidden });
+    act(() => screen.UNSAFE_getByType(ModalOverlay).props.onClose());
+
+    act(() => navigation.goBack());
+
+    expect(onHidden).toHaveBeenCalledTimes(1);
+  });
+
   test('going back shows the overlay again', async () => {
     const navigation = await openOtherScreen();
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -25,7 +25,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** A native modal covers every screen, so it is shown only while its own screen is focused. */
+/** A native modal covers every screen, so it is suspended while another screen is focused. */
 export default function ModalOverlay({
   isVisible,
   position,
@@ -36,7 +36,8 @@ export default function ModalOverlay({
 }: Props): ReactElement {
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const isScreenFocused = useIsFocused();
+  const isSuspended = !useIsFocused() && !isInline;
+  const wasOpenWhileSuspended = useRef(false);
   const isMotionReduced = useReducedMotion();
   const isFilling = position === 'fill';
   const isSliding = position === 'bottom' && !isMotionReduced;
@@ -45,15 +46,27 @@ export default function ModalOverlay({
   const hiddenEventName =
     Platform.OS === 'ios' && !isInline ? 'onDismiss' : 'onModalHide';
 
+  // An overlay that closes while suspended has no dismissal, so it reports on resuming.
+  useEffect(() => {
+    if (isSuspended) {
+      wasOpenWhileSuspended.current ||= isVisible;
+    } else if (wasOpenWhileSuspended.current) {
+      wasOpenWhileSuspended.current = false;
+      if (!isVisible) {
+        onHidden?.();
+      }
+    }
+  }, [isSuspended, isVisible, onHidden]);
+
   function reportIfClosed(): void {
-    if (!isVisible) {
+    if (!isVisible && !wasOpenWhileSuspended.current) {
       onHidden?.();
     }
   }
 
   return (
     <Modal
-      isVisible={isVisible && (isInline || isScreenFocused)}
+      isVisible={isVisible && !isSuspended}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={duration}
