@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { callApi, createMember, type TestMember } from './support/api';
+import { openDressUp } from './support/avatar';
 import { expect, test } from './support/fixtures';
 
 type Avatar = {
@@ -12,12 +13,7 @@ function getAvatar(member: TestMember): Promise<Avatar> {
   return callApi(member, `GET /members/${member.id}/avatar`);
 }
 
-async function openDressUp(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Me' }).click();
-  await page.getByRole('button', { name: 'Dress up' }).first().click();
-}
-
-async function wearAnotherTop(page: Page): Promise<void> {
+async function equipAnotherTop(page: Page): Promise<void> {
   await page
     .getByRole('radio', { checked: false })
     .filter({ has: page.locator('img') })
@@ -56,7 +52,7 @@ test('acceptance 12: a saved top shows on the search card after a refresh', asyn
 
   const page = await openApp(member);
   await openDressUp(page);
-  await wearAnotherTop(page);
+  await equipAnotherTop(page);
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('tab', { name: 'Me' })).toBeVisible();
   await viewerPage.reload();
@@ -74,7 +70,7 @@ test('leaving with unsaved changes asks first, and discarding keeps the saved av
   const before = await getAvatar(member);
   const page = await openApp(member);
   await openDressUp(page);
-  await wearAnotherTop(page);
+  await equipAnotherTop(page);
 
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Discard' }).click();
@@ -107,29 +103,33 @@ for (const { direction, distance, layerName } of [
   });
 }
 
-test('a motion moves the joints, and reduced motion keeps the figure still', async ({
-  openApp,
-}) => {
-  async function countDistinctFrames(
-    reducedMotion: 'reduce' | 'no-preference',
-  ) {
-    const page = await openApp(await createMember({ has_avatar: false }), {
-      reducedMotion,
-    });
-    await page.getByRole('button', { name: 'Pose', exact: true }).click();
-    await page.getByTestId('layer-rig-hands-open-right_hand').waitFor();
-    // During a crossfade, the previous pose is a second figure.
-    await expect(page.getByTestId(/^layer-face-.*-face-head$/)).toHaveCount(1);
-    return page.getByTestId('live-avatar').evaluate(async avatar => {
-      const frames = new Set<string>();
-      for (let index = 0; index < 20; index += 1) {
-        await new Promise(requestAnimationFrame);
-        frames.add(avatar.innerHTML);
-      }
-      return frames.size;
-    });
-  }
+async function countMotionFrames(page: Page): Promise<number> {
+  await page.getByRole('button', { name: 'Pose', exact: true }).click();
+  await page.getByTestId('layer-rig-hands-open-right_hand').waitFor();
+  // During a crossfade, the previous pose is a second figure.
+  await expect(page.getByTestId(/^layer-face-.*-face-head$/)).toHaveCount(1);
+  return page.getByTestId('live-avatar').evaluate(async avatar => {
+    const distinctFrames = new Set<string>();
+    for (let index = 0; index < 20; index += 1) {
+      await new Promise(requestAnimationFrame);
+      distinctFrames.add(avatar.innerHTML);
+    }
+    return distinctFrames.size;
+  });
+}
 
-  expect(await countDistinctFrames('no-preference')).toBeGreaterThan(2);
-  expect(await countDistinctFrames('reduce')).toBeLessThanOrEqual(2);
+test('a motion moves the joints', async ({ openApp }) => {
+  const page = await openApp(await createMember({ has_avatar: false }), {
+    reducedMotion: 'no-preference',
+  });
+
+  expect(await countMotionFrames(page)).toBeGreaterThan(2);
+});
+
+test('reduced motion keeps the figure still', async ({ openApp }) => {
+  const page = await openApp(await createMember({ has_avatar: false }), {
+    reducedMotion: 'reduce',
+  });
+
+  expect(await countMotionFrames(page)).toBeLessThanOrEqual(2);
 });

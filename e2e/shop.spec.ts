@@ -23,9 +23,9 @@ async function buySmallestPack(page: Page, storeChoice: string | RegExp) {
   await getButton(page, storeChoice).click();
 }
 
-/** The server executes the next draw, and the app receives no response. */
-function dropNextDrawResponse(page: Page) {
-  return page.route(
+/** The server executes the draw, and the app receives no response. */
+async function drawWithLostResponse(page: Page) {
+  await page.route(
     '**/shop/draws',
     async route => {
       await route.fetch();
@@ -33,6 +33,9 @@ function dropNextDrawResponse(page: Page) {
     },
     { times: 1 },
   );
+  await openShop(page);
+  await confirmDraw(page, 1);
+  await expect(page.getByText(/We can’t reach Yuito/)).toBeVisible();
 }
 
 test('acceptance 6: a single draw with 50 points shows an error and changes nothing', async ({
@@ -73,10 +76,7 @@ test('a retry after a lost response shows the draw and charges once', async ({
 }) => {
   const member = await createMemberWithBalances({ paid_points: 200 });
   const page = await openApp(member);
-  await dropNextDrawResponse(page);
-  await openShop(page);
-  await confirmDraw(page, 1);
-  await expect(page.getByText(/We can’t reach Yuito/)).toBeVisible();
+  await drawWithLostResponse(page);
 
   await getButton(page, 'Draw').click();
 
@@ -89,10 +89,7 @@ test('a draw whose response was lost is revealed at the next start', async ({
 }) => {
   const member = await createMemberWithBalances({ paid_points: 200 });
   const page = await openApp(member);
-  await dropNextDrawResponse(page);
-  await openShop(page);
-  await confirmDraw(page, 1);
-  await expect(page.getByText(/We can’t reach Yuito/)).toBeVisible();
+  await drawWithLostResponse(page);
 
   await page.reload();
 
@@ -105,10 +102,7 @@ test('a draw whose response was lost is revealed when its dialog is canceled', a
 }) => {
   const member = await createMemberWithBalances({ paid_points: 200 });
   const page = await openApp(member);
-  await dropNextDrawResponse(page);
-  await openShop(page);
-  await confirmDraw(page, 1);
-  await expect(page.getByText(/We can’t reach Yuito/)).toBeVisible();
+  await drawWithLostResponse(page);
 
   await getButton(page, 'Cancel').click();
 

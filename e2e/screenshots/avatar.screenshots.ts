@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createMember, signIn } from '../support/api';
+import { openDressUp } from '../support/avatar';
 import { test } from '../support/fixtures';
 import {
   captureLoadingAndError,
@@ -7,12 +8,6 @@ import {
   captureScreen,
   captureVariants,
 } from '../support/screenshots';
-
-async function openDressUp(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Me' }).click();
-  await page.getByRole('button', { name: 'Dress up' }).first().click();
-  await page.getByRole('heading', { name: 'Dress up' }).waitFor();
-}
 
 async function openEditorTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();

@@ -155,18 +155,18 @@ describe('saving an avatar', () => {
   });
 });
 
-describe('saved outfits', () => {
-  function saveOutfit(
-    member: TestAccount,
-    index: number,
-    equipped = createAppearance(server).equipped,
-  ) {
-    return server.request('PUT', `/me/outfits/${index}`, {
-      as: member,
-      body: { equipped },
-    });
-  }
+function saveOutfit(
+  member: TestAccount,
+  index: number,
+  equipped = createAppearance(server).equipped,
+) {
+  return server.request('PUT', `/me/outfits/${index}`, {
+    as: member,
+    body: { equipped },
+  });
+}
 
+describe('saved outfits', () => {
   test('an outfit is listed under its index', async () => {
     const member = await createMember(server);
     await saveOutfit(member, 4);
@@ -203,7 +203,9 @@ describe('saved outfits', () => {
 
     expect(response.body.items).toMatchObject([{ index: 1 }]);
   });
+});
 
+describe('account deletion', () => {
   test('deleting avatar data removes the avatar, the outfits and the inventory', async () => {
     const member = await createMember(server);
     const avatars = server.get(AvatarsService);
