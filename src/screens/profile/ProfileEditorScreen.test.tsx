@@ -55,6 +55,18 @@ describe('ProfileEditorScreen', () => {
     expect(server.getRequests('PATCH /me/profile')).toEqual([]);
   });
 
+  it('sends only the edited field', async () => {
+    const { server } = await renderScreen();
+    server.setError('PATCH /me/profile', 503, 'service_unavailable');
+
+    await saveText('Height', '165');
+    await screen.findByText(/unavailable right now/);
+
+    expect(server.getRequests('PATCH /me/profile')[0]?.body).toEqual({
+      detail: { height: 165 },
+    });
+  });
+
   it('keeps the typed text when saving fails', async () => {
     const { setOnline } = await renderScreen();
     await setOnline(false);

@@ -58,7 +58,7 @@ export default function ProfileEditor({
   }
 
   function saveProfile(values: ProfileFormValues): void {
-    update.mutate(createChanges(values), {
+    update.mutate(createChanges(values, dirtyFields), {
       onError: showFieldErrors,
       onSuccess({ nickname, published, reviews }) {
         const isTextWithheld = reviews.some(

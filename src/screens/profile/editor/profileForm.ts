@@ -94,16 +94,24 @@ export function createFormValues({
   };
 }
 
-export function createChanges({
-  height,
-  job,
-  education,
-  drinking,
-  smoking,
-  ...publicValues
-}: ProfileFormValues): ProfileChanges {
+/** Omits the fields that were not edited, which another device may have changed since. */
+export function createChanges(
+  values: ProfileFormValues,
+  dirtyFields: Partial<Record<keyof ProfileFormValues, unknown>>,
+): ProfileChanges {
+  const editedValues: Partial<ProfileFormValues> = Object.fromEntries(
+    Object.entries(values).filter(([name]) => name in dirtyFields),
+  );
+  const { height, job, education, drinking, smoking, ...publicValues } =
+    editedValues;
   return {
     ...publicValues,
-    detail: { height: parseHeight(height), job, education, drinking, smoking },
+    detail: {
+      height: height === undefined ? undefined : parseHeight(height),
+      job,
+      education,
+      drinking,
+      smoking,
+    },
   };
 }
