@@ -76,7 +76,7 @@ export default {
     title: 'ログイン中の端末',
     unknown: '不明な端末',
     current: 'この端末',
-    signedIn: '{{date}} にログイン',
+    signedIn: 'ログイン：{{date}}',
     lastUsed: '最終利用：{{date}}',
     hint: '心当たりのない端末はログアウトさせてください。',
     noOthers: 'ほかの端末ではログインしていません。',

@@ -74,7 +74,7 @@ export default {
     accent: '確認しています',
     message:
       '完了しだいお知らせします。その間も検索やリクエスト、着せ替えができます。',
-    submittedAt: '{{time}} に提出',
+    submittedAt: '{{time}}に提出',
     replace: '別の写真を送り直す',
   },
   approved: {

@@ -56,10 +56,13 @@ export default function SignedInDevicesScreen(): ReactElement {
                 date: formatDateTime(session.last_used_at),
               })
         }
-        trailing={
-          session.is_current ? (
+        status={
+          session.is_current && (
             <StatusPill tone="success" label={t('settings.devices.current')} />
-          ) : (
+          )
+        }
+        trailing={
+          !session.is_current && (
             <IconButton
               icon={LogOut}
               accessibilityLabel={t('settings.devices.signOutDevice', { name })}

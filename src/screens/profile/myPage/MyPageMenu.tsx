@@ -52,19 +52,19 @@ export default function MyPageMenu({
         <ListRow
           icon={PencilLine}
           label={t('profile.myPage.editProfile')}
-          trailing={<ReviewCountPill items={textReviews} />}
+          status={<ReviewCountPill items={textReviews} />}
           onPress={() => navigate('ProfileEditor')}
         />
         <ListRow
           icon={Image}
           label={t('profile.myPage.photos')}
-          trailing={<ReviewCountPill items={photos} />}
+          status={<ReviewCountPill items={photos} />}
           onPress={() => navigate('PhotoManager')}
         />
         <ListRow
           icon={ShieldCheck}
           label={t('profile.myPage.verification')}
-          trailing={
+          status={
             verification === 'none' ? (
               <StatusPill label={t('profile.myPage.notVerified')} />
             ) : (
