@@ -10,6 +10,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
+import { flattenPages } from './pages';
 import type { Schemas } from './types';
 
 export type AccountAction = Schemas['AccountAction'];
@@ -46,7 +47,7 @@ export function useMemberLookup(
         body: { text, limit: LOOKUP_PAGE_SIZE, cursor: pageParam || undefined },
         signal,
       }),
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    select: flattenPages<CaseSummary>,
     placeholderData: keepPreviousData,
   });
 }
@@ -60,7 +61,7 @@ export function useWatchList(): UseInfiniteQueryResult<CaseSummary[]> {
       api.get('/moderation/watch-list', {
         query: { cursor: pageParam || undefined },
       }),
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    select: flattenPages<CaseSummary>,
   });
 }
 
@@ -76,7 +77,7 @@ export function useAuditLog(
       api.get('/moderation/audit-log', {
         query: { member_id: memberId, cursor: pageParam || undefined },
       }),
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    select: flattenPages<AuditEntry>,
   });
 }
 

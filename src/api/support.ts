@@ -6,6 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
+import { flattenPages } from './pages';
 import type { Schemas } from './types';
 
 export type SupportRequest = Schemas['SupportRequest'];
@@ -23,7 +24,7 @@ export function useSupportRequests(): UseInfiniteQueryResult<SupportRequest[]> {
       }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    select: flattenPages<SupportRequest>,
     // The list opens from the notification of a new answer.
     staleTime: 0,
     meta: { persist: true },

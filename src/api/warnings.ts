@@ -6,6 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
+import { flattenPages } from './pages';
 import type { Schemas } from './types';
 
 export type Warning = Schemas['Warning'];
@@ -20,7 +21,7 @@ export function useWarnings(): UseInfiniteQueryResult<Warning[]> {
       api.get('/me/warnings', { query: { cursor: pageParam || undefined } }),
     initialPageParam: '',
     getNextPageParam: page => page.next_cursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    select: flattenPages<Warning>,
   });
 }
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createCurrentUser } from '../../../dev/testing/createCurrentUser';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderApp, type RenderOptions } from '../../../dev/testing/render';
@@ -111,6 +112,15 @@ test('a decision opens the next item at once', async () => {
   await pressButton('Approve');
 
   expect(getOpenItem().getByText('Intro of Aoi')).toBeOnTheScreen();
+});
+
+test('the next item is shown from its top', async () => {
+  await openQueue(/^Text/, [createItem('Leo'), createItem('Aoi')]);
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await pressButton('Approve');
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });
 
 test('a decision is sent only after the undo period', async () => {

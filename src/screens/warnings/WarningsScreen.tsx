@@ -22,22 +22,23 @@ export default function WarningsScreen(): ReactElement {
       header={<ScreenHeader title={t('moderation.warnings.title')} />}
     >
       <QueryContent query={query}>
-        {warnings => (
-          <FlashList
-            {...pagedListProps}
-            data={warnings}
-            keyExtractor={warning => warning.id}
-            renderItem={({ item }) => <WarningCard warning={item} />}
-            ListEmptyComponent={
-              <EmptyState
-                icon={ShieldCheck}
-                title={t('moderation.warnings.emptyTitle')}
-                message={t('moderation.warnings.emptyMessage')}
-              />
-            }
-            contentContainerStyle={styles.list}
-          />
-        )}
+        {warnings =>
+          warnings.length === 0 ? (
+            <EmptyState
+              icon={ShieldCheck}
+              title={t('moderation.warnings.emptyTitle')}
+              message={t('moderation.warnings.emptyMessage')}
+            />
+          ) : (
+            <FlashList
+              {...pagedListProps}
+              data={warnings}
+              keyExtractor={warning => warning.id}
+              renderItem={({ item }) => <WarningCard warning={item} />}
+              contentContainerStyle={styles.list}
+            />
+          )
+        }
       </QueryContent>
     </Screen>
   );
