@@ -10,6 +10,7 @@ import {
   renderChatApp,
 } from '../../../dev/chat/renderChatApp';
 import { createCurrentUser } from '../../../dev/testing/createCurrentUser';
+import { createRelationship } from '../../../dev/testing/createMemberData';
 import { TEST_USER_ID } from '../../../dev/testing/createTokens';
 import type { RenderOptions } from '../../../dev/testing/render';
 import { MESSAGE_PAGE_SIZE, RETAINED_MESSAGE_COUNT } from '../../api/messages';
@@ -254,6 +255,32 @@ test('a withheld face photo returns when the pair are special friends again', as
   expect(
     await screen.findByRole('button', { name: 'Ren: Face photo' }),
   ).toBeOnTheScreen();
+});
+
+test('a stage rise opens the celebration while the history is loading', async () => {
+  const relationshipRoute = `GET /relationships/${PARTNER_ID}`;
+  backend.storePartnerMessage('Hello');
+  backend.httpServer.setResponse(
+    backend.historyRoute,
+    () => new Promise(() => {}),
+  );
+  backend.httpServer.setResponse(
+    relationshipRoute,
+    createRelationship({
+      stage: 'friend',
+      friends_since: '2020-01-01T00:00:00.000Z',
+    }),
+  );
+  await renderChatRoom();
+  await screen.findByText(/^Friends for/);
+  backend.httpServer.setResponse(
+    relationshipRoute,
+    createRelationship({ stage: 'special' }),
+  );
+
+  publishStage('special');
+
+  expect(await screen.findByText('Second knot tied')).toBeOnTheScreen();
 });
 
 test('a chat of 10,000 messages opens by loading one page', async () => {

@@ -7,6 +7,10 @@ import { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderApp } from '../../../dev/testing/render';
 import { navigationRef } from '../../navigation/navigationRef';
 
+const REQUEST = {
+  ...createMemberCard({ stage: 'requested' }),
+  requested_at: '2027-01-10T03:00:00.000Z',
+};
 const FRIENDSHIP = createRelationship({
   stage: 'friend',
   conversation_id: 'conversation',
@@ -19,12 +23,7 @@ async function pressButton(name: string) {
 /** Presses Approve, and returns a function that delivers the response. */
 async function approveOnSlowNetwork() {
   const server = new FakeServer();
-  const items = [
-    {
-      ...createMemberCard({ stage: 'requested' }),
-      requested_at: new Date().toISOString(),
-    },
-  ];
+  const items = [REQUEST];
   let resolveRequest = (_body: object) => {};
   server.setResponse('GET /friend-requests', () => ({
     items: [...items],
@@ -67,4 +66,22 @@ test('a slow approval does not cover the tab that the member moved to', async ()
   await deliverResponse();
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('Conversations');
+});
+
+test('returning to a list shows a request that arrived meanwhile', async () => {
+  const server = new FakeServer();
+  server.setResponse('GET /friend-requests', { items: [], next_cursor: null });
+  await renderApp({ server });
+  await pressButton('Requests');
+  await screen.findByText('No requests right now');
+  fireEvent.press(screen.getByRole('tab', { name: 'Outgoing' }));
+  await screen.findByText('Make the first move');
+  server.setResponse('GET /friend-requests', {
+    items: [REQUEST],
+    next_cursor: null,
+  });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Incoming' }));
+
+  expect(await screen.findByTestId('request-card')).toBeOnTheScreen();
 });
