@@ -5,7 +5,10 @@ test('a member who appears on two pages keeps their first position', () => {
   const pages = [
     ['ren', 'mio'],
     ['jin', 'ren'],
-  ].map(ids => ({ items: ids.map(id => createMemberCard({ id })) }));
+  ].map(ids => ({
+    items: ids.map(id => createMemberCard({ id })),
+    next_cursor: null,
+  }));
 
   const cards = flattenCardPages({ pages, pageParams: [] });
 

@@ -4,7 +4,10 @@ import type {
   QueryKey,
 } from '@tanstack/react-query';
 
-export type Pages<Item> = InfiniteData<{ items: Item[] }, unknown>;
+export type Pages<Item> = InfiniteData<
+  { items: Item[]; next_cursor: string | null },
+  unknown
+>;
 
 export function flattenPages<Item>({ pages }: Pages<Item>): Item[] {
   return pages.flatMap(page => page.items);
