@@ -1,27 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../../../avatar/catalog';
 import Notice from '../../../components/Notice';
 import TextLink from '../../../components/TextLink';
 import ItemCard from '../items/ItemCard';
-import ItemSheet from '../items/ItemSheet';
 import { suggestExchanges } from '../items/shopItems';
 import { TILE_GAP, useItemGrid } from '../items/useItemGrid';
 import ShopHeading from '../ShopHeading';
 import type { ShopData } from '../useShopData';
 
+type Props = { data: ShopData; onOpenItem: (item: Item) => void };
+
 export default function ExchangeSuggestions({
   data,
-}: {
-  data: ShopData;
-}): ReactElement {
+  onOpenItem,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const { columnCount } = useItemGrid();
   const { t } = useTranslation();
-  const [openItem, setOpenItem] = useState<Item | null>(null);
   const items = suggestExchanges(data, columnCount);
   return (
     <>
@@ -47,17 +46,10 @@ export default function ExchangeSuggestions({
               item={item}
               frame={data.avatar.body.frame}
               price={data.shop.token_prices[item.rarity]}
-              onPress={() => setOpenItem(item)}
+              onPress={() => onOpenItem(item)}
             />
           ))}
         </View>
-      )}
-      {openItem && (
-        <ItemSheet
-          item={openItem}
-          data={data}
-          onHidden={() => setOpenItem(null)}
-        />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { type Slot, SLOTS } from '../../../../avatar/appearance';
+import type { Item } from '../../../../avatar/catalog';
 import ActionBar from '../../../components/ActionBar';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -12,6 +13,7 @@ import { useAdapters } from '../../../context/AdaptersContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing, useTheme } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
+import ItemSheet from '../items/ItemSheet';
 import SlotFilter from '../items/SlotFilter';
 import { TILE_GAP, useItemGrid } from '../items/useItemGrid';
 import OfflineReason from '../OfflineReason';
@@ -38,6 +40,7 @@ export default function RecycleTab({ data }: { data: ShopData }): ReactElement {
   const isOnline = useIsOnline();
   const [selection, setSelection] = useState<RecycleSelection>({});
   const [selectedSlot, setSelectedSlot] = useState<Slot | null>(null);
+  const [openItem, setOpenItem] = useState<Item | null>(null);
   // A snapshot, so that a retry repeats the request even if the inventory was refetched.
   const [summaryToConfirm, setSummaryToConfirm] =
     useState<RecycleSummary | null>(null);
@@ -66,7 +69,7 @@ export default function RecycleTab({ data }: { data: ShopData }): ReactElement {
   const header = (
     <View style={styles.header}>
       <OfflineReason />
-      <ExchangeSuggestions data={data} />
+      <ExchangeSuggestions data={data} onOpenItem={setOpenItem} />
       {entries.length > 0 && (
         <View style={styles.instructions}>
           <ShopHeading title={t('shop.recycle.title')} />
@@ -150,6 +153,13 @@ export default function RecycleTab({ data }: { data: ShopData }): ReactElement {
             onPress={() => setSummaryToConfirm(summary)}
           />
         </ActionBar>
+      )}
+      {openItem && (
+        <ItemSheet
+          item={openItem}
+          data={data}
+          onHidden={() => setOpenItem(null)}
+        />
       )}
       {summaryToConfirm && (
         <RecycleDialog
