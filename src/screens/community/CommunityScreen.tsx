@@ -8,9 +8,11 @@ import { StyleSheet, View } from 'react-native';
 import { COMMUNITY_KEY } from '../../api/community';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import TextLink from '../../components/TextLink';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { TabScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import BoardCarousel from './BoardCarousel';
@@ -20,6 +22,7 @@ export default function CommunityScreen({
   navigation,
 }: TabScreenProps<'Community'>): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const queryClient = useQueryClient();
 
   // A tab stays mounted, so mounting does not refresh it.
@@ -32,14 +35,25 @@ export default function CommunityScreen({
     }, [queryClient]),
   );
 
-  const composeButton = (
+  function openComposer(): void {
+    navigation.navigate('PostComposer', {});
+  }
+
+  const composeButton = isLargeText ? (
+    <IconButton
+      icon={PencilLine}
+      variant="primary"
+      accessibilityLabel={t('community.writePost')}
+      onPress={openComposer}
+    />
+  ) : (
     <Button
       label={t('community.post')}
       accessibilityLabel={t('community.writePost')}
       icon={PencilLine}
       size="small"
       isPill
-      onPress={() => navigation.navigate('PostComposer', {})}
+      onPress={openComposer}
     />
   );
   const listHeader = (

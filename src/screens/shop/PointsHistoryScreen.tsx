@@ -7,12 +7,16 @@ import { useHistory } from '../../api/shop';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import Skeleton from '../../components/Skeleton';
 import { usePagedListProps } from '../../hooks/usePagedListProps';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import BalanceCard from './history/BalanceCard';
 import HistoryCard from './history/HistoryCard';
 import SpendingGroup from './history/SpendingGroup';
 import ShopHeading from './ShopHeading';
+
+// The balance card, the spending rows and three entries.
+const SKELETON_HEIGHTS = [170, 112, 60, 60, 60];
 
 export default function PointsHistoryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +28,16 @@ export default function PointsHistoryScreen(): ReactElement {
       background="canvas"
       header={<ScreenHeader title={t('shop.history.title')} />}
     >
-      <QueryContent query={query}>
+      <QueryContent
+        query={query}
+        skeleton={
+          <View style={styles.content}>
+            {SKELETON_HEIGHTS.map((height, index) => (
+              <Skeleton key={index} height={height} radius={radii.card} />
+            ))}
+          </View>
+        }
+      >
         {entries => (
           <FlatList
             {...pagedListProps}
