@@ -5,6 +5,7 @@ import { describeError } from '../logging/describe-error.ts';
 import { Queryable } from './queryable.ts';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
 const STATEMENT_TIMEOUT_MS = 15_000;
 // PostgreSQL enforces the statement timeout, so it does not apply when PostgreSQL stops answering.
 const RESPONSE_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 2000;
@@ -47,6 +48,10 @@ export class Database extends Queryable implements OnApplicationShutdown {
       connectionString: settings.DATABASE_URL,
       max: settings.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      // A new connection prepares every statement again, so idle ones stay open.
+      idleTimeoutMillis: 0,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
       statement_timeout: STATEMENT_TIMEOUT_MS,
       query_timeout: RESPONSE_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
