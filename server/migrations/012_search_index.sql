@@ -46,8 +46,11 @@ CREATE TABLE search_postings (
   PRIMARY KEY (member_number, list_number)
 ) WITH (
   -- Index-only scans visit the heap for every page that changed since the last vacuum.
+  -- With fewer members on a page, an edit affects fewer postings.
+  fillfactor = 25,
   autovacuum_vacuum_scale_factor = 0.005,
-  autovacuum_vacuum_insert_scale_factor = 0.005
+  autovacuum_vacuum_insert_scale_factor = 0.005,
+  autovacuum_vacuum_cost_limit = 2000
 );
 
 -- The default storage shortens the value's header, and each bit operation then copies the value.
