@@ -130,6 +130,24 @@ describe('paging', () => {
     expect(secondPage.items).toMatchObject([{ id: oldest.id, score: 55 }]);
   });
 
+  test('a cursor whose rank was edited is refused', async () => {
+    const viewer = await createMember(server);
+    await Promise.all(Array.from({ length: 21 }, () => createMember(server)));
+    const [cursor, signature] = (await searchMembers(viewer)).next_cursor.split(
+      '.',
+    );
+    const editedCursor = encodeCursor({
+      ...JSON.parse(Buffer.from(cursor, 'base64url').toString()),
+      lastRank: { score: 0, memberNumber: 0 },
+    });
+
+    const error = await searchMembers(viewer, {
+      cursor: `${editedCursor}.${signature}`,
+    });
+
+    expect(error.code).toBe('invalid_cursor');
+  });
+
   test.each(['', 'not-a-cursor', encodeCursor({ filters: {} })])(
     'the cursor "%s" is refused',
     async cursor => {

@@ -38,6 +38,16 @@ export function createPageSchema<Item extends z.ZodType>(
   });
 }
 
+export class InvalidCursorError extends ApiError {
+  constructor() {
+    super(
+      400,
+      'invalid_cursor',
+      'cursor is not a next_cursor value of this list.',
+    );
+  }
+}
+
 export function encodeCursor(position: object): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
 }
@@ -51,11 +61,7 @@ export function decodeCursor<Position>(
       JSON.parse(Buffer.from(cursor, 'base64url').toString()),
     );
   } catch {
-    throw new ApiError(
-      400,
-      'invalid_cursor',
-      'cursor is not a next_cursor value of this list.',
-    );
+    throw new InvalidCursorError();
   }
 }
 

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { MembersModule } from '../members/members.module.ts';
 import { MemberCardsRepository } from './member-cards.repository.ts';
 import { MemberCardsService } from './member-cards.service.ts';
+import { SearchCursorsService } from './search-cursors.service.ts';
 import { SearchIndexService } from './search-index.service.ts';
 import { SearchController } from './search.controller.ts';
 import { SearchRepository } from './search.repository.ts';
@@ -13,6 +14,7 @@ import { SearchService } from './search.service.ts';
   providers: [
     MemberCardsRepository,
     MemberCardsService,
+    SearchCursorsService,
     SearchIndexService,
     SearchRepository,
     SearchService,

@@ -62,7 +62,6 @@ const rankSchema = z.object({
 /** A position in the result order: descending score, then descending member number. */
 export type Rank = z.output<typeof rankSchema>;
 
-/** Holds no date: a client can forge a cursor, and could then bisect a member's birth date. */
 export const searchPositionSchema = z.object({
   filters: searchFiltersSchema,
   viewer: z.object({
@@ -72,6 +71,8 @@ export const searchPositionSchema = z.object({
   }),
   lastRank: rankSchema,
 });
+
+export type SearchPosition = z.output<typeof searchPositionSchema>;
 
 export const memberCardSchema = memberSummarySchema
   .extend({

@@ -7,7 +7,6 @@ import { PREFECTURES } from '../catalog/prefectures.ts';
 import { Database } from '../database/database.ts';
 import {
   createPage,
-  decodeCursor,
   DEFAULT_PAGE_SIZE,
   type Page,
 } from '../http/pagination.ts';
@@ -15,6 +14,7 @@ import { Clock } from '../time/clock.ts';
 import { getJapanDate, MINIMUM_AGE } from '../time/japan-calendar.ts';
 import type { ScoringInputs } from './match-score.ts';
 import { MemberCardsService } from './member-cards.service.ts';
+import { SearchCursorsService } from './search-cursors.service.ts';
 import {
   type PlanInputs,
   planSegments,
@@ -27,12 +27,12 @@ import {
 import {
   MAX_FILTER_AGE,
   MAX_RESULT_COUNT,
+  type MemberCard,
   type Rank,
   type SearchBody,
   type SearchCount,
   type SearchFilters,
   type SearchPage,
-  searchPositionSchema,
 } from './search.schemas.ts';
 
 const PREFECTURE_IDS = PREFECTURES.map(prefecture => prefecture.id);
@@ -54,6 +54,7 @@ export class SearchService {
     private readonly database: Database,
     private readonly repository: SearchRepository,
     private readonly cards: MemberCardsService,
+    private readonly cursors: SearchCursorsService,
     private readonly clock: Clock,
   ) {}
 
@@ -64,34 +65,13 @@ export class SearchService {
     const isFirstPage = cursor === undefined;
     const position: Position = isFirstPage
       ? { filters, viewer: await this.cards.getScoringInputs(viewerId) }
-      : decodeCursor(searchPositionSchema, cursor);
+      : this.cursors.readPosition(cursor);
     const search = await this.prepareSearch(viewerId, position);
-    const rankedMembers = await this.repository.listRankedMembers(
-      this.database,
-      planSegments(search.planInputs),
-      search.conditions,
-      {
-        viewerTagNumbers: search.planInputs.viewerTags.map(
-          tag => tag.tagNumber,
-        ),
-        lastRank: position.lastRank,
-        limit: DEFAULT_PAGE_SIZE + 1,
-      },
-    );
-    const page = createPage(
-      rankedMembers,
-      DEFAULT_PAGE_SIZE,
-      ({ score, memberNumber }) => ({
-        ...position,
-        lastRank: { score, memberNumber },
-      }),
-    );
-    const memberIds = page.items.map(member => member.id);
-    const [items, totalCount] = await Promise.all([
-      this.cards.listCards(viewerId, memberIds, position.viewer),
-      isFirstPage ? this.countResults(search, page) : undefined,
+    const [page, totalCount] = await Promise.all([
+      this.loadPage(viewerId, search, position),
+      isFirstPage ? this.countMatches(search) : undefined,
     ]);
-    return { ...page, items, total_count: totalCount };
+    return { ...page, total_count: totalCount };
   }
 
   async countMembers(
@@ -140,13 +120,34 @@ export class SearchService {
     };
   }
 
-  private async countResults(
-    search: PreparedSearch,
-    firstPage: Page<Rank>,
-  ): Promise<number> {
-    return firstPage.next_cursor === null
-      ? firstPage.items.length
-      : await this.countMatches(search);
+  private async loadPage(
+    viewerId: string,
+    { planInputs, conditions }: PreparedSearch,
+    position: Position,
+  ): Promise<Page<MemberCard>> {
+    const rankedMembers = await this.repository.listRankedMembers(
+      this.database,
+      planSegments(planInputs),
+      conditions,
+      {
+        viewerTagNumbers: planInputs.viewerTags.map(tag => tag.tagNumber),
+        lastRank: position.lastRank,
+        limit: DEFAULT_PAGE_SIZE + 1,
+      },
+    );
+    const { items, next_cursor } = createPage(
+      rankedMembers,
+      DEFAULT_PAGE_SIZE,
+      ({ score, memberNumber }) => ({
+        ...position,
+        lastRank: { score, memberNumber },
+      }),
+    );
+    const memberIds = items.map(member => member.id);
+    return {
+      items: await this.cards.listCards(viewerId, memberIds, position.viewer),
+      next_cursor: next_cursor && this.cursors.signCursor(next_cursor),
+    };
   }
 
   private countMatches({
