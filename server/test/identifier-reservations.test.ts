@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { RelationshipsService } from '../src/relationships/relationships.service.ts';
 import { DAY_MS } from '../src/time/durations.ts';
 import {
   changeIdentifier,
@@ -16,6 +17,7 @@ import {
 import { postAccountAction, postDecision } from './factories/moderation.ts';
 import { createPair, getRelationship } from './factories/relationships.ts';
 import { useTestServer } from './support/test-server.ts';
+import { waitForLocks } from './support/wait-for-locks.ts';
 
 const server = useTestServer();
 
@@ -40,12 +42,18 @@ async function canSee(viewer: TestMember, member: TestMember) {
   );
 }
 
-async function createReturnedBlockedMember() {
-  const blocker = await createMember(server);
+/** Returns a deleted member whom `blocker` has blocked, and whose identifier is available again. */
+async function createDeletedBlockedMember(blocker: TestMember) {
   const deletedMember = await createMember(server);
   await server.request('PUT', `/blocks/${deletedMember.id}`, { as: blocker });
   await deleteAccount(server, deletedMember);
   server.clock.advanceTime(31 * DAY_MS);
+  return deletedMember;
+}
+
+async function createReturnedBlockedMember() {
+  const blocker = await createMember(server);
+  const deletedMember = await createDeletedBlockedMember(blocker);
   const newMember = await createMember(server, {
     identifier: deletedMember.identifier,
   });
@@ -197,10 +205,7 @@ test.each(['requested', 'couple'] as const)(
   'an inherited block ends a relationship at stage %s',
   async stage => {
     const [blocker, partner] = await createPair(server, stage);
-    const deletedMember = await createMember(server);
-    await server.request('PUT', `/blocks/${deletedMember.id}`, { as: blocker });
-    await deleteAccount(server, deletedMember);
-    server.clock.advanceTime(31 * DAY_MS);
+    const deletedMember = await createDeletedBlockedMember(blocker);
 
     await changeIdentifier(server, partner, deletedMember.identifier);
     await server.request('DELETE', `/blocks/${deletedMember.id}`, {
@@ -210,3 +215,45 @@ test.each(['requested', 'couple'] as const)(
     expect((await getRelationship(server, blocker, partner)).stage).toBeNull();
   },
 );
+
+test('blocking a member who is inheriting the same block does not deadlock', async () => {
+  const [blocker, member] = await createPair(server);
+  const { identifier } = await createDeletedBlockedMember(blocker);
+
+  const requests = await server.database.runTransaction(async transaction => {
+    // Holds the pair's lock until both requests wait.
+    await server.get(RelationshipsService).endRelationshipBetween(transaction, {
+      actorId: blocker.id,
+      otherId: member.id,
+      cause: 'blocked',
+    });
+    const block = server.request('PUT', `/blocks/${member.id}`, {
+      as: blocker,
+    });
+    await waitForLocks(server, 1);
+    const change = changeIdentifier(server, member, identifier);
+    await waitForLocks(server, 2);
+    return [block, change];
+  });
+
+  expect(await Promise.all(requests)).toMatchObject([
+    { status: 204 },
+    { status: 200 },
+  ]);
+});
+
+test('a sign-up succeeds while the block that it would inherit is being deleted', async () => {
+  const blocker = await createMember(server);
+  const { identifier } = await createDeletedBlockedMember(blocker);
+
+  const { signIn } = await server.database.runTransaction(async transaction => {
+    await transaction.query('DELETE FROM blocks WHERE blocker = $1', [
+      blocker.id,
+    ]);
+    const request = signInWithCode(server, identifier);
+    await waitForLocks(server, 1);
+    return { signIn: request };
+  });
+
+  expect((await signIn).status).toBe(200);
+});

@@ -9,6 +9,7 @@ import {
   saveAvatarWith,
 } from './factories/avatars.ts';
 import { type TestAccount, useTestServer } from './support/test-server.ts';
+import { waitForLocks } from './support/wait-for-locks.ts';
 
 const server = useTestServer();
 
@@ -115,16 +116,7 @@ test('equipping waits for a concurrent removal and is then refused', async () =>
         .get(InventoryService)
         .removeItems(transaction, member.id, [item.id]);
       const request = saveAvatarWith(server, member, item);
-      await expect
-        .poll(
-          () =>
-            transaction.query(
-              `SELECT FROM pg_locks JOIN pg_database ON pg_database.oid = pg_locks.database
-           WHERE datname = current_database() AND locktype = 'advisory' AND NOT granted`,
-            ),
-          { timeout: 10_000 },
-        )
-        .toHaveLength(1);
+      await waitForLocks(server, 1);
       return { pendingSave: request };
     },
   );

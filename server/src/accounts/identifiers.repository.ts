@@ -100,6 +100,8 @@ export class IdentifiersRepository {
        SELECT blocker, $2, blocked, created_at
        FROM released_identifiers JOIN blocks ON blocked = user_id
        WHERE identifier_hash = $1 AND blocker <> $2
+       -- Skips a block whose deletion is in progress, which the copy could not reference.
+       FOR KEY SHARE OF blocks
        ON CONFLICT DO NOTHING
        RETURNING blocker`,
       [identifierHash, claimantId],

@@ -43,21 +43,20 @@ export class BlocksService {
 
   async blockMember(blockerId: string, memberId: string): Promise<void> {
     await this.database.runTransaction(async transaction => {
-      await this.relationships.lockPair(transaction, blockerId, memberId);
       const { nickname } = await this.getKnownMember(
         blockerId,
         memberId,
         transaction,
       );
-      await this.relationships.endRelationshipBetween(transaction, {
-        actorId: blockerId,
-        otherId: memberId,
-        cause: 'blocked',
-      });
       await this.repository.insertBlock(transaction, blockerId, {
         member_id: memberId,
         nickname,
         blocked_at: this.clock.getTime(),
+      });
+      await this.relationships.endRelationshipBetween(transaction, {
+        actorId: blockerId,
+        otherId: memberId,
+        cause: 'blocked',
       });
     });
     // Clears the caches of the blocker's other devices, also when there was no relationship.

@@ -44,7 +44,7 @@ export class RelationshipsService {
   ): Promise<Relationship> {
     const pair = { actorId, otherId };
     return this.database.runTransaction(async transaction => {
-      await this.lockPair(transaction, actorId, otherId);
+      await this.lockPair(transaction, pair);
       await this.assertVisible(transaction, pair);
       const row = await this.repository.lockLiveRelationship(transaction, pair);
       const decision = decideTransition(
@@ -67,23 +67,15 @@ export class RelationshipsService {
     });
   }
 
-  /** Serializes requests, stage changes and blocks of one pair until `transaction` ends. */
-  async lockPair(
-    transaction: Transaction,
-    firstId: string,
-    secondId: string,
-  ): Promise<void> {
-    await transaction.acquireLock(
-      `pair:${[firstId, secondId].sort().join(':')}`,
-    );
-  }
-
-  /** Ends the pair's live relationship, if any, with the cooldown and event of a decline, cancellation or unfriending. */
+  /**
+   * Ends the pair's live relationship, if any, with the cooldown and event of a decline, cancellation or unfriending.
+   * Insert the block first: two transactions that lock its row and the pair in opposite orders deadlock.
+   */
   async endRelationshipBetween(
     transaction: Transaction,
     { cause, ...pair }: Pair & { cause: 'blocked' },
   ): Promise<void> {
-    await this.lockPair(transaction, pair.actorId, pair.otherId);
+    await this.lockPair(transaction, pair);
     const row = await this.repository.lockLiveRelationship(transaction, pair);
     const state = convertToPairState(row);
     const decision = decideTransition(
@@ -134,6 +126,16 @@ export class RelationshipsService {
         isVisible ? row.stage : 'ended',
       );
     }
+  }
+
+  /** Serializes requests, stage changes and blocks of one pair until `transaction` ends. */
+  private async lockPair(
+    transaction: Transaction,
+    { actorId, otherId }: Pair,
+  ): Promise<void> {
+    await transaction.acquireLock(
+      `pair:${[actorId, otherId].sort().join(':')}`,
+    );
   }
 
   private async assertVisible(queryable: Queryable, pair: Pair): Promise<void> {
