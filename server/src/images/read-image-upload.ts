@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import type { MultipartFile } from '@fastify/multipart';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import { applyDecorators } from '@nestjs/common';
+import { applyDecorators, UseGuards } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ApiError, ValidationError } from '../http/api-error.ts';
 import { MAX_UPLOAD_BYTES } from '../http/create-http-adapter.ts';
 import { parseInput } from '../http/validation.pipe.ts';
+import { ConcurrentUploadsGuard } from './concurrent-uploads.guard.ts';
 
 const FILE_FIELD = 'file';
 
@@ -15,10 +16,11 @@ export interface ImageUpload<Fields> {
   fields: Fields;
 }
 
-/** Documents a multipart body: the part `file` and the fields of `fieldsSchema`. */
+/** Declares an upload route, whose multipart body has the part `file` and the fields of `fieldsSchema`. */
 export function AcceptsImageUpload(fieldsSchema: z.ZodObject): MethodDecorator {
   const bodySchema = fieldsSchema.extend({ [FILE_FIELD]: z.file() });
   return applyDecorators(
+    UseGuards(ConcurrentUploadsGuard),
     ApiConsumes('multipart/form-data'),
     ApiBody({
       schema: z.toJSONSchema(bodySchema, {
