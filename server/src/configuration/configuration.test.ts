@@ -31,7 +31,7 @@ test('TRUSTED_PROXIES takes addresses and ranges, with spaces', () => {
   ]);
 });
 
-test.each(['true', '10.0.0.0/33', 'proxy.example.com'])(
+test.each(['true', '10.0.0.0/33', '0.0.0.0/0', '::/0', 'proxy.example.com'])(
   'TRUSTED_PROXIES=%s is refused by name',
   value => {
     const environment = createDevEnvironment({ TRUSTED_PROXIES: value });

@@ -16,10 +16,15 @@ const addressListSchema = z
   .transform(text => text.split(',').map(address => address.trim()))
   .pipe(
     z.array(
-      z.union(
-        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-        'expected an IP address or a CIDR range',
-      ),
+      z
+        .union(
+          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          'expected an IP address or a CIDR range',
+        )
+        .refine(
+          address => !address.endsWith('/0'),
+          "a /0 range would let any client choose its address; give the proxy's range",
+        ),
     ),
   );
 
