@@ -149,6 +149,11 @@ describe('checkContactDetails', () => {
     'My Signal username is hanako',
     'Signal: hanako.01',
     'my snap is hana_01',
+    'sakura-no.com',
+    'shibuya-st.jp',
+    'ライン、はなまるこ',
+    'ライン ハナマルコ',
+    'ID、ハナマルコ',
   ])('flags %j', text => {
     expect(checkContactDetails(text)).toBe('flag');
   });
@@ -240,6 +245,8 @@ describe('checkContactDetails', () => {
     'ディスコはたのしいです',
     'Zoomで会議ばかりの毎日',
     'ラインはまったりです',
+    '趣味はインスタ、カフェ、サウナ',
+    'NTT コムウェア勤務',
   ])('accepts %j', text => {
     expect(checkContactDetails(text)).toBe('accept');
   });

@@ -18,7 +18,7 @@ const PHONETIC_LABELS: ReadonlyArray<[RegExp, string]> = [
   [/(?<=@ ?)(?:ドコモ|どこも)/g, 'docomo'],
   [/(?<=@ ?)ソフトバンク/g, 'softbank'],
   [/(?:ダブリュー ?){3}/g, 'www '],
-  [/(?<=\.|[a-z\d] )(?:コム|こむ)/g, 'com'],
+  [/(?<=\.|[a-z\d] )(?:コム(?![ァ-ー])|こむ)/g, 'com'],
   [/(?<=\.)(?:ジェーピー|ジェイピー)/g, 'jp'],
   [/(?<=\.)ネット/g, 'net'],
 ];
@@ -50,9 +50,9 @@ const FILE_EXTENSIONS = ['md', 'py', 'rs', 'sh', 'zip', 'mov', 'java'];
 const REGISTERED_SUFFIX = `(?:${TOP_LEVEL_DOMAINS.filter(
   suffix => /^[a-z]+$/.test(suffix) && !FILE_EXTENSIONS.includes(suffix),
 ).join('|')})(?![\\w'’]|-op)`;
-/** Follows a word that takes a period in prose or in a product's name, as in Mrs.GREEN APPLE. */
+/** Excludes a word that takes a period in prose or in a product's name, as in Mrs.GREEN APPLE, unless it ends a longer label. */
 const NOT_AFTER_ABBREVIATION =
-  '(?<!\\b(?:asp|vb|mrs?|ms|dr|st|mt|no|vol|feat|etc|vs))';
+  '(?<!(?<![\\w-])(?:asp|vb|mrs?|ms|dr|st|mt|no|vol|feat|etc|vs))';
 
 const URL_PATTERNS = [
   /(?:tps?|xxps?) ?: ?\/ ?\//,

@@ -82,6 +82,8 @@ const KANA_PREDICATE =
   '(?:ません|ない|ます|ました|てる|ている|たら|から|だけ|ばかり|しい|ひみつ|ヒミツ|ナイショ|にがて|ニガテ|すき|きらい|むり|ムリ|だめ|ダメ|なし|ナシ|メイン)';
 /** A run of kana that ends its phrase: a kanji after it makes it part of a sentence. */
 const KANA_NAME = `(?!${KANA_ADVERB}|[ぁ-ー]{0,16}${KANA_PREDICATE})[ぁ-ヺー]{3,16}(?![ぁ-ー一-龠a-z\\d])`;
+/** After a comma, a katakana word is the next item of a list, as in インスタ、カフェ、サウナ. */
+const NAME_SEPARATOR = '(?: |、(?![ァ-ヺ]))';
 
 const MESSENGER_ID_PATTERNS = [
   // A service with an id.
@@ -91,7 +93,8 @@ const MESSENGER_ID_PATTERNS = [
   `${SERVICE} (?:[a-z]{3,30}\\d|\\d{6})`,
   `(?:${JAPANESE_SERVICE_NAMES})[ 、]?[a-z]{5}`,
   `\\bmy (?!${AMBIGUOUS_SERVICE} is)${SERVICE} (?:(?:user)?name |handle )?is (?!${ENGLISH_PREDICATE})[a-z]{4,30}(?! ?[a-z])`,
-  `(?:${SERVICE}|${ID_LABEL})(?:${LABEL_SEPARATOR}|[ 、])${KANA_NAME}`,
+  `${SERVICE}(?:${LABEL_SEPARATOR}|${NAME_SEPARATOR})${KANA_NAME}`,
+  `${ID_LABEL}(?:${LABEL_SEPARATOR}|[ 、])${KANA_NAME}`,
   `${SERVICE}.{1,20}(?:で|って|[」』]を)(?:検索|けんさく|探して|さがして)(?!する|してい|い|しま)`,
   // A service and one word, outside any English sentence.
   `(?<![a-z] )(?!${AMBIGUOUS_SERVICE})${SERVICE} (?!${JOB_WORD})[a-z][a-z-]{4,30}(?! ?[a-z])`,
