@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { ModuleRef } from '@nestjs/core';
 import { z } from 'zod';
@@ -82,7 +83,11 @@ export class DevController {
 
   @Post('moderators')
   async createModerator(): Promise<DemoAccount & TokenPair> {
-    const moderator = await createDemoAccount(this.services, {}, 'moderator');
+    const moderator = await createDemoAccount(
+      this.services,
+      { identifier: `staff-${randomBytes(4).toString('hex')}@example.com` },
+      'moderator',
+    );
     return { ...moderator, ...(await this.createSession(moderator.id)) };
   }
 

@@ -143,6 +143,7 @@ async function reportMessage({
 
 async function addBoardItems({
   services,
+  clock,
   getMember,
 }: DemoContext): Promise<void> {
   const posts = services.get(PostsService);
@@ -150,10 +151,12 @@ async function addBoardItems({
     board: 'introductions',
     body: '気軽に連絡ください。LINE ID: example_hayato',
   });
+  clock.advanceTime(-4 * DAY_MS);
   const post = await posts.createPost(getMember('minato').id, {
     board: 'cafes',
     body: 'Any cafés that let you stay late? I study for my university entrance exams after school.',
   });
+  clock.advanceTime(4 * DAY_MS);
   await services.get(ReportsService).fileReport(getMember('maya').id, {
     target_kind: 'post',
     target_ref: post.id,
