@@ -35,7 +35,7 @@ function chooseFile(): Promise<File | undefined> {
 }
 
 export const browserImagePicker: ImagePicker = {
-  async pickImage() {
+  async requestImage() {
     if (isSwitchOn('imagesDenied')) {
       return { status: 'denied' };
     }

@@ -36,7 +36,7 @@ export function createTestAdapters(httpTransport: AxiosAdapter): Adapters {
     haptics: { triggerHaptic: jest.fn() },
     httpTransport,
     imagePicker: {
-      pickImage: jest
+      requestImage: jest
         .fn()
         .mockResolvedValue({ status: 'picked', image: createImage('picked') }),
     },

@@ -13,7 +13,7 @@ import PhotoTile, { TILE_ASPECT_RATIOS } from './photos/PhotoTile';
 import PhotoViewer from './photos/PhotoViewer';
 import ProfileDetailList from './ProfileDetailList';
 import SectionHeader from './SectionHeader';
-import StatusPill from './StatusPill';
+import StatusBadge from './StatusBadge';
 import TagChip from './TagChip';
 
 type Props = {
@@ -86,7 +86,7 @@ export default function ProfileSections({
           <SectionHeader
             title={t('profile.locked.title')}
             trailing={
-              <StatusPill
+              <StatusBadge
                 icon={LockOpen}
                 tone="primary"
                 label={t('profile.unlocked')}

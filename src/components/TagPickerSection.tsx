@@ -8,7 +8,7 @@ import { spacing } from '../theme';
 import { groupItems } from '../utils/arrays';
 import AppText from './AppText';
 import SectionHeader from './SectionHeader';
-import StatusPill from './StatusPill';
+import StatusBadge from './StatusBadge';
 import TextLink from './TextLink';
 
 const POPULAR_COUNTS = { hobby: 15, value: 8 };
@@ -85,12 +85,12 @@ function SelectionCount({
   const { t } = useTranslation();
   const label = t('catalog.pickedCount', { picked: count });
   if (minCount === undefined) {
-    return count > 0 ? <StatusPill label={label} /> : null;
+    return count > 0 ? <StatusBadge label={label} /> : null;
   }
   return count >= minCount ? (
-    <StatusPill label={label} tone="success" icon={Check} />
+    <StatusBadge label={label} tone="success" icon={Check} />
   ) : (
-    <StatusPill
+    <StatusBadge
       label={t('catalog.pickedOfMinimum', { picked: count, minimum: minCount })}
     />
   );

@@ -31,7 +31,7 @@ export type ImagePickResult =
   | { status: 'canceled' | 'denied' | 'unavailable' };
 
 export interface ImagePicker {
-  pickImage(source: ImageSource): Promise<ImagePickResult>;
+  requestImage(source: ImageSource): Promise<ImagePickResult>;
 }
 
 export interface ImageResizer {

@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
 import StageBadge from '../StageBadge';
-import StatusPill from '../StatusPill';
+import StatusBadge from '../StatusBadge';
 import FavoriteButton from './FavoriteButton';
 import MemberCover from './MemberCover';
 import MemberName from './MemberName';
@@ -36,7 +36,7 @@ export default function MemberGridCard({ member }: Props): ReactElement {
         <MemberCover member={member} variant="card" style={styles.cover}>
           <View style={styles.stage}>
             {member.stage === 'requested' ? (
-              <StatusPill label={t('search.card.requested')} icon={Clock} />
+              <StatusBadge label={t('search.card.requested')} icon={Clock} />
             ) : (
               member.stage && <StageBadge stage={member.stage} />
             )}

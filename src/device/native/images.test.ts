@@ -32,7 +32,7 @@ test.each([
 ])('the picker response %j becomes %j', async (response, expected) => {
   jest.mocked(launchImageLibrary).mockResolvedValue(response);
 
-  expect(await imagePicker.pickImage('library')).toEqual(expected);
+  expect(await imagePicker.requestImage('library')).toEqual(expected);
 });
 
 test('any other picker error rejects with its message', async () => {
@@ -40,13 +40,17 @@ test('any other picker error rejects with its message', async () => {
     .mocked(launchImageLibrary)
     .mockResolvedValue({ errorCode: 'others', errorMessage: 'No activity' });
 
-  await expect(imagePicker.pickImage('library')).rejects.toThrow('No activity');
+  await expect(imagePicker.requestImage('library')).rejects.toThrow(
+    'No activity',
+  );
 });
 
 test('a blocked camera on iOS is reported without opening it', async () => {
   jest.mocked(request).mockResolvedValueOnce('blocked');
 
-  expect(await imagePicker.pickImage('camera')).toEqual({ status: 'denied' });
+  expect(await imagePicker.requestImage('camera')).toEqual({
+    status: 'denied',
+  });
   expect(launchCamera).not.toHaveBeenCalled();
 });
 
@@ -54,7 +58,7 @@ test('the camera on Android opens without a permission request', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   jest.mocked(launchCamera).mockResolvedValue({ assets: [IMAGE] });
 
-  expect(await imagePicker.pickImage('camera')).toMatchObject({
+  expect(await imagePicker.requestImage('camera')).toMatchObject({
     status: 'picked',
   });
   expect(request).not.toHaveBeenCalled();

@@ -17,7 +17,7 @@ import type {
 const JPEG_QUALITY_PERCENT = 90;
 
 export const imagePicker: ImagePicker = {
-  async pickImage(source) {
+  async requestImage(source) {
     // The system's photo picker needs no permission, and neither does Android's camera app.
     if (source === 'library') {
       return convertResponse(await launchImageLibrary({ mediaType: 'photo' }));

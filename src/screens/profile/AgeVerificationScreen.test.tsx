@@ -68,7 +68,7 @@ describe('AgeVerificationScreen', () => {
 
   it('links to the settings when camera access is denied', async () => {
     const { adapters } = await renderScreen(NOT_SUBMITTED, {
-      imagePicker: { pickImage: async () => ({ status: 'denied' }) },
+      imagePicker: { requestImage: async () => ({ status: 'denied' }) },
     });
     await pressButton('Take a photo');
     await pressButton('Open settings');

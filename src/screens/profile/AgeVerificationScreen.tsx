@@ -43,7 +43,7 @@ export default function AgeVerificationScreen(): ReactElement {
     return (
       <VerificationGuide
         verification={verification}
-        onPickImage={picker.pickImage}
+        onRequestImage={picker.requestImage}
       />
     );
   }

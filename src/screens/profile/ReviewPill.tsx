@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Schemas } from '../../api/types';
-import StatusPill from '../../components/StatusPill';
+import StatusBadge from '../../components/StatusBadge';
 
 const REVIEW_TONES = {
   pending: 'warning',
@@ -24,7 +24,7 @@ export default function ReviewPill({
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <StatusPill
+    <StatusBadge
       tone={REVIEW_TONES[review]}
       label={label ?? t(`profile.reviews.${review}`)}
       style={style}

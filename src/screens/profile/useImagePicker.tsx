@@ -13,7 +13,7 @@ const SOURCES = ['camera', 'library'] as const;
 const SOURCE_ICONS = { camera: Camera, library: Images };
 
 type ImagePickerControls = {
-  pickImage: (source: ImageSource) => void;
+  requestImage: (source: ImageSource) => void;
   openSourceMenu: () => void;
   /** The source menu and the permission dialog. Render it once. */
   overlays: ReactElement;
@@ -36,7 +36,7 @@ export function useImagePicker(
   const isPicking = useRef(false);
 
   async function pickAndResize(source: ImageSource): Promise<void> {
-    const result = await imagePicker.pickImage(source);
+    const result = await imagePicker.requestImage(source);
     if (result.status === 'denied') {
       setDenial({ source, isVisible: true });
     } else if (result.status === 'unavailable') {
@@ -52,7 +52,7 @@ export function useImagePicker(
     }
   }
 
-  function pickImage(source: ImageSource): void {
+  function requestImage(source: ImageSource): void {
     if (isPicking.current) {
       return;
     }
@@ -77,7 +77,7 @@ export function useImagePicker(
         actions={SOURCES.map(source => ({
           label: t(`profile.source.${source}`),
           icon: SOURCE_ICONS[source],
-          onPress: () => pickImage(source),
+          onPress: () => requestImage(source),
         }))}
       />
       <ConfirmationDialog
@@ -94,5 +94,9 @@ export function useImagePicker(
       />
     </>
   );
-  return { pickImage, openSourceMenu: () => setIsMenuVisible(true), overlays };
+  return {
+    requestImage,
+    openSourceMenu: () => setIsMenuVisible(true),
+    overlays,
+  };
 }

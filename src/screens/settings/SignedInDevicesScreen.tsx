@@ -17,7 +17,7 @@ import ListSkeleton from '../../components/ListSkeleton';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
-import StatusPill from '../../components/StatusPill';
+import StatusBadge from '../../components/StatusBadge';
 import { translateError } from '../../i18n/translateError';
 import { spacing } from '../../theme';
 import { formatDate, formatDateTime } from '../../utils/format';
@@ -58,7 +58,7 @@ export default function SignedInDevicesScreen(): ReactElement {
         }
         status={
           session.is_current && (
-            <StatusPill tone="success" label={t('settings.devices.current')} />
+            <StatusBadge tone="success" label={t('settings.devices.current')} />
           )
         }
         trailing={

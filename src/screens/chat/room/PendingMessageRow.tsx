@@ -6,7 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
-import StatusPill from '../../../components/StatusPill';
+import StatusBadge from '../../../components/StatusBadge';
 import TextLink from '../../../components/TextLink';
 import { useRealtime } from '../../../context/RealtimeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -58,7 +58,7 @@ function PendingMessageRow({
       )}
       {!isSending && (
         <View style={styles.status}>
-          <StatusPill
+          <StatusBadge
             tone="primary"
             icon={CircleAlert}
             label={t('chat.notSent')}

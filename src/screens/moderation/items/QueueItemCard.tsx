@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Decision, QueueItem } from '../../../api/moderationQueues';
 import Card from '../../../components/Card';
-import StatusPill from '../../../components/StatusPill';
+import StatusBadge from '../../../components/StatusBadge';
 import Touchable from '../../../components/Touchable';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
@@ -77,13 +77,13 @@ export default function QueueItemCard({
           <MemberHeading member={member} />
         </Touchable>
         {item.is_urgent ? (
-          <StatusPill
+          <StatusBadge
             icon={Siren}
             tone="primary"
             label={t('moderation.queue.urgent')}
           />
         ) : (
-          <StatusPill icon={Clock} tone="warning" label={waitingTime} />
+          <StatusBadge icon={Clock} tone="warning" label={waitingTime} />
         )}
       </View>
       <ItemReview item={item} onDecide={scheduleDecision} />

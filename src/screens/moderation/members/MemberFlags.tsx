@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CaseSummary } from '../../../api/moderation';
-import StatusPill from '../../../components/StatusPill';
+import StatusBadge from '../../../components/StatusBadge';
 
 type Props = { member: CaseSummary };
 
@@ -13,13 +13,13 @@ export default function MemberFlags({ member }: Props): ReactElement {
   return (
     <View style={styles.flags}>
       {member.status !== 'active' && (
-        <StatusPill
+        <StatusBadge
           tone="primary"
           label={t(`moderation.statuses.${member.status}`)}
         />
       )}
       {member.open_report_count > 0 && (
-        <StatusPill
+        <StatusBadge
           tone="warning"
           icon={Flag}
           label={t('moderation.member.openReports', {
@@ -28,7 +28,7 @@ export default function MemberFlags({ member }: Props): ReactElement {
         />
       )}
       {member.watch_signals.map(signal => (
-        <StatusPill
+        <StatusBadge
           key={signal}
           tone="warning"
           icon={Eye}
@@ -36,16 +36,16 @@ export default function MemberFlags({ member }: Props): ReactElement {
         />
       ))}
       {member.warning_count > 0 ? (
-        <StatusPill
+        <StatusBadge
           tone="warning"
           label={t('moderation.member.warnings', {
             count: member.warning_count,
           })}
         />
       ) : (
-        <StatusPill label={t('moderation.member.noWarnings')} />
+        <StatusBadge label={t('moderation.member.noWarnings')} />
       )}
-      <StatusPill
+      <StatusBadge
         label={t(
           member.is_verified
             ? 'common.ageVerified'

@@ -12,7 +12,7 @@ import MemberAvatar from '../../../components/avatar/MemberAvatar';
 import { useIsScrolledPast } from '../../../components/avatar/useIsScrolledPast';
 import Button from '../../../components/Button';
 import Sparkle from '../../../components/Sparkle';
-import StatusPill from '../../../components/StatusPill';
+import StatusBadge from '../../../components/StatusBadge';
 import Touchable from '../../../components/Touchable';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../../theme';
@@ -69,7 +69,7 @@ export default function MyPageHeader({ scrollOffset }: Props): ReactElement {
           hitSlop={10}
           onPress={() => navigation.navigate('AgeVerification')}
         >
-          <StatusPill label={t(labelKey)} {...pill} style={styles.pill} />
+          <StatusBadge label={t(labelKey)} {...pill} style={styles.pill} />
         </Touchable>
         <Button
           label={t('profile.myPage.dressUp')}

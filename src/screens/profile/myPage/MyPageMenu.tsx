@@ -13,7 +13,7 @@ import { useCurrentUser } from '../../../api/account';
 import type { Schemas } from '../../../api/types';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
-import StatusPill from '../../../components/StatusPill';
+import StatusBadge from '../../../components/StatusBadge';
 import ReviewPill from '../ReviewPill';
 
 type ReviewedItems = readonly { review: Schemas['ReviewStatus'] }[];
@@ -66,7 +66,7 @@ export default function MyPageMenu({
           label={t('profile.myPage.verification')}
           status={
             verification === 'none' ? (
-              <StatusPill label={t('profile.myPage.notVerified')} />
+              <StatusBadge label={t('profile.myPage.notVerified')} />
             ) : (
               <ReviewPill review={verification} />
             )

@@ -20,7 +20,7 @@ import PhotoTile, {
 } from '../../../components/photos/PhotoTile';
 import PhotoViewer from '../../../components/photos/PhotoViewer';
 import SectionHeader from '../../../components/SectionHeader';
-import StatusPill from '../../../components/StatusPill';
+import StatusBadge from '../../../components/StatusBadge';
 import TextLink from '../../../components/TextLink';
 import Touchable from '../../../components/Touchable';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -73,7 +73,7 @@ export default function PhotoSection({
         <SectionHeader
           title={t(`profile.photos.sections.${kind}`)}
           trailing={
-            <StatusPill
+            <StatusBadge
               {...AUDIENCE_PILLS[kind]}
               label={t(`profile.photos.audiences.${kind}`)}
             />

@@ -27,13 +27,13 @@ const TOPICS = [
 
 type Props = {
   verification: OwnVerification;
-  onPickImage: (source: ImageSource) => void;
+  onRequestImage: (source: ImageSource) => void;
 };
 
 /** The states `none` and `rejected`. */
 export default function VerificationGuide({
   verification: { reason, note },
-  onPickImage,
+  onRequestImage,
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
@@ -46,14 +46,14 @@ export default function VerificationGuide({
           <Button
             label={t('profile.source.camera')}
             icon={Camera}
-            onPress={() => onPickImage('camera')}
+            onPress={() => onRequestImage('camera')}
           />
           <Button
             label={t('profile.source.library')}
             icon={Images}
             variant="text"
             size="small"
-            onPress={() => onPickImage('library')}
+            onPress={() => onRequestImage('library')}
           />
         </>
       }

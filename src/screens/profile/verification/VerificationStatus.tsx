@@ -10,7 +10,7 @@ import type { OwnVerification } from '../../../api/verification';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
-import StatusPill from '../../../components/StatusPill';
+import StatusBadge from '../../../components/StatusBadge';
 import type { RootNavigation } from '../../../navigation/types';
 import { formatDateTime } from '../../../utils/format';
 
@@ -57,7 +57,7 @@ export default function VerificationStatus({
           }}
         >
           {submitted_at && (
-            <StatusPill
+            <StatusBadge
               tone="warning"
               icon={Clock}
               label={t('verification.pending.submittedAt', {

@@ -6,7 +6,7 @@ import type { SupportRequest } from '../../../api/support';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
-import StatusPill from '../../../components/StatusPill';
+import StatusBadge from '../../../components/StatusBadge';
 import { spacing } from '../../../theme';
 import { formatDateTime } from '../../../utils/format';
 
@@ -26,9 +26,9 @@ export default function SupportRequestCard({ request }: Props): ReactElement {
           </AppText>
         </View>
         {request.answer === null ? (
-          <StatusPill tone="warning" label={t('settings.support.waiting')} />
+          <StatusBadge tone="warning" label={t('settings.support.waiting')} />
         ) : (
-          <StatusPill tone="success" label={t('settings.support.answered')} />
+          <StatusBadge tone="success" label={t('settings.support.answered')} />
         )}
       </View>
       <AppText>{request.body}</AppText>

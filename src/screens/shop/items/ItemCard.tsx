@@ -8,7 +8,7 @@ import AppText from '../../../components/AppText';
 import ItemImage from '../../../components/avatar/ItemImage';
 import RarityStars from '../../../components/avatar/RarityStars';
 import Card from '../../../components/Card';
-import StatusPill from '../../../components/StatusPill';
+import StatusBadge from '../../../components/StatusBadge';
 import { useLanguage } from '../../../i18n';
 import { createThemedStyles, useMemberBackdrop } from '../../../theme';
 import Amount from '../Amount';
@@ -60,7 +60,7 @@ export default function ItemCard({
         </AppText>
         <View style={styles.status}>
           {isOwned ? (
-            <StatusPill label={status} icon={Check} />
+            <StatusBadge label={status} icon={Check} />
           ) : (
             <Amount currency="tokens" value={price} />
           )}

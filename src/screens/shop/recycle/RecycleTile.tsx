@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { Frame } from '../../../../avatar/appearance';
 import AppText from '../../../components/AppText';
 import ItemThumbnail from '../../../components/avatar/ItemThumbnail';
-import StatusPill from '../../../components/StatusPill';
+import StatusBadge from '../../../components/StatusBadge';
 import Touchable from '../../../components/Touchable';
 import { useLanguage } from '../../../i18n';
 import { createThemedStyles, useTheme } from '../../../theme';
@@ -60,7 +60,7 @@ export default function RecycleTile({
       />
       <View style={styles.status}>
         {isLocked ? (
-          <StatusPill label={t('shop.recycle.wearing')} icon={Lock} />
+          <StatusBadge label={t('shop.recycle.wearing')} icon={Lock} />
         ) : (
           <Amount currency="tokens" value={item.recycle_value} hasSign />
         )}

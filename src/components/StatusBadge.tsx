@@ -11,7 +11,7 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export default function StatusPill({
+export default function StatusBadge({
   label,
   tone = 'neutral',
   icon: Icon,
