@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createMemoryStorage } from '../../../dev/adapters/memoryStorage';
@@ -134,6 +135,19 @@ test('a new message is announced to the screen reader', async () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       'Ren: Are you there?',
     ),
+  );
+});
+
+test('a message that arrives in the background is not announced', async () => {
+  await renderChatRoom();
+  act(() => focusManager.setFocused(false));
+
+  backend.sendPartnerMessage('A secret');
+  await screen.findByRole('button', { name: 'Ren: A secret' });
+  act(() => focusManager.setFocused(true));
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+    'Ren: A secret',
   );
 });
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 import { useSocketEvent } from '../../../hooks/useSocketEvent';
 import type { Conversation } from '../../../services/conversationUpdates';
@@ -13,7 +14,9 @@ export function useMessageAnnouncements({ id, partner }: Conversation): void {
     if (
       message.conversation_id === id &&
       message.sender_id === partner.id &&
-      navigation.isFocused()
+      navigation.isFocused() &&
+      // The socket stays connected in the background, where TalkBack would still speak.
+      focusManager.isFocused()
     ) {
       AccessibilityInfo.announceForAccessibility(
         `${partner.nickname}: ${describeContent(message)}`,
