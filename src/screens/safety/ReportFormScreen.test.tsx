@@ -9,6 +9,7 @@ import { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderApp } from '../../../dev/testing/render';
 import type { KeyValueStorage } from '../../device/adapters';
 import { navigationRef } from '../../navigation/navigationRef';
+import { openNotification } from '../../navigation/notificationActions';
 
 const TARGET = {
   targetKind: 'post',
@@ -106,6 +107,27 @@ test('a failed report keeps its note', async () => {
 
   expect(await screen.findByText(/^We can’t reach Yuito/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Insults.')).toBeOnTheScreen();
+});
+
+test('a pressed notification asks before it discards a note', async () => {
+  await startApp();
+  await fillReport('Insults.');
+
+  act(() => openNotification({ kind: 'friend_request' }));
+
+  expect(await screen.findByText('Discard this report?')).toBeOnTheScreen();
+});
+
+test('discarding a note closes the sheet', async () => {
+  await startApp();
+  await fillReport('Insults.');
+  await pressButton('Close');
+
+  await pressButton('Discard');
+
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute()?.name).toBe('MemberSearch'),
+  );
 });
 
 test('the note about an unavailable target moves to a support request', async () => {

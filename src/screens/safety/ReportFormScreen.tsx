@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,15 +43,22 @@ export default function ReportFormScreen({
   const step = form.isTargetUnavailable ? 'unavailable' : selectedStep;
   const closeSheet = sheet.sheetProps.onClose;
   const formTitle = t(`safety.report.titles.${targetKind}`, { nickname });
+  const hasUnsentNote =
+    step !== 'sent' && step !== 'unavailable' && !isBlank(form.note);
+
+  // A pressed notification can pop this route.
+  usePreventRemove(hasUnsentNote && sheet.sheetProps.isVisible, () =>
+    setStep('discard'),
+  );
 
   function requestClose(): void {
     if (form.isPending) {
       return;
     }
-    if (step === 'sent' || step === 'unavailable' || isBlank(form.note)) {
-      closeSheet();
-    } else {
+    if (hasUnsentNote) {
       setStep(step === 'discard' ? 'note' : 'discard');
+    } else {
+      closeSheet();
     }
   }
 
