@@ -15,6 +15,8 @@ import {
 import {
   type Corner,
   CORNERS,
+  type Frame,
+  getTouchFrame,
   isLeftCorner,
   isTopCorner,
 } from './maskGeometry';
@@ -27,8 +29,6 @@ const HANDLE_SIZE = 18;
 const HANDLE_OVERLAP = 12;
 const { colors } = THEMES.light;
 
-type Frame = { left: number; top: number; width: number; height: number };
-
 type Props = {
   image: LocalImage;
   size: ImageSize;
@@ -39,11 +39,11 @@ type Props = {
 };
 
 function getFrame(mask: MaskRectangle, size: ImageSize): Frame {
+  const frame = getTouchFrame(mask, size);
   return {
-    left: CANVAS_MARGIN + mask.x * size.width,
-    top: CANVAS_MARGIN + mask.y * size.height,
-    width: mask.width * size.width,
-    height: mask.height * size.height,
+    ...frame,
+    left: CANVAS_MARGIN + frame.left,
+    top: CANVAS_MARGIN + frame.top,
   };
 }
 

@@ -6,7 +6,7 @@ import {
   type MaskEditorAction,
   reduceMaskEditor,
 } from './maskEditorReducer';
-import { CORNERS, MIN_MASK_SIZE, fitSize } from './maskGeometry';
+import { CORNERS, fitSize, getTouchFrame, MIN_MASK_SIZE } from './maskGeometry';
 
 const ADD: MaskEditorAction = { type: 'add' };
 const EPSILON = 1e-9;
@@ -108,5 +108,27 @@ describe('fitSize', () => {
     expect(
       fitSize({ width: 1200, height: 1600 }, { width: 360, height: 400 }),
     ).toEqual({ width: 300, height: 400 });
+  });
+});
+
+describe('getTouchFrame', () => {
+  const image = { width: 400, height: 200 };
+
+  it('equals a mask that is larger than a touch target', () => {
+    expect(
+      getTouchFrame({ x: 0.25, y: 0.25, width: 0.5, height: 0.5 }, image),
+    ).toEqual({ left: 100, top: 50, width: 200, height: 100 });
+  });
+
+  it('enlarges a thin mask to 44 pt around its center', () => {
+    expect(
+      getTouchFrame({ x: 0.25, y: 0.5, width: 0.5, height: 0.125 }, image),
+    ).toEqual({ left: 100, top: 90.5, width: 200, height: 44 });
+  });
+
+  it('stays within the image at its corner', () => {
+    expect(
+      getTouchFrame({ x: 0, y: 0.96, width: 0.04, height: 0.04 }, image),
+    ).toEqual({ left: 0, top: 156, width: 44, height: 44 });
   });
 });

@@ -1,10 +1,18 @@
 import type { MaskRectangle } from '../../../api/verification';
 import type { ImageSize } from '../../../device/adapters';
+import { MIN_TOUCH_TARGET } from '../../../theme';
 
 export interface Offset {
   dx: number;
   dy: number;
 }
+
+export type Frame = {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+};
 
 export const CORNERS = [
   'topLeft',
@@ -69,6 +77,26 @@ export function resizeMask(
     isTopCorner(corner),
   );
   return { x, y, width, height };
+}
+
+function getTouchInterval(
+  start: number,
+  length: number,
+  imageLength: number,
+): [start: number, length: number] {
+  const touchLength = Math.max(length * imageLength, MIN_TOUCH_TARGET);
+  const center = (start + length / 2) * imageLength;
+  return [
+    clampValue(center - touchLength / 2, 0, imageLength - touchLength),
+    touchLength,
+  ];
+}
+
+/** Returns the frame of `mask` in points, enlarged within the image to a touch target. */
+export function getTouchFrame(mask: MaskRectangle, image: ImageSize): Frame {
+  const [left, width] = getTouchInterval(mask.x, mask.width, image.width);
+  const [top, height] = getTouchInterval(mask.y, mask.height, image.height);
+  return { left, top, width, height };
 }
 
 /** Returns the largest size with `image`'s aspect ratio that fits `bounds`. */
