@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { createDefaultAppearance, equipItem } from '../../../avatar/outfit';
 import {
   avatarCatalog,
@@ -7,6 +7,7 @@ import {
   serveAvatarArt,
 } from '../../../dev/testing/avatarArt';
 import { renderWithProviders } from '../../../dev/testing/render';
+import ItemThumbnail from '../../components/avatar/ItemThumbnail';
 import AvatarEditor from './AvatarEditor';
 
 const savedAppearance = equipItem(
@@ -134,6 +135,25 @@ test('wearing a saved outfit equips its items', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'Wear outfit 3' }));
 
   expect(screen.getByLabelText(`Wearing ${hoodie.name.en}`)).toBeTruthy();
+});
+
+test('a saved outfit dims only the item that is no longer owned', async () => {
+  const server = await renderEditor();
+  server.setResponse('GET /me/outfits', {
+    items: [ownedKnit, unownedKnit].map((knit, index) => ({
+      index,
+      equipped: { ...savedAppearance.equipped, top: knit!.id },
+    })),
+  });
+
+  pressByRole('tab', 'Outfits');
+  await screen.findByRole('radio', { name: 'Wear outfit 2' });
+
+  const dimmedIds = screen
+    .UNSAFE_getAllByType(ItemThumbnail)
+    .filter(({ props }) => StyleSheet.flatten(props.style)?.opacity < 1)
+    .map(({ props }) => props.itemId);
+  expect(dimmedIds).toEqual([unownedKnit!.id]);
 });
 
 test('a new outfit takes the first free index', async () => {
