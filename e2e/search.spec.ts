@@ -164,3 +164,19 @@ test('a starred member appears in Favorites', async ({ openApp }) => {
     getButton(page, 'Remove Starred from favorites').last(),
   ).toBeVisible();
 });
+
+test('a nickname of five kana fits its card on a 320 pt screen', async ({
+  openApp,
+}) => {
+  const tags = ['izakaya', 'aquariums', 'comedy', 'theme_parks', 'k_pop'];
+  await createMember({ nickname: 'さくらんぼ', tags });
+  const page = await openApp(await createMember({ tags }), {
+    viewport: { width: 320, height: 568 },
+  });
+
+  const hiddenWidth = await page
+    .getByText('さくらんぼ', { exact: true })
+    .evaluate(element => element.scrollWidth - element.clientWidth);
+
+  expect(hiddenWidth).toBe(0);
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MemberCard } from '../../api/memberCards';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
@@ -16,6 +16,8 @@ import SharedTagCount from './SharedTagCount';
 import { useCardTexts } from './useCardTexts';
 
 const COVER_ASPECT_RATIO = 173 / 184;
+/** In a narrower window, a nickname of five kana needs smaller type and padding. */
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 type Props = { member: MemberCard };
 
@@ -23,6 +25,7 @@ export default function MemberGridCard({ member }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const texts = useCardTexts(member);
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   return (
     <View>
       <Card
@@ -42,8 +45,8 @@ export default function MemberGridCard({ member }: Props): ReactElement {
             )}
           </View>
         </MemberCover>
-        <View style={styles.texts}>
-          <MemberName member={member} />
+        <View style={[styles.texts, isNarrow && styles.narrowTexts]}>
+          <MemberName member={member} size={isNarrow ? 'small' : 'regular'} />
           <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
             {texts.subtitle}
           </AppText>
@@ -73,5 +76,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  narrowTexts: { paddingHorizontal: spacing.sm },
   favorite: { position: 'absolute', top: 0, right: 0 },
 });

@@ -11,16 +11,23 @@ import VerifiedMark from '../VerifiedMark';
 const MAX_SHORT_WIDTH = 7;
 const FULL_WIDTH_PATTERN = /[\u1100-\uFF60]/g;
 
-const CARD_VARIANTS = {
-  short: { nickname: 'header', age: 'button' },
-  long: { nickname: 'label', age: 'secondary' },
+const VARIANTS = {
+  small: {
+    short: { nickname: 'button', age: 'secondary' },
+    long: { nickname: 'secondary', age: 'caption' },
+  },
+  regular: {
+    short: { nickname: 'header', age: 'button' },
+    long: { nickname: 'label', age: 'secondary' },
+  },
+  heading: {
+    short: { nickname: 'display', age: 'display' },
+    long: { nickname: 'title', age: 'title' },
+  },
 } as const;
-const HEADING_VARIANTS = {
-  short: { nickname: 'display', age: 'display' },
-  long: { nickname: 'title', age: 'title' },
-} as const;
+const MARK_SIZES = { small: 15, regular: 17, heading: 22 };
 
-type Props = { member: MemberCard; isLarge?: boolean };
+type Props = { member: MemberCard; size?: keyof typeof VARIANTS };
 
 /** A full-width character counts as two Latin letters. */
 function estimateWidth(text: string): number {
@@ -30,19 +37,22 @@ function estimateWidth(text: string): number {
 /** The nickname gives way when the row is narrow; the age and the verified mark never do. */
 export default function MemberName({
   member,
-  isLarge = false,
+  size = 'regular',
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const isWrapping = useIsLargeText() || isLarge;
-  const variants = (isLarge ? HEADING_VARIANTS : CARD_VARIANTS)[
-    estimateWidth(member.nickname) > MAX_SHORT_WIDTH ? 'long' : 'short'
-  ];
+  const isHeading = size === 'heading';
+  const isWrapping = useIsLargeText() || isHeading;
+  const variants =
+    VARIANTS[size][
+      estimateWidth(member.nickname) > MAX_SHORT_WIDTH ? 'long' : 'short'
+    ];
 
   return (
     <View style={[styles.row, isWrapping && styles.wrapping]}>
       <AppText
-        role={isLarge ? 'heading' : undefined}
+        role={isHeading ? 'heading' : undefined}
         variant={variants.nickname}
+        font="semibold"
         numberOfLines={isWrapping ? undefined : 1}
         style={styles.nickname}
       >
@@ -52,7 +62,7 @@ export default function MemberName({
         <AppText variant={variants.age} font="regular">
           {t('common.age', { age: member.age })}
         </AppText>
-        {member.is_verified && <VerifiedMark size={isLarge ? 22 : 17} />}
+        {member.is_verified && <VerifiedMark size={MARK_SIZES[size]} />}
       </View>
     </View>
   );

@@ -64,7 +64,7 @@ export default function ProfileHero({
           />
         </View>
         <View style={[styles.summary, !isLargeText && styles.summaryColumn]}>
-          <MemberName member={member} isLarge />
+          <MemberName member={member} size="heading" />
           <View style={styles.attributes}>
             <Attribute
               icon={MapPin}
