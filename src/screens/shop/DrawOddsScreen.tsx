@@ -1,28 +1,36 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, View } from 'react-native';
+import {
+  SectionList,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { getItem } from '../../../avatar/catalog';
 import AppText from '../../components/AppText';
 import ItemThumbnail from '../../components/avatar/ItemThumbnail';
 import Card from '../../components/Card';
+import ListSkeleton from '../../components/ListSkeleton';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import Skeleton from '../../components/Skeleton';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../i18n';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, radii } from '../../theme';
 import { formatTileName } from './items/formatTileName';
 import RarityLabel from './items/RarityLabel';
 import { type ShopData, useShopData } from './useShopData';
 
 const ITEM_DECIMAL_COUNT = 3;
-const MAX_COLUMN_FONT_SCALE = 1.3;
+const COLUMN_WIDTH = 64;
 
 export default function DrawOddsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useShopData();
   return (
     <Screen header={<ScreenHeader title={t('shop.odds.title')} />}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<OddsSkeleton />}>
         {data => <OddsList data={data} />}
       </QueryContent>
     </Screen>
@@ -100,25 +108,59 @@ function OddsList({
   );
 }
 
-function ColumnTitles({ children }: { children?: ReactNode }): ReactElement {
+function OddsSkeleton(): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
   return (
-    <View style={styles.row}>
-      <View style={[styles.subject, styles.titleSubject]}>{children}</View>
-      {(['regular', 'guaranteed'] as const).map(key => (
-        <AppText
-          key={key}
-          variant="tab"
-          color="textSecondary"
-          align="right"
-          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
-          style={styles.column}
-        >
-          {t(`shop.odds.${key}`)}
-        </AppText>
-      ))}
+    <>
+      <View style={styles.header}>
+        <Skeleton height={134} radius={radii.card} />
+        <Skeleton />
+        <Skeleton width="70%" />
+      </View>
+      <ListSkeleton />
+    </>
+  );
+}
+
+type TableRowProps = ViewProps & { regular: ReactNode; guaranteed: ReactNode };
+
+/** With large text, the two columns stand below `children`. */
+function TableRow({
+  regular,
+  guaranteed,
+  children,
+  ...viewProps
+}: TableRowProps): ReactElement {
+  const styles = useStyles();
+  const isStacked = useIsLargeText();
+  const minWidth = COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const columnStyle = isStacked ? styles.fill : { minWidth };
+  return (
+    <View {...viewProps} style={styles.row}>
+      <View
+        style={[styles.subject, isStacked ? styles.fullWidth : styles.fill]}
+      >
+        {children}
+      </View>
+      <View style={columnStyle}>{regular}</View>
+      <View style={columnStyle}>{guaranteed}</View>
     </View>
+  );
+}
+
+function ColumnTitles({ children }: { children?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const [regular, guaranteed] = (['regular', 'guaranteed'] as const).map(
+    key => (
+      <AppText key={key} variant="tab" color="textSecondary" align="right">
+        {t(`shop.odds.${key}`)}
+      </AppText>
+    ),
+  );
+  return (
+    <TableRow regular={regular} guaranteed={guaranteed}>
+      {children}
+    </TableRow>
   );
 }
 
@@ -144,31 +186,32 @@ function OddsRow({
     probability === 0 ? '0%' : `${(probability * 100).toFixed(decimalCount)}%`,
   );
   return (
-    <View
+    <TableRow
       accessible
       aria-label={t('shop.odds.rowLabel', { name, regular, guaranteed })}
-      style={styles.row}
+      regular={
+        <AppText
+          variant="chip"
+          font="semibold"
+          align="right"
+          style={styles.number}
+        >
+          {regular}
+        </AppText>
+      }
+      guaranteed={
+        <AppText
+          variant="chip"
+          color="textSecondary"
+          align="right"
+          style={styles.number}
+        >
+          {guaranteed}
+        </AppText>
+      }
     >
-      <View style={styles.subject}>{children}</View>
-      <AppText
-        variant="chip"
-        font="semibold"
-        align="right"
-        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
-        style={styles.column}
-      >
-        {regular}
-      </AppText>
-      <AppText
-        variant="chip"
-        color="textSecondary"
-        align="right"
-        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
-        style={styles.column}
-      >
-        {guaranteed}
-      </AppText>
-    </View>
+      {children}
+    </TableRow>
   );
 }
 
@@ -183,18 +226,20 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   sectionHeader: { paddingVertical: spacing.xs, backgroundColor: colors.fill },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    columnGap: 6,
     paddingHorizontal: spacing.lg,
     paddingVertical: 6,
   },
   subject: {
-    flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 10,
   },
-  titleSubject: { flexWrap: 'wrap' },
-  column: { minWidth: 64, fontVariant: ['tabular-nums'] },
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
+  number: { fontVariant: ['tabular-nums'] },
   name: { flex: 1, minWidth: 0 },
 }));

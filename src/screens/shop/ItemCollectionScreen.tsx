@@ -11,9 +11,10 @@ import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SegmentedTabs from '../../components/SegmentedTabs';
+import Skeleton from '../../components/Skeleton';
 import BalancePill from '../../components/wallet/BalancePill';
 import type { RootScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import ItemCard from './items/ItemCard';
 import ItemSheet from './items/ItemSheet';
 import { listCollection } from './items/shopItems';
@@ -22,6 +23,7 @@ import { TILE_GAP, useItemGrid } from './items/useItemGrid';
 import { type ShopData, useShopData } from './useShopData';
 
 const OWNERSHIPS = ['all', 'missing', 'owned'] as const;
+const SKELETON_TILE_COUNT = 12;
 
 type Ownership = (typeof OWNERSHIPS)[number];
 
@@ -46,7 +48,7 @@ export default function ItemCollectionScreen({
         />
       }
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<CollectionSkeleton />}>
         {data => (
           <Collection
             data={data}
@@ -55,6 +57,29 @@ export default function ItemCollectionScreen({
         )}
       </QueryContent>
     </Screen>
+  );
+}
+
+function CollectionSkeleton(): ReactElement {
+  const { tileWidth } = useItemGrid();
+  return (
+    <View style={styles.content}>
+      <View style={styles.header}>
+        <Skeleton height={44} radius={radii.pill} />
+        <Skeleton height={36} radius={radii.pill} />
+        <Skeleton width="40%" />
+      </View>
+      <View style={styles.skeletonGrid}>
+        {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
+          <Skeleton
+            key={index}
+            width={tileWidth}
+            height={160}
+            radius={radii.card}
+          />
+        ))}
+      </View>
+    </View>
   );
 }
 
@@ -164,4 +189,5 @@ const styles = StyleSheet.create({
   },
   header: { gap: spacing.sm, paddingTop: 2, paddingBottom: spacing.lg },
   row: { gap: TILE_GAP, paddingBottom: TILE_GAP },
+  skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
 });
