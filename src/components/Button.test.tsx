@@ -6,6 +6,13 @@ import {
 } from '@testing-library/react-native';
 import Button from './Button';
 
+// The last touch time outlives a test, so each starts a minute after the previous one.
+let startTime = Date.now();
+
+beforeEach(() => {
+  startTime += 60_000;
+});
+
 test.each(['isPending', 'isDisabled'])('%s ignores presses', async prop => {
   const onPress = jest.fn();
   render(<Button label="Save" onPress={onPress} {...{ [prop]: true }} />);
@@ -16,12 +23,12 @@ test.each(['isPending', 'isDisabled'])('%s ignores presses', async prop => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-function pressAtTimes(timestamps: (number | undefined)[]) {
+function pressAtTimes(offsets: (number | undefined)[]) {
   const onPress = jest.fn();
   render(<Button label="Continue" onPress={onPress} />);
-  timestamps.forEach(timestamp =>
+  offsets.forEach(offset =>
     fireEvent.press(screen.getByText('Continue'), {
-      nativeEvent: { timestamp },
+      nativeEvent: { timestamp: offset && startTime + offset },
     }),
   );
   return onPress;
@@ -29,6 +36,12 @@ function pressAtTimes(timestamps: (number | undefined)[]) {
 
 test('a double tap acts once', () => {
   expect(pressAtTimes([5000, 5150])).toHaveBeenCalledTimes(1);
+});
+
+test('the second tap of a double tap does not act on another button', () => {
+  pressAtTimes([5000]);
+
+  expect(pressAtTimes([5150])).not.toHaveBeenCalled();
 });
 
 test('two separate taps act twice', () => {

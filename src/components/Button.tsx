@@ -5,7 +5,6 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useSinglePress } from '../hooks/useSinglePress';
 import {
   type ColorName,
   createThemedStyles,
@@ -13,6 +12,7 @@ import {
   useTheme,
 } from '../theme';
 import AppText from './AppText';
+import { handleSinglePress } from './handleSinglePress';
 import Touchable from './Touchable';
 
 const LABEL_COLORS = {
@@ -55,7 +55,6 @@ export default function Button({
   style,
 }: Props): ReactElement {
   const styles = useStyles();
-  const handlePress = useSinglePress(onPress);
   const labelColor = LABEL_COLORS[variant];
   const iconColor = useTheme().colors[labelColor];
   const disabledStyle =
@@ -65,7 +64,7 @@ export default function Button({
       aria-label={accessibilityLabel}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
-      onPress={handlePress}
+      onPress={event => handleSinglePress(event, onPress)}
       style={[
         styles.base,
         styles[size],

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderWithProviders } from '../../../dev/testing/render';
 import { ApiClient } from '../../api/ApiClient';
@@ -38,7 +38,7 @@ async function renderLoadedPhoto() {
 describe('PrivatePhoto', () => {
   it('drops a loaded photo once the server refuses it', async () => {
     await renderLoadedPhoto();
-    await userEvent.press(screen.getByRole('button', { name: 'Refetch' }));
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Refetch' }));
     expect(await screen.findByText('No longer available')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Face photo')).toBeNull();
   });

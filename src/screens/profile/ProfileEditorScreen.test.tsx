@@ -1,4 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import { createOwnProfile } from '../../../dev/testing/createOwnProfile';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import { renderWithProviders } from '../../../dev/testing/render';
@@ -23,7 +27,7 @@ async function renderScreen(profile = createOwnProfile()) {
 
 async function saveText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
 }
 
 describe('ProfileEditorScreen', () => {
