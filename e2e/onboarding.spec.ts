@@ -48,6 +48,22 @@ test('a new member registers with the answers that they gave', async ({
   });
 });
 
+test('a double click on Continue does not submit the next step', async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  await signInWithCode(page, createEmailAddress());
+  await answerAgeStep(page);
+  await pressContinue(page);
+  await page.getByText('2 of 5').waitFor();
+
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('an interrupted registration resumes with its answers', async ({
   openApp,
 }) => {
@@ -166,4 +182,18 @@ test('the whole welcome form fits a 320 × 568 screen', async ({ openApp }) => {
   await expect(page.getByText(/guarantee a match/)).toBeInViewport({
     ratio: 1,
   });
+});
+
+test('the first registration step shows its checkbox on a 320 × 568 screen', async ({
+  openApp,
+}) => {
+  const page = await openApp(undefined, {
+    viewport: { width: 320, height: 568 },
+  });
+
+  await signInWithCode(page, createEmailAddress());
+
+  await expect(
+    page.getByRole('checkbox', { name: /not a high-school student/ }),
+  ).toBeInViewport({ ratio: 1 });
 });

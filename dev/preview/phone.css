@@ -17,6 +17,11 @@ textarea {
   field-sizing: content;
 }
 
+/* On a phone, an icon keeps its size beside text that wraps. */
+svg {
+  flex-shrink: 0;
+}
+
 /* fontScale.ts sets the attribute and both properties. */
 [data-font-scaled] {
   font-size: var(--font-size) !important;

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { MotionCode } from '../../avatar/motion-codes';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsHeightLimited } from '../hooks/useIsHeightLimited';
 import { createThemedStyles, useTheme } from '../theme';
 import AvatarImage from './AvatarImage';
 import GradientBackground from './GradientBackground';
@@ -12,8 +12,6 @@ import Sparkle from './Sparkle';
 
 const CIRCLE_SIZE = 208;
 const DRAWING_WIDTH = 440;
-// In a shorter window, as with large text, the full-size drawing pushes the actions off the screen.
-const FULL_SIZE_WINDOW_HEIGHT = 640;
 const COMPACT_SCALE = 0.6;
 
 type Props = {
@@ -29,8 +27,7 @@ export default function EmptyStateIllustration({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isWindowShort = useWindowDimensions().height < FULL_SIZE_WINDOW_HEIGHT;
-  const isCompact = useIsLargeText() || isWindowShort;
+  const isCompact = useIsHeightLimited();
   if (!avatarHash) {
     return <IconTile icon={Icon} size={72} isRound />;
   }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useIsHeightLimited } from '../hooks/useIsHeightLimited';
 import { createThemedStyles, useTheme } from '../theme';
 import AccentTitle from './AccentTitle';
 import AppText from './AppText';
@@ -28,28 +29,31 @@ export default function StepIntro({
   const styles = useStyles();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
+  const isHeightLimited = useIsHeightLimited();
   return (
     <View style={styles.intro}>
-      <View style={[styles.illustration, { width }]}>
-        <Svg
-          width={width}
-          height={CIRCLE_SIZE}
-          viewBox={`0 0 390 ${CIRCLE_SIZE}`}
-          preserveAspectRatio="none"
-          style={styles.line}
-        >
-          <Path
-            d={LINE_PATH}
-            fill="none"
-            stroke={colors.disabled}
-            strokeWidth={STAGE_STROKE_WIDTH}
-            strokeLinecap="round"
-          />
-        </Svg>
-        <View style={styles.circle}>
-          <Icon size={30} strokeWidth={1.8} color={colors.primaryText} />
+      {!isHeightLimited && (
+        <View style={[styles.illustration, { width }]}>
+          <Svg
+            width={width}
+            height={CIRCLE_SIZE}
+            viewBox={`0 0 390 ${CIRCLE_SIZE}`}
+            preserveAspectRatio="none"
+            style={styles.line}
+          >
+            <Path
+              d={LINE_PATH}
+              fill="none"
+              stroke={colors.disabled}
+              strokeWidth={STAGE_STROKE_WIDTH}
+              strokeLinecap="round"
+            />
+          </Svg>
+          <View style={styles.circle}>
+            <Icon size={30} strokeWidth={1.8} color={colors.primaryText} />
+          </View>
         </View>
-      </View>
+      )}
       <AccentTitle
         text={title}
         accent={accent}

@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { MOTION_CODES, type MotionCode } from '../../../avatar/motion-codes';
 import { useMotionName } from '../../api/avatars';
 import { useAdapters } from '../../context/AdaptersContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles, useTheme } from '../../theme';
 import AppText from '../AppText';
 import AvatarImage from '../AvatarImage';
@@ -28,6 +29,7 @@ export default function MotionPicker({
   const { haptics } = useAdapters();
   const backdrops = Object.values(useTheme().backdrops);
   const getMotionName = useMotionName();
+  const isLargeText = useIsLargeText();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
 
   function selectMotion(code: MotionCode): void {
@@ -40,9 +42,11 @@ export default function MotionPicker({
       <SectionHeader
         title={t('avatar.motions.title')}
         trailing={
-          <AppText variant="secondary" color="textSecondary">
-            {t('avatar.motions.hint')}
-          </AppText>
+          !isLargeText && (
+            <AppText variant="secondary" color="textSecondary">
+              {t('avatar.motions.hint')}
+            </AppText>
+          )
         }
       />
       <ScrollView
@@ -84,6 +88,7 @@ export default function MotionPicker({
                   color={isSelected ? 'primaryText' : 'textSecondary'}
                   align="center"
                   numberOfLines={1}
+                  adjustsFontSizeToFit
                   maxFontSizeMultiplier={1.2}
                 >
                   {getMotionName(code)}

@@ -1,17 +1,17 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSearchCount } from '../../api/search';
 import BottomSheet from '../../components/BottomSheet';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import Chip from '../../components/Chip';
 import ChipGroup from '../../components/ChipGroup';
 import ListGroup from '../../components/ListGroup';
 import PurposePicker from '../../components/PurposePicker';
 import SwitchRow from '../../components/SwitchRow';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { spacing } from '../../theme';
 import AgeFilter from './AgeFilter';
 import FilterSection, { type FilterProps } from './FilterSection';
 import PrefectureFilter from './PrefectureFilter';
@@ -54,15 +54,14 @@ export default function FilterSheet({
       titleAccent={t('search.filters.titleAccent')}
       contentStyle={styles.content}
       footer={
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             label={t('search.filters.reset')}
             variant="neutral"
             onPress={() => onChange({})}
-            style={styles.reset}
           />
-          <Button label={applyLabel} onPress={onApply} style={styles.apply} />
-        </View>
+          <Button label={applyLabel} onPress={onApply} />
+        </ButtonRow>
       }
     >
       <AgeFilter filters={filters} onChange={onChange} />
@@ -112,7 +111,4 @@ export default function FilterSheet({
 
 const styles = StyleSheet.create({
   content: { gap: 20 },
-  actions: { flexDirection: 'row', gap: spacing.md },
-  reset: { minWidth: 96 },
-  apply: { flex: 1 },
 });
