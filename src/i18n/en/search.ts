@@ -9,7 +9,7 @@ export default {
     sharedTags_one: '{{count}} shared tag',
     sharedTags_other: '{{count}} shared tags',
     noSharedTags: 'No shared tags',
-    requested: 'Requested',
+    requested: 'Pending',
   },
   filters: {
     button: 'Filters',

@@ -135,7 +135,7 @@ export default {
       special: 'ふたつめの結び目',
       couple: 'みっつめの結び目',
     },
-    title: '{{nickname}}さんと\n今日から',
+    title: '{{nickname}}さんと今日から',
     headline: {
       friend: '友達',
       special: '特別な友達',

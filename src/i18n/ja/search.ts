@@ -1,8 +1,9 @@
 import type en from '../en/search';
 
 export default {
-  people_one: '{{value}}人',
-  people_other: '{{value}}人',
+  // U+2060 keeps the counter on the line of its number.
+  people_one: '{{value}}\u2060人',
+  people_other: '{{value}}\u2060人',
   resultTitle: '気が合いそうな人 {{people}}',
   sortOrder: '相性スコア順',
   card: {
@@ -11,7 +12,7 @@ export default {
     sharedTags_one: '共通タグ {{count}}個',
     sharedTags_other: '共通タグ {{count}}個',
     noSharedTags: '共通タグなし',
-    requested: 'リクエスト中',
+    requested: '承認待ち',
   },
   filters: {
     button: '絞り込み',
