@@ -9,8 +9,10 @@ import {
   captureVariants,
 } from '../support/screenshots';
 
-function openFilters(page: Page) {
-  return page.getByRole('button', { name: /^Filters/ }).click();
+async function openFilters(page: Page) {
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  // A click during the sheet's slide would scroll its content.
+  await page.getByRole('button', { name: 'Reset' }).hover();
 }
 
 function toggleChip(page: Page, name: string) {

@@ -33,12 +33,22 @@ test('preferences', async ({ openApp }) => {
 });
 
 test('identifier change and devices', async ({ openApp }) => {
-  const member = await createMember();
+  const member = await createMember({ identifier: 'k.mori@example.com' });
   await signIn(member.identifier);
   const page = await openApp(member);
+  // The sessions of test accounts have no device name.
+  await page.route('**/me/sessions', async route => {
+    const { items } = await (await route.fetch()).json();
+    const namedItems = items.map((session: { is_current: boolean }) => ({
+      ...session,
+      device_name: session.is_current ? 'iPhone' : 'Pixel 8',
+    }));
+    await route.fulfill({ json: { items: namedItems } });
+  });
   await openSettings(page, 'E-mail address');
-  await pressButton(page, 'Send my code');
   await captureVariants(page, 'settings-identifier');
+  await pressButton(page, 'Send my code');
+  await captureScreen(page, 'settings-identifier-invalid');
   await pressButton(page, 'Back');
   await pressButton(page, 'Signed-in devices');
   await captureVariants(page, 'settings-devices');
@@ -69,8 +79,9 @@ test('support', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Your messages' }).click();
   await captureScreen(page, 'settings-support-empty');
   await pressButton(page, 'Write to us');
-  await pressButton(page, 'Send$');
   await captureVariants(page, 'settings-support');
+  await pressButton(page, 'Send$');
+  await captureScreen(page, 'settings-support-invalid');
 
   await callApi(member, 'POST /me/support-requests', {
     topic: 'account',
@@ -80,12 +91,16 @@ test('support', async ({ openApp }) => {
     member,
     'Yes: open Me, then Edit profile. Enjoy Osaka!',
   );
+  await page.getByRole('tab', { name: 'Your messages' }).click();
+  await captureVariants(page, 'settings-support-history');
+
+  await page.getByRole('tab', { name: 'New message' }).click();
   await callApi(member, 'POST /me/support-requests', {
     topic: 'bug',
     body: `<b>${'W'.repeat(90)}</b> مرحبا`,
   });
   await page.getByRole('tab', { name: 'Your messages' }).click();
-  await captureVariants(page, 'settings-support-history');
+  await captureScreen(page, 'settings-support-history-long-text');
 });
 
 test('account deletion', async ({ openApp }) => {

@@ -15,6 +15,7 @@ import {
   captureOffline,
   captureScreen,
   captureVariants,
+  openRoute,
 } from '../support/screenshots';
 import {
   confirmDraw,
@@ -74,6 +75,9 @@ test('odds', async ({ openApp }) => {
   await openShop(page);
   await pressButton(page, 'See odds');
   await captureVariants(page, 'shop-odds');
+  await captureOffline(page, 'shop-odds');
+  await page.setViewportSize({ ...PHONE_VIEWPORT, height: 2200 });
+  await captureLargeText(page, 'shop-odds-full-height');
 });
 
 test('history', async ({ openApp }) => {
@@ -91,6 +95,14 @@ test('loading and error', async ({ openApp }) => {
   await captureLoadingAndError(page, 'shop', {
     path: /^\/shop$/,
     openScreen: () => openShop(page),
+  });
+  await captureLoadingAndError(page, 'shop-odds', {
+    path: /^\/shop$/,
+    openScreen: () => openRoute(page, 'DrawOdds'),
+  });
+  await captureLoadingAndError(page, 'shop-collection', {
+    path: /^\/shop$/,
+    openScreen: () => openRoute(page, 'ItemCollection'),
   });
   await captureLoadingAndError(page, 'shop-history', {
     path: /^\/shop\/history$/,
@@ -160,6 +172,7 @@ test('recycle tab', async ({ openApp }) => {
   await pressButton(page, 'See all');
   await page.getByRole('tab', { name: 'All' }).click();
   await captureVariants(page, 'shop-collection');
+  await captureOffline(page, 'shop-collection');
 });
 
 test('a large collection', async ({ openApp }) => {

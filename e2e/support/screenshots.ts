@@ -40,6 +40,16 @@ async function setFontScale(page: Page, scale: number): Promise<void> {
   );
 }
 
+/** Opens a member's screen that takes no parameters, without pressing its link. */
+export async function openRoute(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name: 'Search' }).waitFor();
+  await page.evaluate(
+    detail =>
+      window.dispatchEvent(new CustomEvent('preview:route', { detail })),
+    name,
+  );
+}
+
 /** Captures the current screen with 200% text, in English and in Japanese. */
 export async function captureLargeText(
   page: Page,

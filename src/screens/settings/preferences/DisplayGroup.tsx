@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import { useDevicePreferences } from '../../../context/DevicePreferencesProvider';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n';
+import { LANGUAGE_NAMES, LANGUAGES, useLanguage } from '../../../i18n';
 import { THEME_PREFERENCES } from '../../../theme';
 import ChoiceSheet from '../ChoiceSheet';
 
@@ -18,7 +18,8 @@ const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
 /** `useLanguageSync` sends a changed language to the server. */
 export default function DisplayGroup(): ReactElement {
   const { t } = useTranslation();
-  const { language, setLanguage, theme, setTheme } = useDevicePreferences();
+  const language = useLanguage();
+  const { setLanguage, theme, setTheme } = useDevicePreferences();
   const [openSheet, setOpenSheet] = useState<'language' | 'theme'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   return (
