@@ -1,5 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, type Ref, useContext, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useState,
+} from 'react';
 import {
   type ScrollViewProps,
   type StyleProp,
