@@ -160,7 +160,7 @@ test('an avatar image is served although storage is unwritable', async () => {
 
   const response = await server.request(
     'GET',
-    `/avatar-images/${image_hash}/full`,
+    `/avatar-images/${image_hash}/card`,
   );
 
   expect(response.status).toBe(200);
