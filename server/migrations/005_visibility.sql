@@ -4,7 +4,14 @@ CREATE TABLE blocks (
   -- The name at the time of the block, so the list reveals nothing that happened since.
   nickname text,
   created_at timestamptz(3) NOT NULL,
-  PRIMARY KEY (blocker, blocked),
+  -- Set on a copy that followed a released identifier to its next account: the account that
+  -- the blocker chose. The blocker does not see copies, which would reveal the new account.
+  inherited_from uuid,
+  source_id uuid GENERATED ALWAYS AS (coalesce(inherited_from, blocked)) STORED,
+  -- A pair has one row per source, so it stays blocked until every source is unblocked.
+  PRIMARY KEY (blocker, blocked, source_id),
+  -- A copy references the direct block, never another copy.
+  FOREIGN KEY (blocker, inherited_from, inherited_from) REFERENCES blocks (blocker, blocked, source_id) ON DELETE CASCADE,
   CHECK (blocker <> blocked)
 );
 

@@ -9,12 +9,6 @@ CREATE TABLE released_identifiers (
 
 CREATE INDEX released_identifiers_user ON released_identifiers (user_id);
 
--- A block follows a released identifier to its next account. The blocker does not
--- see that copy, which would reveal the new account, and unblocking deletes both.
-ALTER TABLE blocks
-  ADD COLUMN inherited_from uuid,
-  ADD FOREIGN KEY (blocker, inherited_from) REFERENCES blocks (blocker, blocked) ON DELETE CASCADE;
-
 CREATE INDEX notifications_actor ON notifications (actor_id) WHERE actor_id IS NOT NULL;
 
 -- The retention job's range scans.

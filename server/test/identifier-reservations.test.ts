@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { RelationshipsService } from '../src/relationships/relationships.service.ts';
 import { DAY_MS } from '../src/time/durations.ts';
 import {
@@ -58,6 +58,17 @@ async function createReturnedBlockedMember() {
     identifier: deletedMember.identifier,
   });
   return { blocker, deletedMember, newMember };
+}
+
+function unblockMember(blocker: TestMember, member: TestMember) {
+  return server.request('DELETE', `/blocks/${member.id}`, { as: blocker });
+}
+
+/** Deletes the account, and returns a new one with the identifier that it registered with. */
+async function registerAgain(member: TestMember) {
+  await deleteAccount(server, member);
+  server.clock.advanceTime(31 * DAY_MS);
+  return createMember(server, { identifier: member.identifier });
 }
 
 test('a deleted member’s identifier registers again only after 30 days', async () => {
@@ -179,11 +190,75 @@ test('unblocking the deleted member also unblocks the new account', async () => 
   const { blocker, deletedMember, newMember } =
     await createReturnedBlockedMember();
 
-  await server.request('DELETE', `/blocks/${deletedMember.id}`, {
-    as: blocker,
-  });
+  await unblockMember(blocker, deletedMember);
 
   expect(await canSee(blocker, newMember)).toBe(true);
+});
+
+describe('a block inherited from two accounts', () => {
+  async function createBlockWithTwoSources() {
+    const { blocker, deletedMember, newMember } =
+      await createReturnedBlockedMember();
+    const secondDeletedMember = await createDeletedBlockedMember(blocker);
+    await changeIdentifier(server, newMember, secondDeletedMember.identifier);
+    return {
+      blocker,
+      newMember,
+      sources: [deletedMember, secondDeletedMember],
+    };
+  }
+
+  test.each([0, 1])(
+    'holds after unblocking only source %i',
+    async sourceIndex => {
+      const { blocker, newMember, sources } = await createBlockWithTwoSources();
+
+      await unblockMember(blocker, sources[sourceIndex]!);
+
+      expect(await canSee(newMember, blocker)).toBe(false);
+    },
+  );
+
+  test('is lifted by unblocking both', async () => {
+    const { blocker, newMember, sources } = await createBlockWithTwoSources();
+
+    await Promise.all(sources.map(source => unblockMember(blocker, source)));
+
+    expect(await canSee(newMember, blocker)).toBe(true);
+  });
+
+  test.each([0, 1])(
+    'holds for the following account after unblocking only source %i',
+    async sourceIndex => {
+      const { blocker, newMember, sources } = await createBlockWithTwoSources();
+      const followingMember = await registerAgain(newMember);
+
+      await unblockMember(blocker, sources[sourceIndex]!);
+
+      expect(await canSee(followingMember, blocker)).toBe(false);
+    },
+  );
+});
+
+test('an inherited block holds after the account’s direct block is lifted', async () => {
+  const [blocker, member] = await createPair(server);
+  await server.request('PUT', `/blocks/${member.id}`, { as: blocker });
+  const { identifier } = await createDeletedBlockedMember(blocker);
+  await changeIdentifier(server, member, identifier);
+
+  await unblockMember(blocker, member);
+
+  expect(await canSee(member, blocker)).toBe(false);
+});
+
+test('unblocking the first account lifts a block that was inherited twice in succession', async () => {
+  const { blocker, deletedMember, newMember } =
+    await createReturnedBlockedMember();
+  const followingMember = await registerAgain(newMember);
+
+  await unblockMember(blocker, deletedMember);
+
+  expect(await canSee(followingMember, blocker)).toBe(true);
 });
 
 test('a block follows a replaced identifier to the account that adds it', async () => {
@@ -208,9 +283,7 @@ test.each(['requested', 'couple'] as const)(
     const deletedMember = await createDeletedBlockedMember(blocker);
 
     await changeIdentifier(server, partner, deletedMember.identifier);
-    await server.request('DELETE', `/blocks/${deletedMember.id}`, {
-      as: blocker,
-    });
+    await unblockMember(blocker, deletedMember);
 
     expect((await getRelationship(server, blocker, partner)).stage).toBeNull();
   },

@@ -74,6 +74,22 @@ test.each([
   );
 });
 
+test('a member’s direct and inherited blocks count as one blocker', async () => {
+  const member = await createBlockedMember(3);
+  const [blocker, earlierAccount] = [
+    await createMember(server),
+    await createMember(server),
+  ];
+  await createBlock(server, blocker, member);
+  await createBlock(server, blocker, earlierAccount);
+  await server.database.query(
+    'INSERT INTO blocks (blocker, blocked, inherited_from, created_at) VALUES ($1, $2, $3, $4)',
+    [blocker.id, member.id, earlierAccount.id, server.clock.getTime()],
+  );
+
+  expect(await detectSignals(member)).toEqual([]);
+});
+
 test('blocks older than a week give no signal', async () => {
   const member = await createBlockedMember(5);
 

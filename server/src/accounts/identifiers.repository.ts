@@ -97,15 +97,17 @@ export class IdentifiersRepository {
   ): Promise<string[]> {
     const rows = await queryable.query<{ blocker: string }>(
       `INSERT INTO blocks (blocker, blocked, inherited_from, created_at)
-       SELECT blocker, $2, blocked, created_at
-       FROM released_identifiers JOIN blocks ON blocked = user_id
-       WHERE identifier_hash = $1 AND blocker <> $2
+       SELECT source.blocker, $2, source.blocked, source.created_at
+       FROM released_identifiers
+       JOIN blocks earlier ON earlier.blocked = user_id
+       JOIN blocks source ON source.blocker = earlier.blocker AND source.blocked = earlier.source_id AND source.inherited_from IS NULL
+       WHERE identifier_hash = $1 AND source.blocker <> $2
        -- Skips a block whose deletion is in progress, which the copy could not reference.
-       FOR KEY SHARE OF blocks
+       FOR KEY SHARE OF source
        ON CONFLICT DO NOTHING
        RETURNING blocker`,
       [identifierHash, claimantId],
     );
-    return rows.map(row => row.blocker);
+    return [...new Set(rows.map(row => row.blocker))];
   }
 }

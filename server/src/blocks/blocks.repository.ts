@@ -35,7 +35,6 @@ export class BlocksRepository {
     );
   }
 
-  /** An inherited block becomes the blocker's own, so that it appears in their list. */
   async insertBlock(
     queryable: Queryable,
     blockerId: string,
@@ -43,8 +42,7 @@ export class BlocksRepository {
   ): Promise<void> {
     await queryable.query(
       `INSERT INTO blocks (blocker, blocked, nickname, created_at) VALUES ($1, $2, $3, $4)
-       ON CONFLICT (blocker, blocked) DO UPDATE SET inherited_from = NULL, nickname = $3, created_at = $4
-       WHERE blocks.inherited_from IS NOT NULL`,
+       ON CONFLICT DO NOTHING`,
       [blockerId, member.member_id, member.nickname, member.blocked_at],
     );
   }

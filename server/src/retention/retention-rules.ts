@@ -53,8 +53,8 @@ const endedConversationsRule: RetentionRule = {
 /** The copy of a deleted member's nickname in other members' block lists. */
 const blockedNicknamesRule: RetentionRule = {
   retentionMs: ERASURE_AGE_MS,
-  statement: `UPDATE blocks SET nickname = NULL WHERE (blocker, blocked) IN (
-      SELECT blocker, blocked FROM users JOIN blocks ON blocked = users.id
+  statement: `UPDATE blocks SET nickname = NULL WHERE (blocker, blocked, source_id) IN (
+      SELECT blocker, blocked, source_id FROM users JOIN blocks ON blocked = users.id
       WHERE status = 'deleted' AND status_changed_at <= $1 AND blocks.nickname IS NOT NULL
       LIMIT ${BATCH_SIZE}
     ) RETURNING 1`,

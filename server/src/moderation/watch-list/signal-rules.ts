@@ -29,7 +29,7 @@ export const SIGNAL_RULES: SignalRule[] = [
     windowMs: 7 * DAY_MS,
     query: `SELECT blocked, max(created_at) FROM blocks
             WHERE created_at > $1
-            GROUP BY blocked HAVING count(*) >= $2`,
+            GROUP BY blocked HAVING count(DISTINCT blocker) >= $2`,
   },
   {
     signal: 'request_burst',
