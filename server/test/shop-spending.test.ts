@@ -177,13 +177,49 @@ describe('reservations', () => {
     expect(await reservePack(tablet)).toBe('earlier_purchase_unfinished');
   });
 
-  test('an expired reservation does not count', async () => {
+  test('an expired reservation does not count for another device', async () => {
     const { phone, tablet } = await createDevices(PRICE_YEN);
     await reservePack(phone);
 
     server.clock.advanceTime(RESERVATION_LIFETIME_MS);
 
     expect(await reservePack(tablet)).toBe('reserved');
+  });
+
+  test('an expired reservation counts for the device that has not released it', async () => {
+    const { phone } = await createDevices(PRICE_YEN);
+    await reservePack(phone);
+
+    server.clock.advanceTime(RESERVATION_LIFETIME_MS);
+
+    expect(await reservePack(phone)).toBe('earlier_purchase_unfinished');
+  });
+
+  test('a late payment keeps the reservation of a later purchase', async () => {
+    const { phone, tablet } = await createDevices(2 * PRICE_YEN);
+    await reservePack(phone);
+    server.clock.advanceTime(RESERVATION_LIFETIME_MS);
+    await reservePack(phone);
+
+    await postReceipt(server, phone, createReceipt(phone));
+
+    expect(await reservePack(tablet)).toBe('earlier_purchase_unfinished');
+  });
+
+  test('a late payment above the limit counts toward the month of its grant', async () => {
+    server.clock.setTime(new Date('2027-05-30T12:00:00+09:00'));
+    const { phone, tablet } = await createDevices(PRICE_YEN);
+    await reservePack(phone);
+    server.clock.advanceTime(RESERVATION_LIFETIME_MS);
+    await reservePack(tablet);
+    await postReceipt(server, tablet, createReceipt(tablet));
+
+    await postReceipt(server, phone, createReceipt(phone));
+
+    const { body } = await server.request('GET', '/shop/spending', {
+      as: phone,
+    });
+    expect(body).toEqual({ spent_yen: 2 * PRICE_YEN, limit_yen: PRICE_YEN });
   });
 
   test('an unknown pack is not found', async () => {

@@ -35,11 +35,19 @@ export class SpendingRepository {
     );
   }
 
-  /** The sum over all of the member's devices. */
-  async getReservedYen(queryable: Queryable, userId: string): Promise<number> {
+  /**
+   * The sum over all of the member's devices. Expiry frees the amount of a device that is gone,
+   * so it does not apply to `buyer`, which releases its own once no purchase is unfinished.
+   */
+  async getReservedYen(
+    queryable: Queryable,
+    buyer: Buyer,
+    time: Date,
+  ): Promise<number> {
     const { reserved_yen } = await queryable.getRow<{ reserved_yen: number }>(
-      'SELECT coalesce(sum(reserved_yen), 0)::bigint AS reserved_yen FROM spending_reservations WHERE user_id = $1',
-      [userId],
+      `SELECT coalesce(sum(reserved_yen), 0)::bigint AS reserved_yen FROM spending_reservations
+       WHERE user_id = $1 AND (session_id = $2 OR expires_at > $3)`,
+      [buyer.id, buyer.sessionId, time],
     );
     return reserved_yen;
   }
@@ -74,17 +82,6 @@ export class SpendingRepository {
     await queryable.query(
       'DELETE FROM spending_reservations WHERE user_id = $1 AND session_id = $2',
       [buyer.id, buyer.sessionId],
-    );
-  }
-
-  async deleteExpiredReservations(
-    queryable: Queryable,
-    userId: string,
-    time: Date,
-  ): Promise<void> {
-    await queryable.query(
-      'DELETE FROM spending_reservations WHERE user_id = $1 AND expires_at <= $2',
-      [userId, time],
     );
   }
 }

@@ -71,14 +71,9 @@ export class SpendingService {
     await this.database.runTransaction(async transaction => {
       await this.wallets.lockWallet(transaction, buyer.id);
       const time = this.clock.getTime();
-      await this.repository.deleteExpiredReservations(
-        transaction,
-        buyer.id,
-        time,
-      );
       assertWithinLimit(
         await this.repository.getSpending(transaction, buyer.id, time),
-        await this.repository.getReservedYen(transaction, buyer.id),
+        await this.repository.getReservedYen(transaction, buyer, time),
         pack.price_yen,
       );
       await this.repository.increaseReservation(
