@@ -32,8 +32,9 @@ export class SocketAuthGateway implements OnGatewayInit, OnGatewayConnection {
     });
   }
 
-  // A session that ended during the handshake was in no room to be disconnected from.
   async handleConnection(socket: AuthenticatedSocket): Promise<void> {
+    this.realtime.closeExcessSockets(socket.data.user.id);
+    // A session that ended during the handshake was in no room to be disconnected from.
     try {
       const user = await this.sessions.getSessionUser(
         socket.data.user.sessionId,

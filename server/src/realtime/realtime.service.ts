@@ -10,6 +10,10 @@ export type AuthenticatedSocket = Socket<
   { user: AuthenticatedUser }
 >;
 
+// Far above a member's devices plus their half-open sockets: an evicted
+// device reconnects at once, so more live devices would evict each other.
+export const MAX_SOCKETS_PER_USER = 20;
+
 /** Reaches sockets in every server process. Rooms are user and session ids. */
 @WebSocketGateway()
 export class RealtimeService {
@@ -18,6 +22,20 @@ export class RealtimeService {
 
   async subscribeSocket(socket: AuthenticatedSocket): Promise<void> {
     await socket.join([socket.data.user.id, socket.data.user.sessionId]);
+  }
+
+  /** Closes the oldest of the user's sockets in this process above MAX_SOCKETS_PER_USER. */
+  closeExcessSockets(userId: string): void {
+    const { adapter, sockets } = this.server.sockets;
+    // A room is in join order, and also holds sockets whose handshake is unfinished.
+    const userSockets = [...(adapter.rooms.get(userId) ?? [])].flatMap(
+      socketId => sockets.get(socketId) ?? [],
+    );
+    for (const socket of userSockets.slice(0, -MAX_SOCKETS_PER_USER)) {
+      // The app takes a disconnect packet for a refusal and renews its token.
+      // `true` discards the write buffer, which a half-open socket never drains.
+      socket.conn.close(true);
+    }
   }
 
   publish(userIds: string[], event: string, payload: object = {}): void {
