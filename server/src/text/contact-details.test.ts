@@ -62,6 +62,7 @@ describe('checkContactDetails', () => {
     'hana🐱gmail.com',
     'hana@example.studio',
     'hana アット example ドット jp',
+    'hana＠example。info',
   ])('rejects %j', text => {
     expect(checkContactDetails(text)).toBe('reject');
   });
@@ -154,6 +155,11 @@ describe('checkContactDetails', () => {
     'ライン、はなまるこ',
     'ライン ハナマルコ',
     'ID、ハナマルコ',
+    'mio。space',
+    'ｍｉｏ｡ｓｐａｃｅ',
+    'ブログは「mio。site」です',
+    '作品はmio。page を見てね',
+    'lin。ee/abc123',
   ])('flags %j', text => {
     expect(checkContactDetails(text)).toBe('flag');
   });
@@ -247,6 +253,14 @@ describe('checkContactDetails', () => {
     'ラインはまったりです',
     '趣味はインスタ、カフェ、サウナ',
     'NTT コムウェア勤務',
+    'よく見るのはTwitter。Spaceで話すのも好き',
+    '好きな局はNHK。Spaceを見ています',
+    '趣味はyoga。music も好き',
+    '推しはNiziU。love',
+    '最近はK-POP。ME:Iが好き',
+    '好きなものはcafe。space。cat。',
+    '得意なのはPython。HTML/CSSも書けます',
+    '仕事はSE。site運営もしています',
   ])('accepts %j', text => {
     expect(checkContactDetails(text)).toBe('accept');
   });

@@ -10,6 +10,12 @@ const DOT_SPELLINGS =
 /** Punctuation or spaces count as a dot only before an unambiguous suffix. */
 const DOT_BEFORE_SUFFIX =
   /(?<=[a-z\d]) ?[.。・、] ?(?=(?:com|net(?! [a-z]|[ァ-ー一-龠])|org|jp|(?:co|ne|or|ac)[ .。・、]{1,3}jp)\b)/g;
+/**
+ * An ideographic full stop can precede a sentence that starts with a suffix, as in
+ * Twitter。Spaceで話します, so it counts as a dot only where the address visibly ends.
+ */
+const FULL_STOP_BEFORE_SUFFIX =
+  /(?<=[a-z\d])。(?=(?:space|site|website|page|link|bio|fans|info|biz|xyz|io|me)(?: ?$|[)\]」』】]| ?を?(?:見て|みて)(?:ね|ください|$))|(?:ee|ly|gg|me)\/[a-z\d@])/g;
 const SPACED_LETTERS = /(?<![a-z\d])(?:[a-z\d@.] ){5,}/g;
 const PHONETIC_LABELS: ReadonlyArray<[RegExp, string]> = [
   [/ジーメール|じーめーる|gメール/g, 'gmail'],
@@ -72,7 +78,8 @@ function normalizeAddresses(text: string): string {
     .replace(SPACED_LETTERS, letters => letters.replaceAll(' ', ''))
     .replace(AT_SIGN_SPELLINGS, '@')
     .replace(DOT_SPELLINGS, '.')
-    .replace(DOT_BEFORE_SUFFIX, '.');
+    .replace(DOT_BEFORE_SUFFIX, '.')
+    .replace(FULL_STOP_BEFORE_SUFFIX, '.');
   return PHONETIC_LABELS.reduce(
     (result, [spelling, label]) => result.replace(spelling, label),
     punctuatedText,
