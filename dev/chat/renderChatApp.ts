@@ -9,7 +9,13 @@ import {
   renderApp,
   type TestEnvironment,
 } from '../testing/render';
-import type { ChatBackend } from './ChatBackend';
+import { ChatBackend } from './ChatBackend';
+
+export async function startChatBackend(): Promise<ChatBackend> {
+  const backend = new ChatBackend();
+  await backend.socketServer.start();
+  return backend;
+}
 
 /** Renders the app against `backend`, and waits for its socket when online. */
 export async function renderChatApp(
@@ -46,4 +52,17 @@ export async function openChatRoom(): Promise<void> {
   await openChatList();
   fireEvent.press(await screen.findByRole('button', { name: /^Ren, / }));
   await screen.findByTestId('chat-room');
+}
+
+export async function renderChatRoom(
+  backend: ChatBackend,
+  options?: RenderOptions,
+): Promise<TestEnvironment> {
+  const environment = await renderChatApp(backend, options);
+  await openChatRoom();
+  return environment;
+}
+
+export function typeMessage(text: string): void {
+  fireEvent.changeText(screen.getByLabelText('Message Ren'), text);
 }

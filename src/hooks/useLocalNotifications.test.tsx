@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ChatBackend } from '../../dev/chat/ChatBackend';
+import type { ChatBackend } from '../../dev/chat/ChatBackend';
 import { PARTNER_ID } from '../../dev/chat/chatFactories';
 import {
   closeChatApp,
   openChatRoom,
   renderChatApp,
+  startChatBackend,
 } from '../../dev/chat/renderChatApp';
 import { createTestAdapters } from '../../dev/testing/createTestAdapters';
 import { TEST_USER_ID } from '../../dev/testing/createTokens';
@@ -12,8 +13,7 @@ import { TEST_USER_ID } from '../../dev/testing/createTokens';
 let backend: ChatBackend;
 
 beforeEach(async () => {
-  backend = new ChatBackend();
-  await backend.socketServer.start();
+  backend = await startChatBackend();
 });
 
 afterEach(() => closeChatApp(backend));

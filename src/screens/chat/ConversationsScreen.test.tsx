@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
-import { ChatBackend } from '../../../dev/chat/ChatBackend';
+import type { ChatBackend } from '../../../dev/chat/ChatBackend';
 import {
   createConversation,
   createMessage,
@@ -10,6 +10,7 @@ import {
   closeChatApp,
   openChatList,
   renderChatApp,
+  startChatBackend,
 } from '../../../dev/chat/renderChatApp';
 import { TEST_USER_ID } from '../../../dev/testing/createTokens';
 import * as PreviewModule from './list/useConversationPreview';
@@ -17,8 +18,7 @@ import * as PreviewModule from './list/useConversationPreview';
 let backend: ChatBackend;
 
 beforeEach(async () => {
-  backend = new ChatBackend();
-  await backend.socketServer.start();
+  backend = await startChatBackend();
 });
 
 afterEach(() => closeChatApp(backend));
