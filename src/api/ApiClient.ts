@@ -57,7 +57,7 @@ export class ApiClient {
     }
     const file = await this.temporaryFiles.createFormFile(options.fileUri);
     form.append('file', file as Blob);
-    return this.sendRequest({
+    return this.sendAuthenticatedRequest({
       ...createRequestConfig('post', path, options as UntypedOptions),
       data: form,
       // The platform adds the boundary.
@@ -72,7 +72,7 @@ export class ApiClient {
     path: Path,
     options: RequestParameters<'get', Path>,
   ): Promise<string> {
-    const blob = await this.sendRequest<Blob>({
+    const blob = await this.sendAuthenticatedRequest<Blob>({
       ...createRequestConfig('get', path, options as UntypedOptions),
       responseType: 'blob',
     });
@@ -83,12 +83,14 @@ export class ApiClient {
     method: Method,
   ): TypedRequest<Method> {
     return (path, ...[options]) =>
-      this.sendRequest(
+      this.sendAuthenticatedRequest(
         createRequestConfig(method, path, options as UntypedOptions),
       );
   }
 
-  private async sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+  private async sendAuthenticatedRequest<Body>(
+    config: AxiosRequestConfig,
+  ): Promise<Body> {
     const userId = this.session.getUserId();
     const accessToken = await this.session.getAccessToken();
     try {

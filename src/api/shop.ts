@@ -87,7 +87,7 @@ function useOperation<Request extends object>(
     mutationKey: OPERATION_KEY,
     gcTime: OPERATION_GC_TIME_MS,
     mutationFn: request =>
-      requests.sendRequest(request, key =>
+      requests.sendIdempotentRequest(request, key =>
         postRequest({ ...request, idempotency_key: key }),
       ),
     onSuccess: useStoreResult(),

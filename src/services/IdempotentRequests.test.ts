@@ -8,7 +8,7 @@ async function createFailedRequest() {
   const storage = createMemoryStorage();
   const send = jest.fn().mockRejectedValue(new Error('No response.'));
   await new IdempotentRequests(storage)
-    .sendRequest(REQUEST, send)
+    .sendIdempotentRequest(REQUEST, send)
     .catch(() => {});
   return {
     requests: new IdempotentRequests<string>(storage),
@@ -25,7 +25,7 @@ test('the key is stored before the request is sent', async () => {
 
   const keysWhileSending = await new IdempotentRequests<string[]>(
     storage,
-  ).sendRequest(REQUEST, () => storage.listKeys());
+  ).sendIdempotentRequest(REQUEST, () => storage.listKeys());
 
   expect(keysWhileSending).toHaveLength(1);
 });
@@ -33,20 +33,24 @@ test('the key is stored before the request is sent', async () => {
 test('a failed request keeps its key across a restart', async () => {
   const { requests, key } = await createFailedRequest();
 
-  expect(await requests.sendRequest(REQUEST, returnKey)).toBe(key);
+  expect(await requests.sendIdempotentRequest(REQUEST, returnKey)).toBe(key);
 });
 
 test('a different request gets a key of its own', async () => {
   const { requests, key } = await createFailedRequest();
 
-  expect(await requests.sendRequest({ count: 10 }, returnKey)).not.toBe(key);
+  expect(
+    await requests.sendIdempotentRequest({ count: 10 }, returnKey),
+  ).not.toBe(key);
 });
 
 test('an equal request after a success gets a new key', async () => {
   const requests = new IdempotentRequests<string>(createMemoryStorage());
-  const firstKey = await requests.sendRequest(REQUEST, returnKey);
+  const firstKey = await requests.sendIdempotentRequest(REQUEST, returnKey);
 
-  expect(await requests.sendRequest(REQUEST, returnKey)).not.toBe(firstKey);
+  expect(await requests.sendIdempotentRequest(REQUEST, returnKey)).not.toBe(
+    firstKey,
+  );
 });
 
 test('concurrent equal requests are sent once', async () => {
@@ -54,8 +58,8 @@ test('concurrent equal requests are sent once', async () => {
   const send = jest.fn(returnKey);
 
   await Promise.all([
-    requests.sendRequest(REQUEST, send),
-    requests.sendRequest(REQUEST, send),
+    requests.sendIdempotentRequest(REQUEST, send),
+    requests.sendIdempotentRequest(REQUEST, send),
   ]);
 
   expect(send).toHaveBeenCalledTimes(1);
@@ -81,11 +85,11 @@ test('a key stays when its lookup fails', async () => {
 test('a retry keeps its key after a lookup that found no result', async () => {
   const requests = new IdempotentRequests<string>(createMemoryStorage());
   const send = jest.fn().mockRejectedValue(new Error('No response.'));
-  await requests.sendRequest(REQUEST, send).catch(() => {});
+  await requests.sendIdempotentRequest(REQUEST, send).catch(() => {});
 
   await requests.resolveKeys(async () => undefined);
 
-  expect(await requests.sendRequest(REQUEST, returnKey)).toBe(
+  expect(await requests.sendIdempotentRequest(REQUEST, returnKey)).toBe(
     send.mock.calls[0][0],
   );
 });
@@ -93,7 +97,9 @@ test('a retry keeps its key after a lookup that found no result', async () => {
 test('a result is not lost when the lookup of another key fails', async () => {
   const { requests, key } = await createFailedRequest();
   await requests
-    .sendRequest({ count: 10 }, () => Promise.reject(new Error('No response.')))
+    .sendIdempotentRequest({ count: 10 }, () =>
+      Promise.reject(new Error('No response.')),
+    )
     .catch(() => {});
   const findResult = jest
     .fn()
@@ -110,7 +116,7 @@ test('a key in the released storage format is reused', async () => {
   await storage.setItem('idempotencyKey:stored-key', '{"count":1}');
 
   expect(
-    await new IdempotentRequests<string>(storage).sendRequest(
+    await new IdempotentRequests<string>(storage).sendIdempotentRequest(
       REQUEST,
       returnKey,
     ),

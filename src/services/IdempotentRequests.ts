@@ -16,7 +16,7 @@ export class IdempotentRequests<Result> {
   constructor(private readonly storage: KeyValueStorage) {}
 
   /** Concurrent calls with an equal `request` share one call of `send`. */
-  sendRequest(
+  sendIdempotentRequest(
     request: object,
     send: (idempotencyKey: string) => Promise<Result>,
   ): Promise<Result> {

@@ -1,5 +1,5 @@
 import { i18n } from '../i18n';
-import { formatDate, formatRelativeTime, formatTimeOrDay } from './format';
+import { formatFullDate, formatRelativeTime, formatTimeOrDay } from './format';
 
 const NOW = new Date('2027-01-10T12:00');
 
@@ -26,8 +26,8 @@ test.each([
   expect(formatTimeOrDay(time, NOW)).toBe(expectedText);
 });
 
-test('formatDate follows the current language', async () => {
+test('formatFullDate follows the current language', async () => {
   await i18n.changeLanguage('ja');
 
-  expect(formatDate('1999-04-01')).toBe('1999年4月1日');
+  expect(formatFullDate('1999-04-01')).toBe('1999年4月1日');
 });

@@ -43,7 +43,7 @@ export function formatNumber(value: number): string {
 }
 
 /** `Apr 1, 1999` */
-export function formatDate(input: DateInput): string {
+export function formatFullDate(input: DateInput): string {
   return formatWithOptions(toDate(input), DATE_OPTIONS.full);
 }
 
@@ -54,7 +54,7 @@ export function formatTime(input: DateInput): string {
 
 /** `Apr 1, 1999 20:14` */
 export function formatDateTime(input: DateInput): string {
-  return `${formatDate(input)} ${formatTime(input)}`;
+  return `${formatFullDate(input)} ${formatTime(input)}`;
 }
 
 /** `Today`, `Yesterday`, `Fri` within a week, then the date. */

@@ -105,7 +105,7 @@ function SendRequestButton({
   const { haptics } = useAdapters();
   const mutation = useRelationshipMutation(memberId);
 
-  function sendRequest(): void {
+  function sendFriendRequest(): void {
     haptics.triggerHaptic('impactLight');
     mutation.mutate({ type: 'request' });
   }
@@ -131,7 +131,7 @@ function SendRequestButton({
         icon={UserRoundPlus}
         isDisabled={nextRequestAt !== null}
         isPending={mutation.isPending}
-        onPress={sendRequest}
+        onPress={sendFriendRequest}
       />
     </>
   );

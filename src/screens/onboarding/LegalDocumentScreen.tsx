@@ -10,7 +10,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import Skeleton from '../../components/Skeleton';
 import type { RootScreenProps } from '../../navigation/types';
 import { createThemedStyles, radii } from '../../theme';
-import { formatDate } from '../../utils/format';
+import { formatFullDate } from '../../utils/format';
 
 export default function LegalDocumentScreen({
   route,
@@ -70,7 +70,7 @@ function DocumentText({ document }: { document: LegalDocument }): ReactElement {
         </AppText>
       </Card>
       <AppText variant="secondary" color="textSecondary" align="center">
-        {t('legal.version', { date: formatDate(document.version) })}
+        {t('legal.version', { date: formatFullDate(document.version) })}
       </AppText>
     </View>
   );

@@ -15,7 +15,7 @@ import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import { translateError } from '../../i18n/translateError';
-import { formatDate } from '../../utils/format';
+import { formatFullDate } from '../../utils/format';
 import SafetyList from './SafetyList';
 
 export default function BlockedMembersScreen(): ReactElement {
@@ -39,7 +39,7 @@ export default function BlockedMembersScreen(): ReactElement {
       <ListRow
         label={nickname}
         description={t('safety.blocked.date', {
-          date: formatDate(member.blocked_at),
+          date: formatFullDate(member.blocked_at),
         })}
         leading={
           <IconTile icon={UserRoundX} tone="neutral" size={44} isRound />

@@ -14,7 +14,7 @@ import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import type { RootScreenProps } from '../../navigation/types';
-import { formatDate } from '../../utils/format';
+import { formatFullDate } from '../../utils/format';
 import SafetyList from './SafetyList';
 
 export default function EndedConnectionsScreen({
@@ -33,7 +33,9 @@ export default function EndedConnectionsScreen({
       <>
         <ListRow
           label={nickname}
-          description={t('safety.ended.date', { date: formatDate(endedAt) })}
+          description={t('safety.ended.date', {
+            date: formatFullDate(endedAt),
+          })}
           leading={
             <IconTile icon={UserRound} tone="neutral" size={44} isRound />
           }

@@ -20,7 +20,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import StatusBadge from '../../components/StatusBadge';
 import { translateError } from '../../i18n/translateError';
 import { spacing } from '../../theme';
-import { formatDate, formatDateTime } from '../../utils/format';
+import { formatFullDate, formatDateTime } from '../../utils/format';
 
 export default function SignedInDevicesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export default function SignedInDevicesScreen(): ReactElement {
         description={
           session.is_current
             ? t('settings.devices.signedIn', {
-                date: formatDate(session.created_at),
+                date: formatFullDate(session.created_at),
               })
             : t('settings.devices.lastUsed', {
                 date: formatDateTime(session.last_used_at),

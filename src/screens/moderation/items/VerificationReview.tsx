@@ -15,7 +15,7 @@ import {
   MINIMUM_AGE,
   subtractYears,
 } from '../../../utils/age';
-import { formatDate } from '../../../utils/format';
+import { formatFullDate } from '../../../utils/format';
 import { useRemovalConfirmation } from '../commands/useRemovalConfirmation';
 import { getMemberName } from '../members/getMemberName';
 import MemberFlags from '../members/MemberFlags';
@@ -87,7 +87,7 @@ export default function VerificationReview({
         <View style={styles.dateRow}>
           <AppText variant="header">
             {t('moderation.verification.dateAndAge', {
-              date: formatDate(birthDate),
+              date: formatFullDate(birthDate),
               age,
             })}
           </AppText>
@@ -100,7 +100,7 @@ export default function VerificationReview({
         <AppText variant="secondary" color="textSecondary">
           {isCorrected
             ? t('moderation.verification.registeredAs', {
-                date: formatDate(content.birth_date),
+                date: formatFullDate(content.birth_date),
               })
             : t('moderation.verification.checklist')}
         </AppText>

@@ -10,7 +10,7 @@ import SectionHeader from '../../../components/SectionHeader';
 import SwitchRow from '../../../components/SwitchRow';
 import { useToast } from '../../../components/ToastProvider';
 import { spacing } from '../../../theme';
-import { formatDate } from '../../../utils/format';
+import { formatFullDate } from '../../../utils/format';
 import AccountActions from '../commands/AccountActions';
 import CardDivider from '../items/CardDivider';
 import { getReportTitle } from '../items/describeItem';
@@ -62,7 +62,7 @@ export default function CaseOverview({ member }: Props): ReactElement {
             <ListRow
               key={report.id}
               label={getReportTitle(report)}
-              description={formatDate(report.created_at)}
+              description={formatFullDate(report.created_at)}
               value={t(`moderation.outcomes.${report.status}`)}
             />
           ))}

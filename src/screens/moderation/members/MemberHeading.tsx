@@ -6,7 +6,7 @@ import type { CaseSummary } from '../../../api/moderation';
 import AppText from '../../../components/AppText';
 import MemberPortrait from '../../../components/MemberPortrait';
 import { spacing } from '../../../theme';
-import { formatDate } from '../../../utils/format';
+import { formatFullDate } from '../../../utils/format';
 import { getMemberName } from './getMemberName';
 
 type Props = { member: CaseSummary };
@@ -16,7 +16,7 @@ export default function MemberHeading({ member }: Props): ReactElement {
   const { getPrefectureName } = useCatalogNames();
   const facts = [
     member.prefecture && getPrefectureName(member.prefecture),
-    t('moderation.member.joined', { date: formatDate(member.joined_at) }),
+    t('moderation.member.joined', { date: formatFullDate(member.joined_at) }),
   ];
   return (
     <View style={styles.row}>

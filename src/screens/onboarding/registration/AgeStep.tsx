@@ -13,7 +13,7 @@ import {
   MINIMUM_AGE,
   subtractYears,
 } from '../../../utils/age';
-import { formatDate } from '../../../utils/format';
+import { formatFullDate } from '../../../utils/format';
 import StepLayout from './StepLayout';
 import { useCompleteStep } from './useCompleteStep';
 import { useRegistrationField } from './useRegistrationField';
@@ -40,7 +40,7 @@ export default function AgeStep(): ReactElement {
       <SelectField
         label={t('onboarding.registration.birthDate')}
         placeholder={t('onboarding.registration.birthDatePlaceholder')}
-        value={birthDate.value && formatDate(birthDate.value)}
+        value={birthDate.value && formatFullDate(birthDate.value)}
         icon={Calendar}
         error={birthDate.error}
         onPress={() => setIsPickerVisible(true)}
