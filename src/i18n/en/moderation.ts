@@ -209,7 +209,8 @@ export default {
   },
   lookup: {
     title: 'Find a member',
-    field: 'Nickname, e-mail, phone or ID',
+    field: 'Search members',
+    hint: 'Nickname, e-mail, phone or ID',
     emptyTitle: 'No member found',
     emptyMessage:
       'Type the start of a nickname, or a whole e-mail address, phone number or ID.',

@@ -211,7 +211,8 @@ export default {
   },
   lookup: {
     title: '会員検索',
-    field: 'ニックネーム・メール・電話番号・ID',
+    field: '会員を検索',
+    hint: 'ニックネーム・メール・電話番号・ID',
     emptyTitle: '見つかりませんでした',
     emptyMessage:
       'ニックネームの先頭、またはメールアドレス・電話番号・IDの全体を入力してください。',

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMemberLookup, useWatchList } from '../../api/moderation';
+import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -32,6 +33,11 @@ export default function MemberLookupScreen(): ReactElement {
           value={text}
           onChangeText={setText}
         />
+        {isBlank(lookupText) && (
+          <AppText variant="caption" color="textSecondary" style={styles.hint}>
+            {t('moderation.lookup.hint')}
+          </AppText>
+        )}
       </View>
       {isBlank(lookupText) ? (
         <WatchList />
@@ -81,5 +87,6 @@ function LookupResults({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  hint: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   heading: { paddingBottom: spacing.sm },
 });

@@ -58,7 +58,6 @@ export default function MotionComposer({
       >
         <AppText
           color={selectedCode ? 'text' : 'textSecondary'}
-          numberOfLines={1}
           style={styles.summary}
         >
           {selectedCode
@@ -90,5 +89,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  summary: { paddingHorizontal: spacing.lg },
+  summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 }));
