@@ -1,6 +1,4 @@
 import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQueryClient,
@@ -15,6 +13,7 @@ import { NOTIFICATIONS_KEY } from './notifications';
 import { flattenPages, removeCachedItems } from './pages';
 import { useApplyStageChange } from './relationships';
 import type { Schemas } from './types';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type BlockedMember = Schemas['BlockedMember'];
 export type EndedConnection = Schemas['EndedConnection'];
@@ -22,31 +21,25 @@ export type EndedConnection = Schemas['EndedConnection'];
 export const SAFETY_KEY = ['safety'] as const;
 const BLOCKED_MEMBERS_KEY = [...SAFETY_KEY, 'blockedMembers'];
 
-export function useBlockedMembers(): UseInfiniteQueryResult<BlockedMember[]> {
+export function useBlockedMembers(): PagedQuery<BlockedMember[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: BLOCKED_MEMBERS_KEY,
     queryFn: ({ pageParam }) =>
       api.get('/blocks', { query: { cursor: pageParam || undefined } }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: flattenPages<BlockedMember>,
     staleTime: 0,
   });
 }
 
-export function useEndedConnections(): UseInfiniteQueryResult<
-  EndedConnection[]
-> {
+export function useEndedConnections(): PagedQuery<EndedConnection[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...SAFETY_KEY, 'endedConnections'],
     queryFn: ({ pageParam }) =>
       api.get('/ended-connections', {
         query: { cursor: pageParam || undefined },
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: flattenPages<EndedConnection>,
     staleTime: 0,
   });

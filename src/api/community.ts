@@ -1,7 +1,5 @@
 import {
   type QueryClient,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -19,6 +17,7 @@ import {
   transformCachedPages,
 } from './pages';
 import type { Schemas } from './types';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type Board = Schemas['Board'];
 export type BoardId = Schemas['BoardId'];
@@ -72,14 +71,12 @@ export function useBoards(): UseQueryResult<Board[]> {
 }
 
 /** Newest first. Without `board`, lists the posts of every board. */
-export function usePosts(board?: BoardId): UseInfiniteQueryResult<Post[]> {
+export function usePosts(board?: BoardId): PagedQuery<Post[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: getPostListKey(board),
     queryFn: ({ pageParam }) =>
       api.get('/posts', { query: { board, cursor: pageParam || undefined } }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: flattenPages<Post>,
     meta: { persist: true },
   });
@@ -126,17 +123,15 @@ export function usePost(postId: string): UseQueryResult<Post> {
 export function useReplies(
   postId: string,
   order: ReplyOrder,
-): UseInfiniteQueryResult<Reply[]> {
+): PagedQuery<Reply[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...REPLY_LISTS_KEY, postId, order],
     queryFn: ({ pageParam }) =>
       api.get('/posts/{id}/replies', {
         path: { id: postId },
         query: { order, cursor: pageParam || undefined },
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: useCallback(
       (data: Pages<Reply>) => flattenReplyPages(data, order),
       [order],

@@ -1,7 +1,5 @@
 import {
   type QueryClient,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -11,6 +9,7 @@ import {
 import { useApiClient } from '../context/ServicesContext';
 import type { Conversation } from '../services/conversationUpdates';
 import { flattenPages, type Pages, transformCachedPages } from './pages';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 /** Events keep chats current; this interval recovers from a lost one. */
 export const CATCH_UP_INTERVAL_MS = 30_000;
@@ -106,17 +105,15 @@ export function updateCachedConversation(
 /** A refetch requests every loaded page, so the list is polled only while `isVisible`. */
 export function useConversations(
   isVisible: boolean,
-): UseInfiniteQueryResult<Conversation[]> {
+): PagedQuery<Conversation[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: CONVERSATION_LIST_KEY,
     queryFn: ({ pageParam, signal }) =>
       api.get('/conversations', {
         query: { cursor: pageParam || undefined, limit: 50 },
         signal,
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: sortConversations,
     // Structural sharing compares by index, so a row that moves up would give those it passes a new identity.
     structuralSharing: false,

@@ -1,6 +1,4 @@
 import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   useMutationState,
   useQueryClient,
@@ -15,18 +13,17 @@ import {
 } from './memberCards';
 import { useRemoveUnavailableMember } from './memberRemoval';
 import { getMemberProfileKey, type MemberProfile } from './members';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
-export function useFavorites(): UseInfiniteQueryResult<MemberCard[]> {
+export function useFavorites(): PagedQuery<MemberCard[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...MEMBER_CARDS_KEY, 'favorites'],
     queryFn: ({ pageParam, signal }) =>
       api.get('/favorites', {
         query: { cursor: pageParam || undefined },
         signal,
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: flattenCardPages<MemberCard>,
     // Only opening the list refetches it: an unmarked card stays, so a mistaken press can be undone.
     staleTime: 0,

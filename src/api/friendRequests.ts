@@ -1,12 +1,8 @@
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
 import { flattenCardPages, MEMBER_CARDS_KEY } from './memberCards';
 import type { Schemas } from './types';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type FriendRequest = Schemas['FriendRequest'];
 export type RequestDirection = Schemas['RequestDirection'];
@@ -16,17 +12,15 @@ export const REQUEST_COUNTS_KEY = ['friendRequestCounts'] as const;
 
 export function useFriendRequests(
   direction: RequestDirection,
-): UseInfiniteQueryResult<FriendRequest[]> {
+): PagedQuery<FriendRequest[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...FRIEND_REQUESTS_KEY, direction],
     queryFn: ({ pageParam, signal }) =>
       api.get('/friend-requests', {
         query: { direction, cursor: pageParam || undefined },
         signal,
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: flattenCardPages<FriendRequest>,
     // Updating any cached card marks every list of cards as fresh, even an invalidated one.
     staleTime: 0,

@@ -1,8 +1,6 @@
 import {
   keepPreviousData,
   type QueryClient,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -12,6 +10,7 @@ import {
 import { useApiClient } from '../context/ServicesContext';
 import { flattenPages } from './pages';
 import type { Schemas } from './types';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type AccountAction = Schemas['AccountAction'];
 export type AuditEntry = Schemas['AuditEntry'];
@@ -23,24 +22,15 @@ export const MODERATION_KEY = ['moderation'] as const;
 
 const LOOKUP_PAGE_SIZE = 20;
 
-const PAGED_LIST_OPTIONS = {
-  initialPageParam: '',
-  getNextPageParam: (page: { next_cursor: string | null }) => page.next_cursor,
-  staleTime: 0,
-};
-
 export function refetchModerationQueries(
   queryClient: QueryClient,
 ): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: MODERATION_KEY });
 }
 
-export function useMemberLookup(
-  text: string,
-): UseInfiniteQueryResult<CaseSummary[]> {
+export function useMemberLookup(text: string): PagedQuery<CaseSummary[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
-    ...PAGED_LIST_OPTIONS,
+  return usePagedQuery({
     queryKey: [...MODERATION_KEY, 'lookup', text],
     queryFn: ({ pageParam, signal }) =>
       api.post('/moderation/member-lookup', {
@@ -48,36 +38,35 @@ export function useMemberLookup(
         signal,
       }),
     select: flattenPages<CaseSummary>,
+    staleTime: 0,
     placeholderData: keepPreviousData,
   });
 }
 
-export function useWatchList(): UseInfiniteQueryResult<CaseSummary[]> {
+export function useWatchList(): PagedQuery<CaseSummary[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
-    ...PAGED_LIST_OPTIONS,
+  return usePagedQuery({
     queryKey: [...MODERATION_KEY, 'watchList'],
     queryFn: ({ pageParam }) =>
       api.get('/moderation/watch-list', {
         query: { cursor: pageParam || undefined },
       }),
     select: flattenPages<CaseSummary>,
+    staleTime: 0,
   });
 }
 
 /** Without `memberId`, the entries about every member. */
-export function useAuditLog(
-  memberId?: string,
-): UseInfiniteQueryResult<AuditEntry[]> {
+export function useAuditLog(memberId?: string): PagedQuery<AuditEntry[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
-    ...PAGED_LIST_OPTIONS,
+  return usePagedQuery({
     queryKey: [...MODERATION_KEY, 'auditLog', memberId],
     queryFn: ({ pageParam }) =>
       api.get('/moderation/audit-log', {
         query: { member_id: memberId, cursor: pageParam || undefined },
       }),
     select: flattenPages<AuditEntry>,
+    staleTime: 0,
   });
 }
 

@@ -1,6 +1,4 @@
 import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -9,6 +7,7 @@ import {
 import { useApiClient } from '../context/ServicesContext';
 import { flattenPages } from './pages';
 import type { Schemas } from './types';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type Notification = Schemas['Notification'];
 
@@ -19,17 +18,15 @@ export const UNREAD_NOTIFICATION_COUNT_KEY = [
   'unreadCount',
 ];
 
-export function useNotifications(): UseInfiniteQueryResult<Notification[]> {
+export function useNotifications(): PagedQuery<Notification[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: NOTIFICATION_LIST_KEY,
     queryFn: ({ pageParam, signal }) =>
       api.get('/notifications', {
         query: { cursor: pageParam || undefined },
         signal,
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: flattenPages<Notification>,
     // Each visit starts from the server's read state, not from the previous visit's.
     gcTime: 0,

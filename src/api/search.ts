@@ -1,7 +1,5 @@
 import {
   keepPreviousData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -13,6 +11,7 @@ import {
   type MemberCard,
 } from './memberCards';
 import type { Schemas } from './types';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type SearchFilters = Schemas['SearchFilters'];
 export type SearchResults = { cards: MemberCard[]; totalCount: number };
@@ -22,10 +21,10 @@ export const MAX_RESULT_COUNT = 1000;
 
 export function useSearchResults(
   filters: SearchFilters,
-): UseInfiniteQueryResult<SearchResults> {
+): PagedQuery<SearchResults> {
   const api = useApiClient();
   const { tags, purpose, prefecture } = useCurrentUser();
-  return useInfiniteQuery({
+  return usePagedQuery({
     // The member's own profile decides the scores, so editing it starts a new search.
     queryKey: [
       ...MEMBER_CARDS_KEY,
@@ -35,8 +34,6 @@ export function useSearchResults(
     ],
     queryFn: ({ pageParam: cursor, signal }) =>
       api.post('/search', { body: cursor ? { cursor } : filters, signal }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: selectResults,
     meta: { persist: true },
   });

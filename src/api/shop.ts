@@ -1,6 +1,4 @@
 import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useMutationState,
@@ -16,6 +14,7 @@ import { hasErrorCode } from './ApiError';
 import { AVATAR_CATALOG_KEY, INVENTORY_KEY } from './avatars';
 import { flattenPages } from './pages';
 import type { RequestBody, Schemas } from './types';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { HISTORY_KEY, useStoreWallet, WALLET_KEY } from './wallet';
 
 export type Shop = Schemas['Shop'];
@@ -49,14 +48,12 @@ export function useShop(): UseQueryResult<Shop> {
   });
 }
 
-export function useHistory(): UseInfiniteQueryResult<HistoryEntry[]> {
+export function useHistory(): PagedQuery<HistoryEntry[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: HISTORY_KEY,
     queryFn: ({ pageParam }) =>
       api.get('/shop/history', { query: { cursor: pageParam || undefined } }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: flattenPages<HistoryEntry>,
     meta: { persist: true },
   });

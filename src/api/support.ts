@@ -1,6 +1,4 @@
 import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQueryClient,
@@ -8,22 +6,21 @@ import {
 import { useApiClient } from '../context/ServicesContext';
 import { flattenPages } from './pages';
 import type { Schemas } from './types';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type SupportRequest = Schemas['SupportRequest'];
 export type SupportTopic = Schemas['SupportTopic'];
 
 export const SUPPORT_REQUESTS_KEY = ['supportRequests'] as const;
 
-export function useSupportRequests(): UseInfiniteQueryResult<SupportRequest[]> {
+export function useSupportRequests(): PagedQuery<SupportRequest[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: SUPPORT_REQUESTS_KEY,
     queryFn: ({ pageParam }) =>
       api.get('/me/support-requests', {
         query: { cursor: pageParam || undefined },
       }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: flattenPages<SupportRequest>,
     // The list opens from the notification of a new answer.
     staleTime: 0,

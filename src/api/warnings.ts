@@ -1,6 +1,4 @@
 import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQueryClient,
@@ -8,19 +6,18 @@ import {
 import { useApiClient } from '../context/ServicesContext';
 import { flattenPages } from './pages';
 import type { Schemas } from './types';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type Warning = Schemas['Warning'];
 
 export const WARNINGS_KEY = ['warnings'] as const;
 
-export function useWarnings(): UseInfiniteQueryResult<Warning[]> {
+export function useWarnings(): PagedQuery<Warning[]> {
   const api = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: WARNINGS_KEY,
     queryFn: ({ pageParam }) =>
       api.get('/me/warnings', { query: { cursor: pageParam || undefined } }),
-    initialPageParam: '',
-    getNextPageParam: page => page.next_cursor,
     select: flattenPages<Warning>,
   });
 }

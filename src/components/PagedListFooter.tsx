@@ -7,7 +7,7 @@ import AppText from './AppText';
 import Button from './Button';
 
 type Props = {
-  /** The result of `useInfiniteQuery`. */
+  /** The result of `usePagedQuery`. */
   query: {
     error: unknown;
     isFetchingNextPage: boolean;

@@ -12,7 +12,7 @@ type QueryState<Data> = {
 };
 
 type Props<Data> = {
-  /** The result of `useQuery` or `useInfiniteQuery`. */
+  /** The result of `useQuery` or `usePagedQuery`. */
   query: QueryState<Data>;
   /** A placeholder in the content's layout. Defaults to list rows. */
   skeleton?: ReactNode;

@@ -1,6 +1,6 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
+import type { PagedQuery } from '../api/usePagedQuery';
 import PagedListFooter from '../components/PagedListFooter';
 import { useToast } from '../components/ToastProvider';
 import { useTheme } from '../theme';
@@ -13,9 +13,7 @@ type PagedListProps = {
 };
 
 /** Gives a list pull to refresh, the next page near its end, and that page's spinner or Retry. */
-export function usePagedListProps(
-  query: UseInfiniteQueryResult,
-): PagedListProps {
+export function usePagedListProps(query: PagedQuery): PagedListProps {
   const { colors } = useTheme();
   const { showErrorToast } = useToast();
   // `query.isRefetching` would also show the spinner for background refetches.
@@ -23,11 +21,8 @@ export function usePagedListProps(
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
-    const { error } = await query.refetch();
+    await query.refetchFirstPage().catch(showErrorToast);
     setIsRefreshing(false);
-    if (error) {
-      showErrorToast(error);
-    }
   }
 
   return {

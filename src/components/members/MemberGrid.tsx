@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { MemberCard } from '../../api/memberCards';
+import type { PagedQuery } from '../../api/usePagedQuery';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePagedListProps } from '../../hooks/usePagedListProps';
 import { spacing } from '../../theme';
@@ -13,7 +13,7 @@ const HALF_GAP = spacing.md / 2;
 
 type Props = {
   cards: MemberCard[];
-  query: UseInfiniteQueryResult;
+  query: PagedQuery;
   header: ReactElement;
   emptyState: ReactElement;
 };

@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { PagedQuery } from '../../api/usePagedQuery';
 import QueryContent from '../../components/QueryContent';
 import { usePagedListProps } from '../../hooks/usePagedListProps';
 import { spacing } from '../../theme';
 
 type Props<Item> = {
-  query: UseInfiniteQueryResult<Item[]>;
+  query: PagedQuery<Item[]>;
   header?: ReactElement;
   emptyState: ReactElement;
   renderItem: (item: Item) => ReactElement;

@@ -1,6 +1,6 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import type { PagedQuery } from '../../api/usePagedQuery';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import QueryContent from '../../components/QueryContent';
@@ -8,7 +8,7 @@ import { usePagedListProps } from '../../hooks/usePagedListProps';
 import { spacing } from '../../theme';
 
 type Props<Item> = {
-  query: UseInfiniteQueryResult<Item[]>;
+  query: PagedQuery<Item[]>;
   description: string;
   emptyState: ReactElement;
   renderRow: (item: Item) => ReactElement;

@@ -1,12 +1,12 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { PagedQuery } from '../../../api/usePagedQuery';
 import EmptyState from '../../../components/EmptyState';
 import NotificationPermissionNotice from '../../../components/NotificationPermissionNotice';
 import { usePagedListProps } from '../../../hooks/usePagedListProps';
@@ -19,7 +19,7 @@ const NEW_FRIEND_DAY_COUNT = 14;
 
 type Props = {
   conversations: Conversation[];
-  query: UseInfiniteQueryResult<Conversation[]>;
+  query: PagedQuery<Conversation[]>;
   /** `null` when the member is not searching. */
   searchText: string | null;
 };

@@ -1,7 +1,7 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CaseSummary } from '../../../api/moderation';
+import type { PagedQuery } from '../../../api/usePagedQuery';
 import Card from '../../../components/Card';
 import { spacing } from '../../../theme';
 import { useConsoleNavigation } from '../consoleStack';
@@ -10,7 +10,7 @@ import MemberFlags from './MemberFlags';
 import MemberHeading from './MemberHeading';
 
 type Props = {
-  query: UseInfiniteQueryResult<CaseSummary[]>;
+  query: PagedQuery<CaseSummary[]>;
   header?: ReactElement;
   emptyState: ReactElement;
 };
