@@ -56,8 +56,8 @@ CREATE TABLE search_postings (
 -- The default storage shortens the value's header, and each bit operation then copies the value.
 ALTER TABLE search_postings ALTER tag_mask SET STORAGE PLAIN;
 
-CREATE INDEX search_postings_buckets ON search_postings (bucket_number, birth_date, lower_tag_count)
-  INCLUDE (member_number, is_verified, tag_mask);
+CREATE INDEX search_postings_buckets ON search_postings (bucket_number, birth_date, lower_tag_count, member_number)
+  INCLUDE (is_verified, tag_mask);
 
 -- What search_postings must hold. A bulk import can insert from it directly.
 CREATE VIEW expected_search_postings AS

@@ -3,9 +3,9 @@ import { Database } from '../database/database.ts';
 import type { Queryable } from '../database/queryable.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import { Clock } from '../time/clock.ts';
-import { calculateAge } from '../time/japan-calendar.ts';
 import { MembersRepository } from './members.repository.ts';
 import type { MemberSummary } from './members.schemas.ts';
+import { presentSummary } from './present-summary.ts';
 
 @Injectable()
 export class MembersService {
@@ -27,12 +27,7 @@ export class MembersService {
       memberIds,
     );
     const time = this.clock.getTime();
-    return new Map(
-      rows.map(({ birth_date, ...member }) => [
-        member.id,
-        { ...member, age: calculateAge(birth_date, time) },
-      ]),
-    );
+    return new Map(rows.map(row => [row.id, presentSummary(row, time)]));
   }
 
   /** Throws NotFoundError when the viewer may not see the member. */

@@ -1,11 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.ts';
 import type { ScoringInputs } from './match-score.ts';
-import type { MemberCard } from './search.schemas.ts';
-
-export type CardDetails = Pick<MemberCard, 'id' | 'stage' | 'is_favorite'> & {
-  tags: string[];
-};
+import type { CardRow } from './present-card.ts';
 
 @Injectable()
 export class MemberCardsRepository {
@@ -23,20 +19,17 @@ export class MemberCardsRepository {
   }
 
   /** Returns the visible ones of memberIds, in their order. */
-  listCardDetails(
+  listCards(
     queryable: Queryable,
     viewerId: string,
     memberIds: string[],
-  ): Promise<CardDetails[]> {
+  ): Promise<CardRow[]> {
     return queryable.query(
       {
-        name: 'list_card_details',
-        text: `SELECT visible.id, visible.stage, profiles.tags, favorites.member_id IS NOT NULL AS is_favorite
-               FROM visible_members($1) AS visible
-               JOIN profiles ON profiles.user_id = visible.id
-               LEFT JOIN favorites ON favorites.user_id = $1 AND favorites.member_id = visible.id
-               WHERE visible.id = ANY ($2)
-               ORDER BY array_position($2, visible.id)`,
+        name: 'list_cards',
+        text: `SELECT * FROM member_cards($1)
+               WHERE id = ANY ($2)
+               ORDER BY array_position($2, id)`,
       },
       [viewerId, memberIds],
     );

@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { MembersModule } from '../members/members.module.ts';
 import { MemberCardsRepository } from './member-cards.repository.ts';
 import { MemberCardsService } from './member-cards.service.ts';
 import { SearchCursorsService } from './search-cursors.service.ts';
@@ -9,7 +8,6 @@ import { SearchRepository } from './search.repository.ts';
 import { SearchService } from './search.service.ts';
 
 @Module({
-  imports: [MembersModule],
   controllers: [SearchController],
   providers: [
     MemberCardsRepository,

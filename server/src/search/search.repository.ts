@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.ts';
-import { SHARED_TAG_POINTS } from './match-score.ts';
+import { type ScoringInputs, SHARED_TAG_POINTS } from './match-score.ts';
+import type { CardRow } from './present-card.ts';
 import type { SearchTag, Segment } from './search-plan.ts';
 import type { Rank } from './search.schemas.ts';
 
@@ -28,22 +29,33 @@ export interface RankingOptions {
   limit: number;
 }
 
-export type RankedMember = Rank & { id: string };
+export interface RankedCardRow extends CardRow {
+  score: number;
+}
+
+export interface ViewerWithTags {
+  viewer: ScoringInputs;
+  tags: (SearchTag & { tag: string })[];
+}
 
 @Injectable()
 export class SearchRepository {
-  listRankedMembers(
+  listRankedCards(
     queryable: Queryable,
     segments: Segment[],
     conditions: SearchConditions,
     { viewerTagNumbers, lastRank, limit }: RankingOptions,
-  ): Promise<RankedMember[]> {
+  ): Promise<RankedCardRow[]> {
     return queryable.query(
       {
-        name: 'list_ranked_members',
-        text: `SELECT score, member_number AS "memberNumber",
-                 (SELECT id FROM users WHERE users.member_number = ranks.member_number)
-               FROM rank_members($1, create_search_filter($2), build_tag_mask($3), $4, ($5, $6)::search_rank, $7) AS ranks`,
+        name: 'list_ranked_cards',
+        // LIMIT 1 forces a lookup per rank. A plain join exceeds join_collapse_limit and builds every member's card.
+        text: `SELECT score, card.*
+               FROM rank_members($1, create_search_filter($2), build_tag_mask($3), $4, ($5, $6)::search_rank, $7) AS ranks
+               CROSS JOIN LATERAL (
+                 SELECT * FROM member_cards($8) WHERE member_number = ranks.member_number LIMIT 1
+               ) AS card
+               ORDER BY score DESC, ranks.member_number DESC`,
       },
       [
         JSON.stringify(segments),
@@ -53,6 +65,7 @@ export class SearchRepository {
         lastRank?.score,
         lastRank?.memberNumber,
         limit,
+        conditions.viewerId,
       ],
     );
   }
@@ -73,18 +86,25 @@ export class SearchRepository {
     return row.posting_count;
   }
 
-  listTags(
+  /** Returns the viewer's current scoring inputs, and the entries of their tags and of otherTags. */
+  getViewerWithTags(
     queryable: Queryable,
-    tags: readonly string[],
-  ): Promise<(SearchTag & { tag: string })[]> {
-    return queryable.query(
+    viewerId: string,
+    otherTags: readonly string[],
+  ): Promise<ViewerWithTags> {
+    return queryable.getRow(
       {
-        name: 'list_search_tags',
-        text: `SELECT tag, tag_number AS "tagNumber", coalesce(member_count, 0) AS "memberCount"
-               FROM search_tags LEFT JOIN search_tag_counts USING (tag_number)
-               WHERE tag = ANY ($1)`,
+        name: 'get_viewer_with_tags',
+        text: `SELECT json_build_object('tags', tags, 'purpose', purpose, 'prefecture', prefecture) AS viewer,
+                 (SELECT coalesce(json_agg(entries), '[]') FROM (
+                    SELECT tag, tag_number AS "tagNumber", coalesce(member_count, 0) AS "memberCount"
+                    FROM search_tags LEFT JOIN search_tag_counts USING (tag_number)
+                    WHERE tag = ANY (tags || $2)
+                  ) AS entries) AS tags
+               FROM users JOIN profiles ON user_id = id
+               WHERE id = $1`,
       },
-      [tags],
+      [viewerId, otherTags],
     );
   }
 

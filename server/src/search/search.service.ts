@@ -13,7 +13,7 @@ import {
 import { Clock } from '../time/clock.ts';
 import { getJapanDate, MINIMUM_AGE } from '../time/japan-calendar.ts';
 import type { ScoringInputs } from './match-score.ts';
-import { MemberCardsService } from './member-cards.service.ts';
+import { presentCard } from './present-card.ts';
 import { SearchCursorsService } from './search-cursors.service.ts';
 import {
   type PlanInputs,
@@ -37,13 +37,15 @@ import {
 
 const PREFECTURE_IDS = PREFECTURES.map(prefecture => prefecture.id);
 
+/** The first page has only filters. A later one keeps the viewer that the first was scored for. */
 interface Position {
   filters: SearchFilters;
-  viewer: ScoringInputs;
+  viewer?: ScoringInputs;
   lastRank?: Rank;
 }
 
 interface PreparedSearch {
+  viewer: ScoringInputs;
   planInputs: PlanInputs;
   conditions: SearchConditions;
 }
@@ -53,7 +55,6 @@ export class SearchService {
   constructor(
     private readonly database: Database,
     private readonly repository: SearchRepository,
-    private readonly cards: MemberCardsService,
     private readonly cursors: SearchCursorsService,
     private readonly clock: Clock,
   ) {}
@@ -64,11 +65,11 @@ export class SearchService {
   ): Promise<SearchPage> {
     const isFirstPage = cursor === undefined;
     const position: Position = isFirstPage
-      ? { filters, viewer: await this.cards.getScoringInputs(viewerId) }
+      ? { filters }
       : this.cursors.readPosition(cursor);
     const search = await this.prepareSearch(viewerId, position);
     const [page, totalCount] = await Promise.all([
-      this.loadPage(viewerId, search, position),
+      this.loadPage(search, position),
       isFirstPage ? this.countMatches(search) : undefined,
     ]);
     return { ...page, total_count: totalCount };
@@ -78,22 +79,24 @@ export class SearchService {
     viewerId: string,
     filters: SearchFilters,
   ): Promise<SearchCount> {
-    const viewer = await this.cards.getScoringInputs(viewerId);
-    const search = await this.prepareSearch(viewerId, { filters, viewer });
+    const search = await this.prepareSearch(viewerId, { filters });
     return { total_count: await this.countMatches(search) };
   }
 
   private async prepareSearch(
     viewerId: string,
-    { filters, viewer }: Position,
+    { filters, viewer: frozenViewer }: Position,
   ): Promise<PreparedSearch> {
     const requiredTagIds = filters.tags ?? [];
-    const tags = await this.repository.listTags(this.database, [
-      ...viewer.tags,
-      ...requiredTagIds,
-    ]);
+    const { viewer: currentViewer, tags } =
+      await this.repository.getViewerWithTags(this.database, viewerId, [
+        ...(frozenViewer?.tags ?? []),
+        ...requiredTagIds,
+      ]);
+    const viewer = frozenViewer ?? currentViewer;
     const requiredTags = tags.filter(({ tag }) => requiredTagIds.includes(tag));
     return {
+      viewer,
       planInputs: {
         viewerTags: tags.filter(({ tag }) => viewer.tags.includes(tag)),
         viewerPurpose: viewer.purpose,
@@ -121,31 +124,31 @@ export class SearchService {
   }
 
   private async loadPage(
-    viewerId: string,
-    { planInputs, conditions }: PreparedSearch,
-    position: Position,
+    { viewer, planInputs, conditions }: PreparedSearch,
+    { filters, lastRank }: Position,
   ): Promise<Page<MemberCard>> {
-    const rankedMembers = await this.repository.listRankedMembers(
+    const rows = await this.repository.listRankedCards(
       this.database,
       planSegments(planInputs),
       conditions,
       {
         viewerTagNumbers: planInputs.viewerTags.map(tag => tag.tagNumber),
-        lastRank: position.lastRank,
+        lastRank,
         limit: DEFAULT_PAGE_SIZE + 1,
       },
     );
     const { items, next_cursor } = createPage(
-      rankedMembers,
+      rows,
       DEFAULT_PAGE_SIZE,
-      ({ score, memberNumber }) => ({
-        ...position,
-        lastRank: { score, memberNumber },
+      ({ score, member_number }) => ({
+        filters,
+        viewer,
+        lastRank: { score, memberNumber: member_number },
       }),
     );
-    const memberIds = items.map(member => member.id);
+    const time = this.clock.getTime();
     return {
-      items: await this.cards.listCards(viewerId, memberIds, position.viewer),
+      items: items.map(row => presentCard(row, viewer, time)),
       next_cursor: next_cursor && this.cursors.signCursor(next_cursor),
     };
   }
