@@ -17,27 +17,30 @@ export interface Warp {
   build: Build;
 }
 
-type ProfileRow = [y: number, gain: number];
+interface ProfileRow {
+  y: number;
+  gain: number;
+}
 
 const PROFILES: Record<WarpRegion, { axisX: number; rows: ProfileRow[] }> = {
   trunk: {
     axisX: CENTER_X,
     rows: [
-      [190, 0.16],
-      [235, 0.06],
-      [300, 0.2],
-      [380, 0.34],
-      [460, 0.24],
-      [650, 0.2],
-      [830, 0.1],
+      { y: 190, gain: 0.16 },
+      { y: 235, gain: 0.06 },
+      { y: 300, gain: 0.2 },
+      { y: 380, gain: 0.34 },
+      { y: 460, gain: 0.24 },
+      { y: 650, gain: 0.2 },
+      { y: 830, gain: 0.1 },
     ],
   },
   arm: {
     axisX: 136,
     rows: [
-      [248, 0.26],
-      [364, 0.22],
-      [466, 0.06],
+      { y: 248, gain: 0.26 },
+      { y: 364, gain: 0.22 },
+      { y: 466, gain: 0.06 },
     ],
   },
 };
@@ -51,18 +54,23 @@ const STRENGTH_BY_BUILD: Record<Build, number> = {
 // Long segments are split so that overlapping shapes bend identically.
 const MAX_SEGMENT_HEIGHT = 24;
 
+function interpolateGain(rows: ProfileRow[], y: number): number {
+  let start: ProfileRow | undefined;
+  for (const end of rows) {
+    if (end.y > y) {
+      return start
+        ? start.gain +
+            ((end.gain - start.gain) * (y - start.y)) / (end.y - start.y)
+        : end.gain;
+    }
+    start = end;
+  }
+  return start?.gain ?? 0;
+}
+
 function getScale(y: number, { region, build }: Warp): number {
   const { rows } = PROFILES[region];
-  const [startY, startGain] = rows.filter(row => row[0] <= y).pop() ?? [
-    y,
-    undefined,
-  ];
-  const [endY, endGain] = rows.find(row => row[0] > y) ?? [y, undefined];
-  const gain =
-    startGain === undefined || endGain === undefined
-      ? startGain ?? endGain ?? 0
-      : startGain + ((endGain - startGain) * (y - startY)) / (endY - startY);
-  return 1 + gain * STRENGTH_BY_BUILD[build];
+  return 1 + interpolateGain(rows, y) * STRENGTH_BY_BUILD[build];
 }
 
 function warpX(x: number, y: number, warp: Warp): number {
@@ -133,19 +141,6 @@ function warpEllipse<Ellipse extends { cx: number; cy: number; rx: number }>(
   };
 }
 
-function warpPaint(
-  paint: Paint | undefined,
-  y: number,
-  warp: Warp,
-): Paint | undefined {
-  if (typeof paint !== 'object' || paint.type === 'soft') {
-    return paint;
-  }
-  return paint.type === 'radial'
-    ? warpEllipse(paint, warp)
-    : { ...paint, x1: warpX(paint.x1, y, warp), x2: warpX(paint.x2, y, warp) };
-}
-
 function getCenterY(shape: Shape): number {
   if (shape.type === 'ellipse') {
     return shape.cy;
@@ -154,17 +149,42 @@ function getCenterY(shape: Shape): number {
   return y + height / 2;
 }
 
-export function warpShape(shape: Shape, warp: Warp): Shape {
-  if (STRENGTH_BY_BUILD[warp.build] === 0) {
-    return shape;
+function warpPaint(
+  paint: Paint | undefined,
+  shape: Shape,
+  warp: Warp,
+): Paint | undefined {
+  if (typeof paint !== 'object' || paint.type === 'soft') {
+    return paint;
   }
-  const centerY = getCenterY(shape);
+  if (paint.type === 'radial') {
+    return warpEllipse(paint, warp);
+  }
+  const y = getCenterY(shape);
   return {
-    ...(shape.type === 'path'
-      ? { ...shape, d: warpPath(shape.d, warp) }
-      : warpEllipse(shape, warp)),
-    fill: warpPaint(shape.fill, centerY, warp),
-    stroke: warpPaint(shape.stroke, centerY, warp),
-    clip: shape.clip && warpPath(shape.clip, warp),
+    ...paint,
+    x1: warpX(paint.x1, y, warp),
+    x2: warpX(paint.x2, y, warp),
   };
+}
+
+export function warpShapes(shapes: Shape[], warp: Warp): Shape[] {
+  if (STRENGTH_BY_BUILD[warp.build] === 0) {
+    return shapes;
+  }
+  // Most of a layer's path data is one outline, repeated as the clip of its shading.
+  const warpedPaths = new Map<string, string>();
+  const getWarpedPath = (pathData: string): string => {
+    const warpedPath = warpedPaths.get(pathData) ?? warpPath(pathData, warp);
+    warpedPaths.set(pathData, warpedPath);
+    return warpedPath;
+  };
+  return shapes.map(shape => ({
+    ...(shape.type === 'path'
+      ? { ...shape, d: getWarpedPath(shape.d) }
+      : warpEllipse(shape, warp)),
+    fill: warpPaint(shape.fill, shape, warp),
+    stroke: warpPaint(shape.stroke, shape, warp),
+    clip: shape.clip && getWarpedPath(shape.clip),
+  }));
 }

@@ -1,4 +1,4 @@
-import { warpShape } from './build-warp.ts';
+import { warpShapes } from './build-warp.ts';
 import { resolveColor, type ColorMap } from './color.ts';
 import {
   getBounds,
@@ -30,7 +30,8 @@ export interface SvgElement {
 /** A layer as self-contained SVG: it defines every id that it references. */
 export interface Drawing {
   elements: SvgElement[];
-  bounds: Rectangle;
+  /** Parses every path, which only a caller that crops to the layer needs. */
+  computeBounds: () => Rectangle;
 }
 
 const SOFT_STOPS = [
@@ -221,11 +222,12 @@ function getShapeBounds(shape: Shape): Rectangle {
 /** `instanceId` keeps the ids of two figures in one document apart. */
 export function drawLayer(layer: Layer, instanceId: string): Drawing {
   const definitions = new Definitions(`${instanceId}-${layer.name}`);
-  const shapes = layer.shapes
-    .map(shape =>
-      shape.clip === 'face' ? { ...shape, clip: layer.faceOutline } : shape,
-    )
-    .map(shape => (layer.warp ? warpShape(shape, layer.warp) : shape));
+  const clippedShapes = layer.shapes.map(shape =>
+    shape.clip === 'face' ? { ...shape, clip: layer.faceOutline } : shape,
+  );
+  const shapes = layer.warp
+    ? warpShapes(clippedShapes, layer.warp)
+    : clippedShapes;
   const content = applyClip(
     drawShapes(shapes, layer, definitions),
     layer.clip,
@@ -233,7 +235,6 @@ export function drawLayer(layer: Layer, instanceId: string): Drawing {
   );
   const { factor, offset } = getHipShear(layer.hipShift);
   const transform = `matrix(1 0 ${factor} 1 ${offset} 0)`;
-  const corners = shapes.map(getShapeBounds).flatMap(getCorners);
   return {
     elements: [
       createElement('defs', {}, definitions.elements),
@@ -241,6 +242,10 @@ export function drawLayer(layer: Layer, instanceId: string): Drawing {
         ? content
         : [createElement('g', { transform }, content)]),
     ],
-    bounds: getBounds(corners, Math.abs(layer.hipShift) * 1.2),
+    computeBounds: () =>
+      getBounds(
+        shapes.map(getShapeBounds).flatMap(getCorners),
+        Math.abs(layer.hipShift) * 1.2,
+      ),
   };
 }

@@ -44,19 +44,19 @@ function formatTransform({
   ].join(' ');
 }
 
-function drawNodes(
+function* serializeNodes(
   nodes: LayerNode[],
   transforms: JointTransforms,
-): SvgElement[] {
-  return nodes.flatMap(node =>
-    isJointNode(node)
-      ? {
-          tag: 'g',
-          attributes: { transform: formatTransform(transforms[node.joint]) },
-          children: drawNodes(node.children, transforms),
-        }
-      : drawLayer(node, 'avatar').elements,
-  );
+): Generator<string> {
+  for (const node of nodes) {
+    if (isJointNode(node)) {
+      yield `<g transform="${formatTransform(transforms[node.joint])}">`;
+      yield* serializeNodes(node.children, transforms);
+      yield '</g>';
+    } else {
+      yield drawLayer(node, 'avatar').elements.map(serializeElement).join('');
+    }
+  }
 }
 
 export interface SvgOptions {
@@ -65,16 +65,23 @@ export interface SvgOptions {
   width: number;
 }
 
-export function serializeSvg(
+/** Yields the document in parts, and draws each layer only when its part is requested. */
+export function* generateSvgChunks(
   layers: Layer[],
   transforms: JointTransforms,
   { crop, width }: SvgOptions,
-): string {
+): Generator<string> {
   const height = Math.round((width * crop.height) / crop.width);
-  const content = drawNodes(buildLayerTree(layers), transforms)
-    .map(serializeElement)
-    .join('');
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${formatViewBox(
-    crop,
-  )}">${content}</svg>`;
+  const viewBox = formatViewBox(crop);
+  yield `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${viewBox}">`;
+  yield* serializeNodes(buildLayerTree(layers), transforms);
+  yield '</svg>';
+}
+
+export function serializeSvg(
+  layers: Layer[],
+  transforms: JointTransforms,
+  options: SvgOptions,
+): string {
+  return [...generateSvgChunks(layers, transforms, options)].join('');
 }

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { AvatarArtService } from '../src/avatar-art/avatar-art.service.ts';
 import { AvatarImagesService } from '../src/avatars/avatar-images.service.ts';
+import { ImageCacheService } from '../src/avatars/image-cache.service.ts';
 import { DAY_MS } from '../src/time/durations.ts';
 import { createMember } from './factories/accounts.ts';
 import { createAppearance, getShopItem } from './factories/avatars.ts';
@@ -166,4 +167,20 @@ test.each([
   'options/pose/missing',
 ])('%s is a 404', async path => {
   expect((await requestArt(path)).status).toBe(404);
+});
+
+test('other events run between the chunks of an image', async () => {
+  const steps: string[] = [];
+  function* generateChunks() {
+    setImmediate(() => steps.push('event'));
+    yield '<svg xmlns="http://www.w3.org/2000/svg" width="1" height="1">';
+    steps.push('second chunk');
+    yield '</svg>';
+  }
+
+  await server
+    .get(ImageCacheService)
+    .getImage('chunks.webp', () => ({ svgChunks: generateChunks() }));
+
+  expect(steps).toEqual(['event', 'second chunk']);
 });

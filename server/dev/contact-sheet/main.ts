@@ -12,7 +12,7 @@ import {
 import { CROPS, type CropName } from '../../../avatar/geometry.ts';
 import { createDefaultAppearance, equipItem } from '../../../avatar/outfit.ts';
 import { AVATAR_ART_DIRECTORY } from '../../src/avatar-art/avatar-art.service.ts';
-import { composeSvg } from '../../src/avatar-art/compose-svg.ts';
+import { composeSvgChunks } from '../../src/avatar-art/compose-svg.ts';
 import { loadAvatarArt } from '../../src/avatar-art/load-avatar-art.ts';
 import { SHEETS, type Cell } from './sheets.ts';
 
@@ -74,7 +74,9 @@ function createBaseAppearance(frame: Frame): Appearance {
 
 function renderCell({ label, appearance, poseCode }: Cell): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${cellHeight}">
-    ${composeSvg(art, appearance, poseCode, { crop, width })}
+    ${[...composeSvgChunks(art, appearance, poseCode, { crop, width })].join(
+      '',
+    )}
     <text x="50%" y="${
       cellHeight - 5
     }" text-anchor="middle" font-family="sans-serif" font-size="12">${label}</text>

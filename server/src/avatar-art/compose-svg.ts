@@ -3,7 +3,7 @@ import { createFigure } from '../../../avatar/figure.ts';
 import { getJointTransforms } from '../../../avatar/joints.ts';
 import { composeLayers, type Layer } from '../../../avatar/layers.ts';
 import { resolvePose, type Pose } from '../../../avatar/pose.ts';
-import { serializeSvg, type SvgOptions } from '../../../avatar/svg.ts';
+import { generateSvgChunks, type SvgOptions } from '../../../avatar/svg.ts';
 import type { AvatarArt } from './load-avatar-art.ts';
 
 export function composeAppearance(
@@ -22,12 +22,12 @@ export function composeAppearance(
   };
 }
 
-export function composeSvg(
+export function composeSvgChunks(
   art: AvatarArt,
   appearance: Appearance,
   poseCode: string,
   options: SvgOptions,
-): string {
+): Iterable<string> {
   const { layers, pose } = composeAppearance(art, appearance, poseCode);
-  return serializeSvg(layers, getJointTransforms(pose), options);
+  return generateSvgChunks(layers, getJointTransforms(pose), options);
 }

@@ -23,7 +23,7 @@ import {
   drawAppearance,
   POSE_CODES,
 } from '../../test/support/avatar-art.ts';
-import { composeAppearance, composeSvg } from './compose-svg.ts';
+import { composeAppearance, composeSvgChunks } from './compose-svg.ts';
 
 function equipOnBothFrames(item: Item) {
   return FRAMES.map(frame =>
@@ -45,10 +45,12 @@ test.each(POSE_CODES)(
   poseCode => {
     fc.assert(
       fc.property(appearanceArbitrary, appearance => {
-        const svg = composeSvg(art, appearance, poseCode, {
-          crop: CROPS.full,
-          width: 400,
-        });
+        const svg = [
+          ...composeSvgChunks(art, appearance, poseCode, {
+            crop: CROPS.full,
+            width: 400,
+          }),
+        ].join('');
 
         const paints = [
           ...svg.matchAll(/ (?:fill|stroke|stop-color|clip-path)="([^"]*)"/g),

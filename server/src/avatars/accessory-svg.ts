@@ -8,7 +8,7 @@ import {
 } from '../../../avatar/geometry.ts';
 import type { JointTransforms } from '../../../avatar/joints.ts';
 import type { Layer } from '../../../avatar/layers.ts';
-import { serializeSvg } from '../../../avatar/svg.ts';
+import { generateSvgChunks } from '../../../avatar/svg.ts';
 
 // In canvas units.
 const MIN_EAR_OFFSET = 25;
@@ -43,13 +43,13 @@ function composeEarringsSvg(
   layers: Layer[],
   transforms: JointTransforms,
   width: number,
-): string {
+): Iterable<string> {
   const bounds = getBounds(
     listPoints(layers).filter(({ x }) => x < CENTER_X),
     EARRING_PADDING,
   );
   const pivot = { x: bounds.x + bounds.width, y: 0 };
-  return serializeSvg(
+  return generateSvgChunks(
     [
       ...layers,
       ...layers.map(
@@ -70,7 +70,7 @@ export function composeAccessorySvg(
   layers: Layer[],
   transforms: JointTransforms,
   width: number,
-): string {
+): Iterable<string> {
   const unposedLayers = layers.map(layer => ({
     ...layer,
     joints: [],
@@ -82,7 +82,9 @@ export function composeAccessorySvg(
     return composeEarringsSvg(unposedLayers, transforms, width);
   }
   const crop = getBounds(
-    unposedLayers.flatMap(layer => getCorners(drawLayer(layer, 'item').bounds)),
+    unposedLayers.flatMap(layer =>
+      getCorners(drawLayer(layer, 'item').computeBounds()),
+    ),
   );
-  return serializeSvg(unposedLayers, transforms, { crop, width });
+  return generateSvgChunks(unposedLayers, transforms, { crop, width });
 }

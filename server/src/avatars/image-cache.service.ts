@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { Injectable, Logger } from '@nestjs/common';
 import sharp from 'sharp';
 import { queueImageWork } from '../images/queue-image-work.ts';
@@ -7,11 +8,21 @@ import type { ImageSpecification } from './image-specifications.ts';
 
 const TRANSPARENT = '#00000000';
 
-function renderImage({
-  svg,
+/** Drawing a whole figure takes tens of milliseconds, so other events run between its chunks. */
+async function joinChunks(chunks: Iterable<string>): Promise<Buffer> {
+  let text = '';
+  for (const chunk of chunks) {
+    text += chunk;
+    await setImmediate();
+  }
+  return Buffer.from(text);
+}
+
+async function renderImage({
+  svgChunks,
   trimmedSize,
 }: ImageSpecification): Promise<Buffer> {
-  const image = sharp(Buffer.from(svg));
+  const image = sharp(await joinChunks(svgChunks));
   if (trimmedSize !== undefined) {
     image
       .trim({ background: TRANSPARENT, threshold: 40 })

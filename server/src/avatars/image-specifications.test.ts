@@ -13,7 +13,7 @@ test.each(FRAMES)(
   async frame => {
     for (const item of accessories) {
       const alpha = await sharp(
-        Buffer.from(specifyItemImage(art, frame, item).svg),
+        Buffer.from([...specifyItemImage(art, frame, item).svgChunks].join('')),
       )
         .resize(64, 64, { fit: 'contain', background: '#00000000' })
         .extractChannel('alpha')

@@ -18,15 +18,18 @@ import {
   NEUTRAL_POSE_CODE,
   resolvePose,
 } from '../../../avatar/pose.ts';
-import { serializeSvg } from '../../../avatar/svg.ts';
-import { composeAppearance, composeSvg } from '../avatar-art/compose-svg.ts';
+import { generateSvgChunks } from '../../../avatar/svg.ts';
+import {
+  composeAppearance,
+  composeSvgChunks,
+} from '../avatar-art/compose-svg.ts';
 import type { AvatarArt } from '../avatar-art/load-avatar-art.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import { composeAccessorySvg } from './accessory-svg.ts';
 import type { ImageVariant, OptionImageParams } from './avatars.schemas.ts';
 
 export interface ImageSpecification {
-  svg: string;
+  svgChunks: Iterable<string>;
   /** Trims the transparent margin and fits the rest in a square of this side. */
   trimmedSize?: number;
 }
@@ -68,7 +71,7 @@ function specifyThumbnail(
   poseCode = NEUTRAL_POSE_CODE,
 ): ImageSpecification {
   return {
-    svg: composeSvg(art, appearance, poseCode, {
+    svgChunks: composeSvgChunks(art, appearance, poseCode, {
       crop,
       width: THUMBNAIL_WIDTH,
     }),
@@ -83,14 +86,14 @@ export function specifyAvatarImage(
   switch (variant) {
     case 'card':
       return {
-        svg: composeSvg(art, appearance, appearance.card_pose, {
+        svgChunks: composeSvgChunks(art, appearance, appearance.card_pose, {
           crop: CROPS.card,
           width: 540,
         }),
       };
     case 'portrait':
       return {
-        svg: composeSvg(art, appearance, NEUTRAL_POSE_CODE, {
+        svgChunks: composeSvgChunks(art, appearance, NEUTRAL_POSE_CODE, {
           crop: CROPS.portrait,
           width: 288,
         }),
@@ -100,7 +103,7 @@ export function specifyAvatarImage(
         resolvePose(art.catalog, variant, appearance.body.frame)
           .thumbnail_crop ?? MOTION_CROP;
       return {
-        svg: composeSvg(art, appearance, variant, {
+        svgChunks: composeSvgChunks(art, appearance, variant, {
           crop,
           width: THUMBNAIL_WIDTH,
         }),
@@ -133,15 +136,15 @@ export function specifyItemImage(
     ({ partKey }) => partKey === getItemPartKey(item),
   );
   const transforms = getJointTransforms(pose);
-  const svg =
+  const svgChunks =
     item.slot === 'accessory'
       ? composeAccessorySvg(itemLayers, transforms, UNTRIMMED_WIDTH)
-      : serializeSvg(
+      : generateSvgChunks(
           itemLayers.filter(({ group }) => group !== 'hair_ornament'),
           transforms,
           { crop: CROPS.full, width: UNTRIMMED_WIDTH },
         );
-  return { svg, trimmedSize: THUMBNAIL_WIDTH };
+  return { svgChunks, trimmedSize: THUMBNAIL_WIDTH };
 }
 
 /** Shows a feature, a build or a pose on the frame's mannequin. */

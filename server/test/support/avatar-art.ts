@@ -32,7 +32,7 @@ export function drawAppearance(
   instanceId = 'a',
 ) {
   return composeAppearance(art, appearance, poseCode).layers.map(layer => {
-    const { elements, bounds } = drawLayer(layer, instanceId);
-    return { layer, bounds, elements: listElements(elements) };
+    const { elements, computeBounds } = drawLayer(layer, instanceId);
+    return { layer, bounds: computeBounds(), elements: listElements(elements) };
   });
 }

@@ -57,7 +57,8 @@ function LayerSvg({
 }: Props): ReactElement | null {
   // Two figures, or two colorways during a crossfade, have layers of the same name.
   const instanceId = useId().replace(/\W/g, '');
-  const { elements, bounds } = drawLayer(layer, instanceId);
+  const { elements, computeBounds } = drawLayer(layer, instanceId);
+  const bounds = computeBounds();
   const visibleHeight =
     layer.warp?.region === 'arm'
       ? bounds.height
