@@ -1,6 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test, vi } from 'vitest';
 import { SessionsService } from '../src/auth/sessions.service.ts';
-import { SocketSessionSweeper } from '../src/auth/socket-session-sweeper.ts';
+import {
+  SocketSessionSweeper,
+  SWEEP_BATCH_SIZE,
+} from '../src/auth/socket-session-sweeper.ts';
+import { RealtimeService } from '../src/realtime/realtime.service.ts';
 import { DAY_MS, MINUTE_MS } from '../src/time/durations.ts';
 import { createMember, openSession } from './factories/accounts.ts';
 import { useTestServer, waitForEvent } from './support/test-server.ts';
@@ -138,6 +143,25 @@ test('the sweep closes only the socket whose session ended without a disconnect 
   await disconnection;
 
   expect(liveSocket.connected).toBe(true);
+});
+
+test('the sweep reaches a socket beyond its first batch', async () => {
+  const member = await createMember(server);
+  const disconnection = waitForEvent(
+    await server.connectSocket(member),
+    'disconnect',
+  );
+  await server.database.query('DELETE FROM sessions WHERE id = $1', [
+    member.claims.sid,
+  ]);
+  vi.spyOn(server.get(RealtimeService), 'listSessionIds').mockReturnValueOnce([
+    ...Array.from({ length: SWEEP_BATCH_SIZE }, () => randomUUID()),
+    member.claims.sid,
+  ]);
+
+  await server.get(SocketSessionSweeper).disconnectEndedSessions();
+
+  expect(await disconnection).toBe('io server disconnect');
 });
 
 describe.each(['suspended', 'removed'] as const)('a %s account', status => {

@@ -11,6 +11,8 @@ import { SECOND_MS } from '../time/durations.ts';
 import { SessionsRepository } from './sessions.repository.ts';
 
 const SWEEP_INTERVAL_MS = 15 * SECOND_MS;
+// Serializing every id for one statement would block the event loop, and so delay chat.
+export const SWEEP_BATCH_SIZE = 500;
 
 /**
  * A disconnect travels between processes as a NOTIFY, which a database restart
@@ -42,10 +44,13 @@ export class SocketSessionSweeper
   }
 
   async disconnectEndedSessions(): Promise<void> {
-    const endedIds = await this.sessions.listEndedSessionIds(
-      this.database,
-      this.realtime.listSessionIds(),
-    );
-    endedIds.forEach(sessionId => this.realtime.disconnectSession(sessionId));
+    const sessionIds = this.realtime.listSessionIds();
+    while (sessionIds.length > 0) {
+      const endedIds = await this.sessions.listEndedSessionIds(
+        this.database,
+        sessionIds.splice(0, SWEEP_BATCH_SIZE),
+      );
+      endedIds.forEach(sessionId => this.realtime.disconnectSession(sessionId));
+    }
   }
 }

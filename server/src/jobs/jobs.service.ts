@@ -11,7 +11,13 @@ import type { Queryable } from '../database/queryable.ts';
 import { describeError } from '../logging/describe-error.ts';
 
 const RETRY_OPTIONS = { retryLimit: 5, retryDelay: 2, retryBackoff: true };
-const WORK_OPTIONS = { batchSize: 25, pollingIntervalSeconds: 1 };
+const BATCH_SIZE = 25;
+const POLLING_INTERVAL_SECONDS = 1;
+// A scheduled job is due once a minute at most, and each poll costs a statement.
+const SCHEDULE_POLLING_INTERVAL_SECONDS = 10;
+// pg-boss evaluates every schedule twice a minute. With the name Asia/Tokyo,
+// each step of that goes through Intl, which blocks the event loop about three times as long.
+const JAPAN_TIME_ZONE = 'UTC+9';
 
 interface Worker {
   queueName: string;
@@ -89,15 +95,20 @@ export class JobsService implements OnApplicationBootstrap, OnModuleDestroy {
     const name = worker.queueName;
     await this.boss.createQueue(name, { name, ...RETRY_OPTIONS });
     if (worker.cron) {
-      await this.boss.schedule(name, worker.cron, {}, { tz: 'Asia/Tokyo' });
+      await this.boss.schedule(name, worker.cron, {}, { tz: JAPAN_TIME_ZONE });
     }
     const workerId: string = await this.boss.work<object>(
       name,
-      WORK_OPTIONS,
+      {
+        batchSize: BATCH_SIZE,
+        pollingIntervalSeconds: worker.cron
+          ? SCHEDULE_POLLING_INTERVAL_SECONDS
+          : POLLING_INTERVAL_SECONDS,
+      },
       async jobs => {
         await Promise.all(jobs.map(job => this.runJob(worker, job)));
         // Skips the polling delay, which would limit the queue to one batch per second.
-        if (jobs.length === WORK_OPTIONS.batchSize) {
+        if (jobs.length === BATCH_SIZE) {
           this.boss.notifyWorker(workerId);
         }
       },
