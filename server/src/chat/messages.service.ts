@@ -68,7 +68,7 @@ export class MessagesService {
     }
     return {
       status: 'stored',
-      message: { ...message, id: result.id, sequence: result.sequence },
+      message: { id: result.id, sequence: result.sequence, ...message },
       recipient: {
         id: result.recipient_id,
         isVerified: result.is_recipient_verified,

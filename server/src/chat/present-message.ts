@@ -25,8 +25,8 @@ export function presentMessage(
     };
   }
   return {
+    is_locked: false,
     ...message,
     photo_id: reader.sharesPrivateProfile ? message.photo_id : null,
-    is_locked: false,
   };
 }
