@@ -59,7 +59,8 @@ ALTER TABLE search_postings ALTER tag_mask SET STORAGE PLAIN;
 CREATE INDEX search_postings_buckets ON search_postings (bucket_number, birth_date, lower_tag_count, member_number)
   INCLUDE (is_verified, tag_mask);
 
--- What search_postings must hold. A bulk import can insert from it directly.
+-- What search_postings must hold. A bulk import can insert from it directly, and must then
+-- fill search_members too, through which a search finds the numbers of blocked members.
 CREATE VIEW expected_search_postings AS
 SELECT
   users.member_number,

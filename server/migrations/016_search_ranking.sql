@@ -8,6 +8,7 @@ CREATE TYPE search_filter AS (
   genders gender[],
   is_verified_only boolean,
   required_tag_mask bit(192),
+  -- In ascending order.
   hidden_member_numbers integer[]
 );
 
@@ -28,6 +29,7 @@ BEGIN
           || ARRAY(SELECT blocked FROM blocks WHERE blocker = "viewerId")
           || ARRAY(SELECT blocker FROM blocks WHERE blocked = "viewerId")
         )
+        ORDER BY member_number
       )
     )::search_filter
     FROM jsonb_to_record(conditions) AS (
@@ -53,7 +55,8 @@ LANGUAGE sql STABLE AS $$
     AND (
       (is_verified OR NOT filter.is_verified_only)
       AND tag_mask & filter.required_tag_mask = filter.required_tag_mask
-      AND member_number <> ALL (filter.hidden_member_numbers)
+      -- width_bucket is a binary search. "<> ALL" would compare each posting with every block.
+      AND member_number IS DISTINCT FROM filter.hidden_member_numbers[width_bucket(member_number, filter.hidden_member_numbers)]
     ) IS TRUE
 $$;
 
