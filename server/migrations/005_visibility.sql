@@ -17,6 +17,8 @@ CREATE TABLE blocks (
 
 CREATE INDEX blocks_blocked ON blocks (blocked, blocker);
 CREATE INDEX blocks_order ON blocks (blocker, created_at, blocked);
+-- Without it, the cascade of each deleted block reads all of the blocker's rows.
+CREATE INDEX blocks_copies ON blocks (blocker, inherited_from) WHERE inherited_from IS NOT NULL;
 
 -- The visibility rule: the members that viewer_id may see, viewer_id included.
 -- shares_private_profile grants face photos and detail fields. The planner
