@@ -1,5 +1,6 @@
 import {
   CancelledError,
+  type InfiniteData,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryOptions,
@@ -15,6 +16,7 @@ type PagedQueryOptions<Page, Data> = Omit<
 >;
 
 export type PagedQuery<Data = unknown> = UseInfiniteQueryResult<Data> & {
+  loadedPageCount: number;
   /** Replaces the loaded pages with a new first page. On failure, rejects and keeps them. */
   refetchFirstPage: () => Promise<void>;
 };
@@ -30,6 +32,9 @@ export function usePagedQuery<Page extends CursorPage, Data>(
     getNextPageParam: (page: Page) => page.next_cursor,
   };
   const query = useInfiniteQuery(queryOptions);
+  const loadedPageCount =
+    queryClient.getQueryData<InfiniteData<Page>>(options.queryKey)?.pages
+      .length ?? 0;
 
   async function refetchFirstPage(): Promise<void> {
     // `infiniteQuery` would return a running fetch, such as the next page's.
@@ -52,5 +57,5 @@ export function usePagedQuery<Page extends CursorPage, Data>(
 
   // Spreading subscribes to every property. The render that a fetch then causes
   // restores `queryOptions`, so `pages: 1` does not apply to later refetches.
-  return { ...query, refetchFirstPage };
+  return { ...query, loadedPageCount, refetchFirstPage };
 }

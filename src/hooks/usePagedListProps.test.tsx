@@ -131,3 +131,24 @@ test('an invalidation after a failed pull refetches every loaded page', async ()
 
   await waitFor(() => expect(listRows()).toEqual(['new 1', 'new 2']));
 });
+
+test('a next page that failed offline loads after reconnecting', async () => {
+  const { server, setOnline } = await renderTwoPages();
+  setPages(server, 'old');
+  await setOnline(false);
+  scrollToEnd();
+  await screen.findByText('Retry');
+
+  await setOnline(true);
+
+  await waitFor(() => expect(listRows()).toEqual(['old 1', 'old 2', 'old 3']));
+});
+
+test('reaching the end during a refetch loads the next page after it', async () => {
+  await renderTwoPages();
+
+  fireEvent.press(screen.getByText('Invalidate'));
+  scrollToEnd();
+
+  await waitFor(() => expect(listRows()).toEqual(['new 1', 'new 2', 'new 3']));
+});

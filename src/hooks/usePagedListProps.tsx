@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import type { PagedQuery } from '../api/usePagedQuery';
 import PagedListFooter from '../components/PagedListFooter';
@@ -18,6 +18,25 @@ export function usePagedListProps(query: PagedQuery): PagedListProps {
   const { showErrorToast } = useToast();
   // `query.isRefetching` would also show the spinner for background refetches.
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // A list reports its end once, so the request must outlast a running refetch or a failure.
+  const [requestedPageCount, setRequestedPageCount] = useState<number>();
+  const { loadedPageCount, fetchNextPage } = query;
+  const isNextPageRequested = requestedPageCount === loadedPageCount + 1;
+  if (requestedPageCount !== undefined && !isNextPageRequested) {
+    setRequestedPageCount(undefined);
+  }
+  const shouldFetchNextPage =
+    isNextPageRequested &&
+    query.hasNextPage &&
+    !query.isFetching &&
+    !query.isFetchNextPageError &&
+    !isRefreshing;
+
+  useEffect(() => {
+    if (shouldFetchNextPage) {
+      fetchNextPage({ cancelRefetch: false });
+    }
+  }, [shouldFetchNextPage, requestedPageCount, fetchNextPage]);
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -34,11 +53,7 @@ export function usePagedListProps(query: PagedQuery): PagedListProps {
         colors={[colors.primary]}
       />
     ),
-    onEndReached() {
-      if (query.hasNextPage && !query.isFetchNextPageError) {
-        query.fetchNextPage({ cancelRefetch: false });
-      }
-    },
+    onEndReached: () => setRequestedPageCount(loadedPageCount + 1),
     onEndReachedThreshold: 1.5,
     ListFooterComponent: <PagedListFooter query={query} />,
   };
