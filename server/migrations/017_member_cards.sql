@@ -5,9 +5,12 @@ RETURNS TABLE (
   purpose purpose, is_verified boolean, avatar_hash text, stage relationship_stage, tags json, is_favorite boolean
 )
 LANGUAGE sql STABLE AS $$
-  SELECT member_summaries.*, visible.stage, to_json(profiles.tags), favorites.member_id IS NOT NULL
+  SELECT
+    member_summaries.*,
+    visible.stage,
+    to_json(profiles.tags),
+    EXISTS (SELECT FROM favorites WHERE favorites.user_id = viewer_id AND member_id = member_summaries.id)
   FROM member_summaries
   JOIN visible_members(viewer_id) AS visible USING (id)
   JOIN profiles ON profiles.user_id = id
-  LEFT JOIN favorites ON favorites.user_id = viewer_id AND favorites.member_id = id
 $$;

@@ -49,7 +49,7 @@ export class SearchRepository {
     return queryable.query(
       {
         name: 'list_ranked_cards',
-        // LIMIT 1 forces a lookup per rank. A plain join exceeds join_collapse_limit and builds every member's card.
+        // LIMIT 1 forces a lookup per rank. With a plain join, the planner can build every member's card first.
         text: `SELECT score, card.*
                FROM rank_members($1, create_search_filter($2), build_tag_mask($3), $4, ($5, $6)::search_rank, $7) AS ranks
                CROSS JOIN LATERAL (
